@@ -1,0 +1,3 @@
+export * from './bearings';
+export * from './distances';
+export * from './polyline';

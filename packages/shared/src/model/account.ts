@@ -1,0 +1,64 @@
+// The user's profile and credentials. Forms and routes share these schemas.
+import { z } from 'zod';
+import { settingsSchema } from './settings';
+
+export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
+
+const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(254, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const passwordSchema = z
+  .string('Enter a password.')
+  .min(
+    PASSWORD_LENGTH_RANGE.min,
+    `The password needs at least ${PASSWORD_LENGTH_RANGE.min} characters.`
+  )
+  .max(
+    PASSWORD_LENGTH_RANGE.max,
+    `The password can have at most ${PASSWORD_LENGTH_RANGE.max} characters.`
+  );
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetConfirmationSchema = credentialsSchema.extend({
+  // Dictation and paste insert spaces or hyphens between the digits.
+  code: z
+    .string()
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{8}$/, 'Enter the eight-digit code from the email.'),
+});
+export type ResetConfirmation = z.infer<typeof resetConfirmationSchema>;
+
+export const userProfileSchema = z.object({
+  uid: z.string(),
+  email: z.string(),
+  createdAt: z.iso.datetime(),
+  trialEndsAt: z.iso.datetime(),
+  deviceAccessEndsAt: z.iso.datetime().nullable(),
+  settings: settingsSchema,
+  entitled: z.boolean(),
+  accessEndsAt: z.iso.datetime(),
+});
+export type UserProfile = z.infer<typeof userProfileSchema>;
+
+export const profileUpdateSchema = z.object({
+  settings: settingsSchema.partial(),
+});
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  profile: userProfileSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,104 @@
+// A walking route. Each step carries the facts behind its instruction, so the
+// app can reword it for the user's settings.
+import { z } from 'zod';
+import { lonLatSchema, pointSchema } from './point';
+import { textSchema } from './text';
+
+export const MAX_ROUTE_LENGTH_M = 25_000;
+
+/** A missing OpenStreetMap tag is 'unknown', never 'no'. */
+const mappedSchema = z.enum(['yes', 'no', 'unknown']);
+export type Mapped = z.infer<typeof mappedSchema>;
+
+const sideSchema = z.enum(['left', 'right']);
+export type Side = z.infer<typeof sideSchema>;
+
+const crossingSchema = z.object({
+  over: z.enum(['road', 'railway', 'tramway']),
+  name: z.string().nullable(),
+  isMainRoad: z.boolean(),
+  control: z.enum(['signals', 'marked', 'unmarked', 'unknown']),
+  sound: mappedSchema,
+  tactilePaving: mappedSchema,
+  /** 2 or more when islands divide the crossing. */
+  stageCount: z.int().min(1),
+  /** From the near kerb to the far kerb. */
+  lengthM: z.number(),
+});
+export type Crossing = z.infer<typeof crossingSchema>;
+
+const stairsSchema = z.object({
+  direction: z.enum(['up', 'down', 'unknown']),
+  stepCount: z.int().nullable(),
+  handrail: mappedSchema,
+});
+export type Stairs = z.infer<typeof stairsSchema>;
+
+const arrivalSchema = z.object({
+  endpoint: z.enum(['mainEntrance', 'entrance', 'gate', 'nearestPoint']),
+  placeName: z.string().nullable(),
+  placeSide: sideSchema.nullable(),
+});
+export type Arrival = z.infer<typeof arrivalSchema>;
+
+export const routeStepSchema = z.object({
+  index: z.int(),
+  instruction: z.string(),
+  maneuverType: z.enum([
+    'depart',
+    'turn',
+    'continue',
+    'cross',
+    'stairs',
+    'lift',
+    'bridge',
+    'underpass',
+    'gate',
+    'arrive',
+  ]),
+  /** Where the step begins. For a crossing, the near kerb. */
+  location: lonLatSchema,
+  /** Distance along `geometry` from the route's start to `location`. */
+  offsetM: z.number(),
+  /** Distance from `location` to the next step. */
+  distanceM: z.number(),
+  /** Bearing of the incoming leg; null on the first step. */
+  bearingBefore: z.number().nullable(),
+  bearingAfter: z.number(),
+  /** The turn that begins the step. Any maneuver type can have one. */
+  turn: sideSchema.nullable(),
+  street: z.string().nullable(),
+  /** The side of the walker that the carriageway is on. */
+  roadSide: sideSchema.nullable(),
+  crossing: crossingSchema.nullable(),
+  stairs: stairsSchema.nullable(),
+  arrival: arrivalSchema.nullable(),
+});
+export type RouteStep = z.infer<typeof routeStepSchema>;
+export type ManeuverType = RouteStep['maneuverType'];
+
+export const routeSchema = z.object({
+  id: z.string(),
+  origin: pointSchema,
+  /** Where the walk ends, which can differ from the place's own position. */
+  destination: pointSchema,
+  distanceM: z.number(),
+  durationS: z.number(),
+  geometry: z.array(lonLatSchema).min(2),
+  steps: z.array(routeStepSchema).min(1),
+});
+export type Route = z.infer<typeof routeSchema>;
+
+export const routeRequestSchema = z.object({
+  from: pointSchema.extend({ accuracyM: z.number().nonnegative().nullish() }),
+  to: pointSchema.extend({ providerId: textSchema.max(200).optional() }),
+  avoidStairs: z.boolean().optional(),
+  /** Reroute hint: the walker's last position on the previous route. */
+  previous: pointSchema
+    .extend({
+      bearingDeg: z.number().min(0).max(360),
+      roadSide: sideSchema.nullable(),
+    })
+    .optional(),
+});
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
