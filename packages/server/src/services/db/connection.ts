@@ -1,0 +1,56 @@
+// Opens the PostgreSQL connection pool.
+import { userInfo } from 'node:os';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// pg takes its default user from $USER, which many containers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export interface Database {
+  /** For COPY and prepared map queries. */
+  pool: pg.Pool;
+  /** For the migrated tables. It shares `pool`. */
+  kysely: Kysely<Tables>;
+}
+
+export function openDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // A lost connection also rejects its pending query, which reports it. Without
+  // these listeners the duplicate 'error' event would crash the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return {
+    pool,
+    kysely: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
+  };
+}
+
+export async function closeDatabase({ pool }: Database): Promise<void> {
+  await pool.end();
+}
+
+export async function pingDatabase({ pool }: Database): Promise<void> {
+  await pool.query('select 1');
+}
+
+/** Opens the pool, or throws a one-line error that names DATABASE_URL. */
+export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  const database = openDatabase(databaseUrl);
+  try {
+    await pingDatabase(database);
+    return database;
+  } catch (cause) {
+    await closeDatabase(database);
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to a running server.`,
+      { cause }
+    );
+  }
+}

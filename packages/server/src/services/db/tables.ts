@@ -1,0 +1,2 @@
+// Row types of the migrated tables. Each map import creates its own tables.
+export type Tables = Record<string, never>;

@@ -1,0 +1,33 @@
+// An OpenStreetMap extract in memory: the input to the search tables and the
+// routing graph. Nodes are addressed by dense index, because ids exceed 2^32.
+export type Tags = Readonly<Record<string, string | undefined>>;
+
+export interface OsmNodes {
+  count: number;
+  ids: Float64Array;
+  lats: Float64Array;
+  lons: Float64Array;
+  /** Has an entry only for tagged nodes. */
+  tagsByIndex: Map<number, Tags>;
+}
+
+/** A clipped way appears once for each unbroken run of two or more nodes. */
+export interface OsmWay {
+  id: number;
+  tags: Tags;
+  nodeIndexes: Int32Array;
+}
+
+/** Rings are node indexes. A clipped ring's first and last nodes differ. */
+export interface OsmMultipolygon {
+  id: number;
+  tags: Tags;
+  outerRings: Int32Array[];
+  innerRings: Int32Array[];
+}
+
+export interface OsmExtract {
+  nodes: OsmNodes;
+  ways: OsmWay[];
+  multipolygons: OsmMultipolygon[];
+}
