@@ -18,10 +18,14 @@ const crossingSchema = z.object({
   name: z.string().nullable(),
   isMainRoad: z.boolean(),
   control: z.enum(['signals', 'marked', 'unmarked', 'unknown']),
+  /** Set when the map states that a marked crossing has no signals. */
+  isUnsignalled: z.boolean().optional(),
   sound: mappedSchema,
   tactilePaving: mappedSchema,
   /** 2 or more when islands divide the crossing. */
   stageCount: z.int().min(1),
+  /** Set when tram tracks run in the road that is crossed. */
+  hasTramTracks: z.boolean().optional(),
   /** From the near kerb to the far kerb. */
   lengthM: z.number(),
 });
@@ -31,6 +35,7 @@ const stairsSchema = z.object({
   direction: z.enum(['up', 'down', 'unknown']),
   stepCount: z.int().nullable(),
   handrail: mappedSchema,
+  isEscalator: z.boolean().optional(),
 });
 export type Stairs = z.infer<typeof stairsSchema>;
 
@@ -40,6 +45,25 @@ const arrivalSchema = z.object({
   placeSide: sideSchema.nullable(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
+
+/** 'unmapped' is a straight leg between an end of the route and a mapped way. */
+export const WAY_KINDS = [
+  'street',
+  'sidewalk',
+  'path',
+  'cyclePath',
+  'serviceRoad',
+  'square',
+  'corridor',
+  'unmapped',
+] as const;
+export type WayKind = (typeof WAY_KINDS)[number];
+
+const landmarkSchema = z.object({
+  relation: z.enum(['through', 'towards', 'from', 'by', 'above', 'under']),
+  name: z.string(),
+});
+export type Landmark = z.infer<typeof landmarkSchema>;
 
 export const routeStepSchema = z.object({
   index: z.int(),
@@ -67,7 +91,13 @@ export const routeStepSchema = z.object({
   bearingAfter: z.number(),
   /** The turn that begins the step. Any maneuver type can have one. */
   turn: sideSchema.nullable(),
+  /** The way that the step follows; for a crossing, the way beyond it. */
   street: z.string().nullable(),
+  wayKind: z.enum(WAY_KINDS).optional(),
+  /** Locates a nameless way, stairs, a bridge or an underpass. */
+  landmark: landmarkSchema.optional(),
+  /** Set when the step follows a road's centreline. */
+  road: z.object({ isMain: z.boolean(), sidewalk: mappedSchema }).optional(),
   /** The side of the walker that the carriageway is on. */
   roadSide: sideSchema.nullable(),
   crossing: crossingSchema.nullable(),
@@ -86,6 +116,8 @@ export const routeSchema = z.object({
   durationS: z.number(),
   geometry: z.array(lonLatSchema).min(2),
   steps: z.array(routeStepSchema).min(1),
+  /** Set when the request asked to avoid stairs and every route has them. */
+  hasUnavoidableStairs: z.boolean().optional(),
 });
 export type Route = z.infer<typeof routeSchema>;
 

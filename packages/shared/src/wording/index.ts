@@ -1,2 +1,3 @@
 export * from './directions';
 export * from './quantities';
+export * from './steps';

@@ -1,0 +1,14 @@
+export { describeCrossing, getCrossingName } from './crossings';
+export * from './instructions';
+export {
+  describeArrival,
+  describeStairs,
+  describeStairsFacts,
+  describeTurn,
+  describeWay,
+  getEndpointName,
+  getStairsName,
+  getWayName,
+} from './phrases';
+export * from './sentences';
+export * from './summary';

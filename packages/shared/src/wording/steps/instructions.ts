@@ -1,0 +1,141 @@
+// Words a whole step: as a headline, a spoken instruction and a list row.
+import type { ManeuverType, RouteStep, WordingOptions } from '../../model';
+import { getCompassPoint } from '../directions';
+import { abbreviateDistance, describeDistance } from '../quantities';
+import {
+  describeCrossingFacts,
+  describeCrossingPoint,
+  getCrossingName,
+  listCrossingDetails,
+} from './crossings';
+import {
+  describeLandmark,
+  describePlaceSide,
+  describeRoadside,
+  describeStairsFacts,
+  describeTurn,
+  getEndpointName,
+  getStairsName,
+  getWayName,
+} from './phrases';
+import {
+  capitalizeFirst,
+  joinClauses,
+  joinSentences,
+  joinWords,
+} from './sentences';
+
+export interface StepListing {
+  title: string;
+  detail: string;
+  /** The instruction and its length, with units in full. */
+  spoken: string;
+}
+
+const STRUCTURE_ACTIONS: Partial<Record<ManeuverType, string>> = {
+  lift: 'take the lift',
+  bridge: 'go over the bridge',
+  underpass: 'go through the underpass',
+  gate: 'go through the gate',
+};
+
+/** Returns the action of a step that does more than follow a way, else null. */
+function describeAction(step: RouteStep): string | null {
+  if (step.arrival) return `arrive at ${getEndpointName(step.arrival)}`;
+  if (step.crossing) return `cross ${getCrossingName(step.crossing)}`;
+  const action = step.stairs
+    ? `take the ${getStairsName(step.stairs)}`
+    : STRUCTURE_ACTIONS[step.maneuverType];
+  if (!action) return null;
+  const place = describeLandmark(step) ?? (step.street && `on ${step.street}`);
+  return joinWords(action, place);
+}
+
+function describeWalk(step: RouteStep, turn: string | null): string {
+  if (step.wayKind === 'unmapped' && step.maneuverType !== 'depart') {
+    return joinClauses(turn ?? 'go straight on', describeLandmark(step));
+  }
+  const way = getWayName(step);
+  if (step.wayKind === 'unmapped') return `walk to ${way}`;
+  if (step.wayKind === 'square')
+    return turn ? `${turn}, across ${way}` : `walk across ${way}`;
+  return turn ? `${turn}, on ${way}` : `walk along ${way}`;
+}
+
+/**
+ * Returns the headline: "turn right, 3 o'clock, on Park Road". See
+ * describeTurn for `headingDeg`.
+ */
+export function describeManeuver(
+  step: RouteStep,
+  options: WordingOptions,
+  headingDeg: number | null = null
+): string {
+  const turn = describeTurn(step, options, headingDeg);
+  const action = describeAction(step);
+  if (!action) return describeWalk(step, turn);
+  return turn ? `${turn}, and ${action}` : action;
+}
+
+/** Returns the facts that follow the headline, or '' when there are none. */
+export function describeStepFacts(
+  step: RouteStep,
+  options: WordingOptions
+): string {
+  if (step.arrival) return describePlaceSide(step.arrival);
+  if (step.crossing) return describeCrossingFacts(step.crossing, options);
+  if (step.stairs) return describeStairsFacts(step.stairs, options);
+  return describeRoadside(step, options);
+}
+
+/** Returns "this assumes you are on the north side of the street" for a first step beside a road. */
+export function describeAssumedSide(step: RouteStep): string | null {
+  if (step.maneuverType !== 'depart' || !step.roadSide) return null;
+  const alongsideDeg = step.roadSide === 'left' ? 90 : -90;
+  const fromRoadDeg = step.wayKind === 'unmapped' ? 180 : alongsideDeg;
+  return `this assumes you are on the ${getCompassPoint(step.bearingAfter + fromRoadDeg)} side of the street`;
+}
+
+/** Returns the instruction as full sentences. */
+export function describeStep(step: RouteStep, options: WordingOptions): string {
+  if (step.crossing) {
+    return joinSentences(
+      describeTurn(step, options),
+      joinWords(
+        describeAction(step),
+        describeCrossingPoint(step.crossing, options)
+      ),
+      ...listCrossingDetails(step.crossing, options)
+    );
+  }
+  return joinSentences(
+    step.maneuverType === 'depart' &&
+      `head ${getCompassPoint(step.bearingAfter)}`,
+    joinClauses(
+      describeManeuver(step, options),
+      describeStepFacts(step, options)
+    ),
+    options.verbosity === 'full' && describeAssumedSide(step)
+  );
+}
+
+export function getStepListing(
+  step: RouteStep,
+  options: WordingOptions
+): StepListing {
+  const hasLength = step.maneuverType !== 'arrive';
+  const { distanceM } = step;
+  return {
+    title: capitalizeFirst(describeManeuver(step, options)),
+    detail: capitalizeFirst(
+      joinClauses(
+        hasLength && abbreviateDistance(distanceM, options.units),
+        describeStepFacts(step, options)
+      )
+    ),
+    spoken: joinSentences(
+      describeStep(step, options),
+      hasLength && `continue for ${describeDistance(distanceM, options.units)}`
+    ),
+  };
+}

@@ -1,0 +1,127 @@
+// Lower-case phrases for the parts of a step. Instructions, listings and
+// guidance cues are all composed from these.
+import type {
+  Arrival,
+  RouteStep,
+  Stairs,
+  WayKind,
+  WordingOptions,
+} from '../../model';
+import { describeDirection } from '../directions';
+import { describeCount } from '../quantities';
+import { joinClauses, joinWords } from './sentences';
+
+const WAY_NOUNS: Record<WayKind, string> = {
+  street: 'the street',
+  sidewalk: 'the sidewalk',
+  path: 'the path',
+  cyclePath: 'the shared cycle path',
+  serviceRoad: 'the service road',
+  square: 'the square',
+  corridor: 'the indoor passage',
+  unmapped: 'the path',
+};
+const HANDRAIL_PHRASES = { yes: 'handrail', no: 'no handrail', unknown: null };
+const ENDPOINT_PHRASES = {
+  mainEntrance: 'the main entrance of',
+  entrance: 'an entrance of',
+  gate: 'a gate of',
+  nearestPoint: 'the nearest reachable point to',
+};
+
+/**
+ * Returns "turn right, 3 o'clock", or null when the step has no turn. The hour
+ * is relative to `headingDeg` if given, else to the incoming leg.
+ */
+export function describeTurn(
+  step: RouteStep,
+  options: WordingOptions,
+  headingDeg: number | null = null
+): string | null {
+  if (!step.turn) return null;
+  const direction = describeDirection(
+    step.bearingAfter,
+    headingDeg ?? step.bearingBefore,
+    options.directionStyle
+  );
+  return `turn ${step.turn}, ${direction}`;
+}
+
+/** Returns "towards Park Road", or null when the step has no landmark. */
+export function describeLandmark({ landmark }: RouteStep): string | null {
+  return landmark ? `${landmark.relation} ${landmark.name}` : null;
+}
+
+/** Returns "Mill Street" or "the path through Abbey Park". */
+export function getWayName(step: RouteStep): string {
+  return (
+    step.street ??
+    joinWords(WAY_NOUNS[step.wayKind ?? 'path'], describeLandmark(step))
+  );
+}
+
+/** Returns "road on your right", or '' when no road is beside the way. */
+export function describeRoadside(
+  step: RouteStep,
+  { verbosity }: WordingOptions
+): string {
+  const hasNoSidewalk = step.road?.sidewalk === 'no';
+  const includesSide =
+    verbosity === 'full' || hasNoSidewalk || step.maneuverType === 'depart';
+  return joinClauses(
+    includesSide && step.roadSide && `road on your ${step.roadSide}`,
+    hasNoSidewalk &&
+      joinWords(step.road?.isMain && 'main road with', 'no sidewalk')
+  );
+}
+
+/** Returns "Mill Street, road on your right". */
+export function describeWay(step: RouteStep, options: WordingOptions): string {
+  return joinClauses(getWayName(step), describeRoadside(step, options));
+}
+
+/** Returns "stairs up", "escalator down", or "stairs" when the direction is unknown. */
+export function getStairsName({ direction, isEscalator }: Stairs): string {
+  return joinWords(
+    isEscalator ? 'escalator' : 'stairs',
+    direction !== 'unknown' && direction
+  );
+}
+
+/** Returns "12 steps, handrail", or '' when brief or when nothing is mapped. */
+export function describeStairsFacts(
+  { stepCount, handrail }: Stairs,
+  { verbosity }: WordingOptions
+): string {
+  if (verbosity === 'brief') return '';
+  return joinClauses(
+    stepCount !== null && describeCount(stepCount, 'step'),
+    HANDRAIL_PHRASES[handrail]
+  );
+}
+
+/** Returns "stairs up, 12 steps, handrail". */
+export function describeStairs(
+  stairs: Stairs,
+  options: WordingOptions
+): string {
+  return joinClauses(
+    getStairsName(stairs),
+    describeStairsFacts(stairs, options)
+  );
+}
+
+/** Returns "the main entrance of Central Library". */
+export function getEndpointName({ endpoint, placeName }: Arrival): string {
+  return `${ENDPOINT_PHRASES[endpoint]} ${placeName ?? 'your destination'}`;
+}
+
+/** Returns "on your left", or '' when the place is ahead. */
+export function describePlaceSide({ placeSide }: Arrival): string {
+  return placeSide ? `on your ${placeSide}` : '';
+}
+
+/** Returns "the main entrance of Central Library, on your left". */
+export function describeArrival(arrival: Arrival): string {
+  return joinClauses(getEndpointName(arrival), describePlaceSide(arrival));
+}
