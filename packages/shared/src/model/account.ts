@@ -5,6 +5,7 @@ import { settingsSchema } from './settings';
 export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
+const PASSWORD_MESSAGE = 'Enter a password.';
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
@@ -13,22 +14,29 @@ export const emailSchema = z
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
-export const passwordSchema = z
-  .string('Enter a password.')
-  .min(
-    PASSWORD_LENGTH_RANGE.min,
-    `The password needs at least ${PASSWORD_LENGTH_RANGE.min} characters.`
-  )
+const enteredPasswordSchema = z
+  .string(PASSWORD_MESSAGE)
+  .min(1, PASSWORD_MESSAGE)
   .max(
     PASSWORD_LENGTH_RANGE.max,
     `The password can have at most ${PASSWORD_LENGTH_RANGE.max} characters.`
   );
+
+export const passwordSchema = enteredPasswordSchema.min(
+  PASSWORD_LENGTH_RANGE.min,
+  `The password needs at least ${PASSWORD_LENGTH_RANGE.min} characters.`
+);
 
 export const credentialsSchema = z.object({
   email: emailSchema,
   password: passwordSchema,
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** At sign-in, a short password is a wrong password, not a validation error. */
+export const signInSchema = credentialsSchema.extend({
+  password: enteredPasswordSchema,
+});
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 

@@ -4,7 +4,18 @@ import { placeSchema } from './place';
 import { textSchema } from './text';
 
 export const MAX_LABEL_LENGTH = 60;
+export const MAX_SAVED_PLACE_COUNT = 2000;
 export const MAX_HISTORY_ENTRY_COUNT = 100;
+
+/** A UUID that the app generates, so that a retried write is recognised. */
+export const recordIdSchema = z.guid().toLowerCase();
+
+// Converted to UTC with milliseconds, so that timestamps compare as strings.
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString())
+  // The conversion can leave years 1 to 9999, and PostgreSQL has no year 0.
+  .pipe(z.string().regex(/^(?!0000)\d{4}-/));
 
 export const labelSchema = textSchema
   .trim()
@@ -24,7 +35,7 @@ export const savedPlaceSchema = z.object({
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
 export const savedPlaceCreationSchema = z.object({
-  id: z.uuid(),
+  id: recordIdSchema,
   label: labelSchema,
   place: placeSchema,
 });
@@ -42,9 +53,20 @@ export const historyEntrySchema = z.object({
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export const historyCreationSchema = z.object({
-  id: z.uuid(),
+  id: recordIdSchema,
   place: placeSchema,
   completed: z.boolean().default(false),
-  visitedAt: z.iso.datetime({ offset: true }).optional(),
+  visitedAt: timestampSchema.optional(),
 });
 export type HistoryCreation = z.infer<typeof historyCreationSchema>;
+
+export const historyUpdateSchema = z.object({
+  completed: z.boolean().optional(),
+  visitedAt: timestampSchema.optional(),
+});
+export type HistoryUpdate = z.infer<typeof historyUpdateSchema>;
+
+/** The query of DELETE /history. `before` is when Clear History was tapped. */
+export const historyClearSchema = z.object({
+  before: timestampSchema.optional(),
+});
