@@ -1,4 +1,5 @@
 // The data model and every rule that both the app and the server apply.
+export * from './firmware';
 export * from './geometry';
 export * from './model';
 export * from './rules';

@@ -1,0 +1,2 @@
+export * from './mcubootImage';
+export * from './versions';
