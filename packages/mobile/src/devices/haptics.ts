@@ -1,0 +1,16 @@
+// The phone's vibration motor. The wearable plays the same patterns.
+export type HapticPattern =
+  | 'left'
+  | 'right'
+  | 'ahead'
+  | 'crossing'
+  | 'offRoute'
+  | 'arrival'
+  /** The body now faces the new leg. */
+  | 'aligned'
+  /** The microphone has opened. */
+  | 'listening';
+
+export interface Haptics {
+  playPattern: (pattern: HapticPattern) => void;
+}

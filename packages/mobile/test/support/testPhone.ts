@@ -1,0 +1,27 @@
+// A simulated phone on its own clock, without the app.
+import { createSimulatedClock } from '../../dev/devices/clock';
+import { createSimulatedPhone } from '../../dev/devices/simulatedPhone';
+import { createMemoryBacking } from '../../dev/devices/storage';
+
+export const START_TIME_MS = Date.parse('2027-01-08T09:00:00Z');
+
+export function createTestPhone({
+  phoneState = {},
+  storedItems = new Map(),
+  clock = createSimulatedClock(START_TIME_MS),
+} = {}) {
+  const phone = createSimulatedPhone(
+    clock,
+    createMemoryBacking(storedItems),
+    phoneState
+  );
+  return {
+    ...phone,
+    clock,
+    storedItems,
+    getSpokenTexts: () =>
+      phone.store.getState().utterances.map(({ text }) => text),
+    getHapticPatterns: () =>
+      phone.store.getState().haptics.map(({ pattern }) => pattern),
+  };
+}
