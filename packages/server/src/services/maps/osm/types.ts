@@ -31,3 +31,34 @@ export interface OsmExtract {
   ways: OsmWay[];
   multipolygons: OsmMultipolygon[];
 }
+
+export interface RelationMember {
+  type: string;
+  ref: number;
+  role: string;
+}
+
+export interface NodeElement {
+  type: 'node';
+  id: number;
+  lat: number;
+  lon: number;
+  tags?: Tags;
+}
+
+export interface WayElement {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: Tags;
+}
+
+export interface RelationElement {
+  type: 'relation';
+  id: number;
+  members: RelationMember[];
+  tags?: Tags;
+}
+
+/** An object as a file lists it, with references by id. */
+export type OsmElement = NodeElement | WayElement | RelationElement;

@@ -1,0 +1,20 @@
+// Converts an extract's node indexes to coordinates.
+import type { LonLat, Point } from '@noonward/shared';
+import type { OsmNodes } from './types';
+
+export function getNodePoint(nodes: OsmNodes, nodeIndex: number): Point {
+  return { lat: nodes.lats[nodeIndex], lon: nodes.lons[nodeIndex] };
+}
+
+export function getLonLats(nodes: OsmNodes, nodeIndexes: Int32Array): LonLat[] {
+  const lonLats: LonLat[] = [];
+  for (const index of nodeIndexes) {
+    lonLats.push([nodes.lons[index], nodes.lats[index]]);
+  }
+  return lonLats;
+}
+
+export function isClosedRing(nodeIndexes: ArrayLike<number>): boolean {
+  const { length } = nodeIndexes;
+  return length > 3 && nodeIndexes[0] === nodeIndexes[length - 1];
+}
