@@ -25,7 +25,7 @@ export interface SpeechRequest {
 export type SpeechOutcome =
   'spoken' | 'expired' | 'interrupted' | 'refused' | 'cancelled';
 
-export interface SpeechQueue {
+export interface SpeechScheduler {
   /** Always settles, and never rejects. */
   enqueueSpeech: (request: SpeechRequest) => Promise<SpeechOutcome>;
   /** Removes or stops the speech with this key. */
@@ -35,4 +35,23 @@ export interface SpeechQueue {
   cancelRecognition: () => void;
   /** Zero while speech is playing or waiting, or the microphone is open. */
   getSilenceDurationMs: () => number;
+}
+
+export interface SpeechSequence {
+  texts: string[];
+  /** `cancelSpeech(key)` stops the whole sequence. */
+  key: string;
+}
+
+export interface SpeechQueue extends SpeechScheduler {
+  /**
+   * Enqueues again after each miss, until the request is spoken, its `text`
+   * returns null, its `key` is cancelled or reused, or `timeoutMs` has passed.
+   */
+  enqueueUntilSpoken: (
+    request: SpeechRequest,
+    timeoutMs?: number
+  ) => Promise<SpeechOutcome>;
+  /** Speaks one item at a time. Resolves 'spoken' after the last item. */
+  enqueueSequence: (sequence: SpeechSequence) => Promise<SpeechOutcome>;
 }
