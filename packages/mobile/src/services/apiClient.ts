@@ -1,6 +1,7 @@
 // Sends a backend request, validates the response and classifies failures.
 import { errorBodySchema } from '@noonward/shared';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { createEmitter, type Subscribe } from '../devices/emitter';
 import type { Connectivity } from '../devices/system';
 import { ApiError } from './apiError';
 import type { ApiRequest, ApiResponse, Transport } from './transport';
@@ -9,12 +10,20 @@ const OFFLINE_MESSAGE = 'No connection.';
 const UNAVAILABLE_MESSAGE =
   'The server is not responding. Try again in a moment.';
 
+/** The body of a 204. A captive portal's 200 page must not pass for one. */
+export const noContentSchema = z
+  .literal('')
+  .nullish()
+  .transform((): void => {});
+
 export interface ApiClient {
   /** Rejects with an ApiError. */
   callApi: <Body>(
     request: ApiRequest,
     responseSchema: z.ZodType<Body>
   ) => Promise<Body>;
+  /** Emits the server's time after each successful request with a token. */
+  watchServerTimeMs: Subscribe<number>;
 }
 
 interface ApiClientDependencies {
@@ -37,6 +46,8 @@ export function createApiClient({
   connectivity,
   onTokenRejected,
 }: ApiClientDependencies): ApiClient {
+  const serverTimes = createEmitter<number>();
+
   async function sendRequest(request: ApiRequest): Promise<ApiResponse> {
     if (!connectivity.isOnline())
       throw new ApiError('offline', OFFLINE_MESSAGE);
@@ -50,6 +61,7 @@ export function createApiClient({
   }
 
   return {
+    watchServerTimeMs: serverTimes.subscribe,
     callApi: async (request, responseSchema) => {
       const response = await sendRequest(request);
       if (response.status >= 300) {
@@ -62,6 +74,9 @@ export function createApiClient({
       const result = responseSchema.safeParse(response.body);
       if (!result.success)
         throw new ApiError('unavailable', UNAVAILABLE_MESSAGE, response.status);
+      // A public response can come from a cache, with an old Date header.
+      if (request.token && response.serverTimeMs)
+        serverTimes.emit(response.serverTimeMs);
       return result.data;
     },
   };

@@ -9,7 +9,7 @@ export function createHttpTransport(baseURL: string): Transport {
   return {
     sendRequest: async ({ method, path, body, token, responseType }) => {
       const isDownload = responseType === 'bytes';
-      const { status, data } = await client.request<unknown>({
+      const { status, data, headers } = await client.request<unknown>({
         method,
         url: path,
         data: body,
@@ -21,6 +21,7 @@ export function createHttpTransport(baseURL: string): Transport {
       return {
         status,
         body: isDownload ? new Uint8Array(data as ArrayBuffer) : data,
+        serverTimeMs: Date.parse(String(headers.date)) || undefined,
       };
     },
   };

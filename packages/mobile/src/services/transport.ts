@@ -11,6 +11,8 @@ export interface ApiRequest {
 export interface ApiResponse {
   status: number;
   body: unknown;
+  /** The time in the Date header, if there is one. */
+  serverTimeMs?: number;
 }
 
 export const REQUEST_TIMEOUT_MS = 8000;

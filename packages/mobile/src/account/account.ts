@@ -1,0 +1,87 @@
+// Assembles the account feature, and publishes its data to the stores.
+import type { Settings } from '@noonward/shared';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Devices } from '../devices';
+import { createAuthService } from '../services/auth';
+import type { SpeechQueue } from '../speech/types';
+import { deriveAccountView } from './accountView';
+import { createAccountAnnouncer } from './announcer';
+import { createAuthActions } from './authActions';
+import {
+  captureCurrentPlace,
+  type CurrentPlaceDependencies,
+} from './currentPlace';
+import {
+  createLocalStore,
+  STORAGE_RETRY_DELAY_MS,
+  type LocalState,
+} from './localStore';
+import { createPlacesRepository } from './placesRepository';
+import { createSyncController, type SyncDependencies } from './syncController';
+import type { AccountSession, PlacesRepository } from './types';
+
+type AccountDependencies = SyncDependencies &
+  CurrentPlaceDependencies & {
+    devices: Pick<Devices, 'keychain' | 'storage'>;
+    speech: SpeechQueue;
+    onSettingsReceived: (settings: Settings) => void;
+  };
+
+export function createAccount(dependencies: AccountDependencies): {
+  account: AccountSession;
+  places: PlacesRepository;
+} {
+  const { devices, stores, api, speech, onSettingsReceived } = dependencies;
+  const announcer = createAccountAnnouncer(speech);
+  const local = createLocalStore(devices, publishState);
+  const sync = createSyncController(dependencies, local, announcer);
+
+  function publishState(state: LocalState): void {
+    sync.setToken(state.token);
+    const { account, places } = deriveAccountView(state);
+    stores.places.setState(places);
+    if (!shallow(account, stores.account.getState()))
+      stores.account.setState(account);
+    const settings = account.profile?.settings;
+    if (settings && !shallow(settings, stores.settings.getState().settings)) {
+      onSettingsReceived(settings);
+    }
+  }
+
+  async function restoreState(): Promise<void> {
+    try {
+      await local.loadState();
+    } catch {
+      // Meanwhile the app works as it does for a guest.
+      devices.clock.startTimeout(
+        () => void restoreState(),
+        STORAGE_RETRY_DELAY_MS
+      );
+    }
+  }
+
+  return {
+    account: {
+      ...createAuthActions({
+        auth: createAuthService(api),
+        local,
+        announcer,
+        stores,
+        onSettingsReceived,
+      }),
+      restoreState,
+      getToken: () => local.getState().token ?? undefined,
+      handleRejectedToken: sync.handleRejectedToken,
+      refreshProfile: sync.refreshSnapshot,
+      syncSettings: changes =>
+        sync.enqueueWrite({ type: 'updateSettings', changes }),
+    },
+    places: createPlacesRepository({
+      devices,
+      stores,
+      local,
+      enqueueWrite: sync.enqueueWrite,
+      getCurrentPlace: () => captureCurrentPlace(dependencies, announcer),
+    }),
+  };
+}
