@@ -2,6 +2,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { createInterface, type Interface } from 'node:readline';
 import { TEST_ENVIRONMENT } from './testServer';
 
 const SERVER_PATH = path.join(import.meta.dirname, '../../src/server.ts');
@@ -9,7 +10,19 @@ const SERVER_PATH = path.join(import.meta.dirname, '../../src/server.ts');
 export interface ServerProcess {
   url: string;
   child: ChildProcess;
+  /** Emits 'line' for each line of the server's log. */
+  log: Interface;
   stop: () => Promise<void>;
+}
+
+function readServerUrl(log: Interface): Promise<string> {
+  return new Promise((resolve, reject) => {
+    log.on('line', line => {
+      const url = /listening on (\S+)/.exec(line)?.[1];
+      if (url) resolve(url);
+    });
+    log.on('close', () => reject(new Error('The server exited at startup.')));
+  });
 }
 
 export async function startServerProcess(
@@ -25,19 +38,15 @@ export async function startServerProcess(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
-  const [firstOutput] = await Promise.race([
-    once(child.stdout, 'data'),
-    exited,
-  ]);
-  const url = /http:\/\/\S+/.exec(String(firstOutput))?.[0];
-  if (!url) throw new Error(`The server did not print its URL: ${firstOutput}`);
+  const closed = once(child, 'close');
+  const log = createInterface(child.stdout);
   return {
-    url,
+    url: await readServerUrl(log),
     child,
+    log,
     stop: async () => {
       child.kill();
-      await exited;
+      await closed;
     },
   };
 }

@@ -8,6 +8,7 @@ export const TEST_ENVIRONMENT = {
   MAIL_FROM: 'Noonward <no-reply@noonward.test>',
   WEARABLE_SECRET: 'test-factory-key',
   REQUESTS_PER_MINUTE: '1000000',
+  DATABASE_TIMEOUT_MS: '30000',
   LOG_LEVEL: 'silent',
 };
 
