@@ -1,43 +1,64 @@
 // Builds the Express application: middleware, routers and the error handler.
-import express, { type Express } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
+import type { Logger } from 'pino';
 import type { ServerConfig } from './config/env';
-import { handleError } from './middleware/errorHandler';
+import { createErrorHandler } from './middleware/errorHandler';
+import { createJsonParser } from './middleware/jsonBody';
+import { createRequestLimit } from './middleware/requestLimit';
+import { createRequestLog } from './middleware/requestLog';
+import { buildAccountRouter } from './routes/account';
+import { buildAuthRouter } from './routes/auth';
+import { buildDiagnosticsRouter } from './routes/diagnostics';
+import { buildFirmwareRouter } from './routes/firmware';
 import { buildHealthRouter } from './routes/health';
+import { buildHistoryRouter } from './routes/history';
+import { buildPlacesRouter } from './routes/places';
+import { buildProfileRouter } from './routes/profile';
+import { buildWearablesRouter } from './routes/wearables';
 import type { Services } from './services';
-import { HttpError } from './services/httpError';
+import { createRefusal } from './services/httpError';
 
-export function buildApi(config: ServerConfig, services: Services): Express {
+function buildRouters(services: Services): Record<string, Router> {
+  return {
+    '/health': buildHealthRouter(services),
+    '/auth': buildAuthRouter(services),
+    '/account': buildAccountRouter(services),
+    '/profile': buildProfileRouter(services),
+    '/places': buildPlacesRouter(services),
+    '/history': buildHistoryRouter(services),
+    '/wearables': buildWearablesRouter(services),
+    '/firmware': buildFirmwareRouter(services),
+    '/diagnostics': buildDiagnosticsRouter(services),
+  };
+}
+
+export function buildApi(
+  config: ServerConfig,
+  services: Services,
+  logger: Logger
+): Express {
+  const routers = buildRouters(services);
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
-  app.use(pinoHttp({ level: config.LOG_LEVEL, redact: ['req'] }));
+  app.use(createRequestLog(logger, Object.keys(routers)));
   app.use(helmet());
-  app.use(
-    rateLimit({
-      limit: config.REQUESTS_PER_MINUTE,
-      handler: (_request, _response, next) =>
-        next(
-          new HttpError(
-            429,
-            'rate_limited',
-            'Too many requests. Wait a minute, then try again.'
-          )
-        ),
-    })
-  );
-  app.use(express.json({ limit: '16kb' }));
 
-  app.use('/health', buildHealthRouter(services));
-
-  app.use(() => {
-    throw new HttpError(
-      404,
-      'not_found',
-      'The server does not know that request.'
-    );
+  // A phone's HTTP cache would keep an account's places after sign-out.
+  app.disable('etag');
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
   });
-  app.use(handleError);
+
+  app.use(createRequestLimit(config.REQUESTS_PER_MINUTE));
+  app.use(createJsonParser());
+  for (const [mountPath, router] of Object.entries(routers)) {
+    app.use(mountPath, router);
+  }
+  app.use(() => {
+    throw createRefusal('not_found');
+  });
+  app.use(createErrorHandler(logger));
   return app;
 }

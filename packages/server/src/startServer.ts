@@ -1,32 +1,43 @@
 // Migrates the database and listens. The production and dev entry points both call this.
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { buildApi } from './app';
 import type { ServerConfig } from './config/env';
+import { startHttpServer, type RunningServer } from './httpServer';
+import { startJobs } from './jobs';
 import { buildServices } from './services';
-import { closeDatabase, connectDatabase } from './services/db/connection';
+import {
+  closeDatabase,
+  connectDatabase,
+  openDatabase,
+} from './services/db/connection';
 import { migrateDatabase } from './services/db/migrate';
+import { createLogger } from './services/logger';
 
-export interface RunningServer {
-  url: string;
-  stop: () => Promise<void>;
+// On its own pool, because a migration can take longer than a request may.
+async function runMigrations(databaseUrl: string): Promise<void> {
+  const database = await connectDatabase(databaseUrl);
+  try {
+    await migrateDatabase(database);
+  } finally {
+    await closeDatabase(database);
+  }
 }
 
 export async function startServer(
   config: ServerConfig
 ): Promise<RunningServer> {
-  const database = await connectDatabase(config.DATABASE_URL);
-  await migrateDatabase(database);
-  const server = buildApi(config, buildServices(database)).listen(
-    config.PORT,
-    config.HOST
+  await runMigrations(config.DATABASE_URL);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = openDatabase(
+    config.DATABASE_URL,
+    config.DATABASE_TIMEOUT_MS
   );
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const api = buildApi(config, buildServices(config, database), logger);
+  const httpServer = await startHttpServer(api, config.HOST, config.PORT);
+  const stopJobs = startJobs(config, database.kysely, logger);
   return {
-    url: `http://${config.HOST}:${port}`,
+    url: httpServer.url,
     stop: async () => {
-      await once(server.close(), 'close');
+      await Promise.all([httpServer.stop(), stopJobs()]);
       await closeDatabase(database);
     },
   };

@@ -19,15 +19,51 @@ const databaseUrlSchema = createUrlSchema(
   'postgresql://user:password@host/database'
 );
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+// A /0 range would let any client choose the address that it is limited by.
+function isProxyAddress(address: string): boolean {
+  return (
+    proxyAddressSchema.safeParse(address).success && !address.endsWith('/0')
+  );
+}
+
+// The forms of Express's "trust proxy" setting: off, a hop count, or addresses.
+function parseTrustProxy(text: string): number | string[] {
+  if (text === 'false') return 0;
+  if (/^\d+$/.test(text)) return Number(text);
+  return text.split(',').map(address => address.trim());
+}
+
+const trustProxySchema = z
+  .string()
+  .default('loopback')
+  .transform(parseTrustProxy)
+  .refine(
+    proxies => typeof proxies === 'number' || proxies.every(isProxyAddress),
+    'must be false, a hop count, or a comma-separated list of addresses, subnets and loopback'
+  );
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
 const serverConfigSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
+  // Below the app's 8 s timeout, so that the app receives the 503.
+  DATABASE_TIMEOUT_MS: positiveIntegerSchema.max(600_000).default(5000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtp://user:password@host:587'),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   WEARABLE_SECRET: z.string(),
-  TRUST_PROXY: z.string().default('loopback'),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  WARRANTY_MONTHS: positiveIntegerSchema.max(1200).default(24),
+  TRUST_PROXY: trustProxySchema,
+  REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

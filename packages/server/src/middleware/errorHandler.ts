@@ -1,34 +1,27 @@
 // Converts every thrown error to the API's error body.
 import type { ErrorBody } from '@noonward/shared';
-import type { NextFunction, Request, Response } from 'express';
-import { ZodError } from 'zod';
-import { HttpError } from '../services/httpError';
+import type { ErrorRequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+import { isDatabaseOutage } from '../services/db/outage';
+import { createRefusal, HttpError } from '../services/httpError';
 
-function convertError(error: unknown): HttpError | null {
+function convertError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
-  if (error instanceof ZodError) {
-    return new HttpError(400, 'bad_request', error.issues[0].message);
-  }
-  return null;
+  // The router throws this for an invalid percent escape in a path parameter.
+  if (error instanceof URIError) return createRefusal('bad_request');
+  return createRefusal(isDatabaseOutage(error) ? 'unavailable' : 'internal');
 }
 
-export function handleError(
-  error: unknown,
-  request: Request,
-  response: Response<ErrorBody>,
-  next: NextFunction
-): void {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const httpError = convertError(error);
-  if (!httpError)
-    request.log.error({ errorName: (error as Error).name }, 'Unhandled error');
-  const { status, code, message } = httpError ?? {
-    status: 500,
-    code: 'internal',
-    message: 'The server had a problem. Please try again.',
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response: Response<ErrorBody>, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const { status, code, message, retryAfterS } = convertError(error);
+    if (status >= 500) logger.error({ error, status }, 'Request failed');
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    if (retryAfterS) response.set('Retry-After', String(retryAfterS));
+    response.status(status).json({ error: { code, message } });
   };
-  response.status(status).json({ error: { code, message } });
 }

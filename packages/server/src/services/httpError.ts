@@ -1,16 +1,30 @@
 // The error that a service throws to refuse a request. The error handler
 // converts it to the API's error body.
-export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 503;
+import { REFUSALS, type RefusalCode } from '@noonward/shared';
+
+export type ErrorStatus = (typeof REFUSALS)[RefusalCode]['status'];
 
 export class HttpError extends Error {
   readonly status: ErrorStatus;
   readonly code: string;
+  readonly retryAfterS: number | undefined;
 
   /** The app speaks `message` to the user unchanged. */
-  constructor(status: ErrorStatus, code: string, message: string) {
+  constructor(
+    status: ErrorStatus,
+    code: string,
+    message: string,
+    retryAfterS?: number
+  ) {
     super(message);
     this.name = 'HttpError';
     this.status = status;
     this.code = code;
+    this.retryAfterS = retryAfterS;
   }
+}
+
+export function createRefusal(code: RefusalCode): HttpError {
+  const { status, message } = REFUSALS[code];
+  return new HttpError(status, code, message);
 }

@@ -1,6 +1,6 @@
 // Opens the PostgreSQL connection pool.
 import { userInfo } from 'node:os';
-import { Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
 
@@ -16,19 +16,41 @@ export interface Database {
   kysely: Kysely<Tables>;
 }
 
-export function openDatabase(databaseUrl: string): Database {
+// pg's query_timeout would return a hung connection to the pool. Ending the
+// connection rejects its query and makes the pool replace it.
+function limitCheckoutDuration(pool: pg.Pool, timeoutMs: number): void {
+  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', client => {
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), timeoutMs)
+    );
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
+
+/** `timeoutMs` bounds the wait for a connection, and then its use. */
+export function openDatabase(
+  databaseUrl: string,
+  timeoutMs?: number
+): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs ?? CONNECTION_TIMEOUT_MS,
+    // PostgreSQL enforces these two, so an unreachable process loses its locks.
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
   });
+  if (timeoutMs) limitCheckoutDuration(pool, timeoutMs);
   // A lost connection also rejects its pending query, which reports it. Without
   // these listeners the duplicate 'error' event would crash the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return {
-    pool,
-    kysely: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
-  };
+  const kysely = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { pool, kysely };
 }
 
 export async function closeDatabase({ pool }: Database): Promise<void> {
