@@ -4,11 +4,13 @@ import type { Subscribe, Unsubscribe } from './emitter';
 
 export type RadioState = 'on' | 'off' | 'unauthorized' | 'unsupported';
 
+/** 'lowPower' connects more slowly, and can stay pending for days. */
+export type ConnectionMode = 'fast' | 'lowPower';
+
 export interface Advertisement {
   /** Assigned by this phone; another phone sees a different id. */
   deviceId: string;
   name: string | null;
-  rssiDbm: number | null;
 }
 
 export interface Characteristic {
@@ -16,19 +18,23 @@ export interface Characteristic {
   uuid: string;
 }
 
+type WriteCharacteristic = (
+  characteristic: Characteristic,
+  value: Uint8Array
+) => Promise<void>;
+
 export interface WearableConnection {
   maxWriteByteCount: number;
+  /** Reading an encrypted characteristic makes the OS bond first. */
   readValue: (characteristic: Characteristic) => Promise<Uint8Array>;
-  writeValue: (
-    characteristic: Characteristic,
-    value: Uint8Array
-  ) => Promise<void>;
+  writeValue: WriteCharacteristic;
+  writeWithoutResponse: WriteCharacteristic;
   watchValue: (
     characteristic: Characteristic,
     listener: (value: Uint8Array) => void
   ) => Unsubscribe;
-  watchDisconnect: Subscribe<void>;
-  disconnect: () => Promise<void>;
+  /** Emits when the link drops or a `watchValue` subscription fails. */
+  watchFailure: Subscribe<void>;
 }
 
 export interface WearableLink {
@@ -37,7 +43,13 @@ export interface WearableLink {
   scanForDevices: (
     serviceUuid: string,
     onFound: (advertisement: Advertisement) => void,
-    onError: (error: Error) => void
+    onError: () => void
   ) => Unsubscribe;
-  connectToDevice: (deviceId: string) => Promise<WearableConnection>;
+  /** Can stay pending for as long as the device is out of range. */
+  connectToDevice: (
+    deviceId: string,
+    mode: ConnectionMode
+  ) => Promise<WearableConnection>;
+  /** Closes the connection, or cancels a pending `connectToDevice`. */
+  disconnectFromDevice: (deviceId: string) => void;
 }

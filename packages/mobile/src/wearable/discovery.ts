@@ -1,0 +1,133 @@
+// Scans for wearables and pairs with the chosen one.
+import type { Devices } from '../devices';
+import type { Advertisement } from '../devices/wearableLink';
+import type { PermissionsManager } from '../permissions/permissionsManager';
+import type { SpeechQueue } from '../speech/types';
+import type { Stores } from '../stores';
+import type { Discovery } from '../stores/wearable';
+import { getBluetoothStatus } from './link/bluetooth';
+import type { LinkSupervisor } from './link/supervisor';
+import { NOONWARD_SERVICE_UUID } from './protocol/characteristics';
+import { watchDerivedValue } from './watchDerivedValue';
+import {
+  DISCOVERY_FAILURES,
+  getAdvertisedName,
+  SPEECH_TIMEOUT_MS,
+} from './wording';
+
+const SCAN_DURATION_MS = 8000;
+const PAIRING_TIMEOUT_MS = 60_000;
+
+export interface WearableDiscovery {
+  /** Asks for the Bluetooth permission first, if it is undecided. */
+  startScan: () => Promise<void>;
+  pairDevice: (deviceId: string) => void;
+}
+
+interface DiscoveryDependencies {
+  devices: Pick<Devices, 'clock' | 'wearableLink'>;
+  stores: Pick<Stores, 'system' | 'wearable'>;
+  permissions: Pick<PermissionsManager, 'ensurePermission'>;
+  speech: SpeechQueue;
+  supervisor: LinkSupervisor;
+  monitorRadio: () => Promise<void>;
+}
+
+export function createDiscovery({
+  devices,
+  stores,
+  permissions,
+  speech,
+  supervisor,
+  monitorRadio,
+}: DiscoveryDependencies): WearableDiscovery {
+  const { clock, wearableLink } = devices;
+  let scanCleanups: (() => void)[] = [];
+
+  function getDiscovery(): Discovery {
+    return stores.wearable.getState().discovery;
+  }
+
+  function updateDiscovery(changes: Partial<Discovery>): void {
+    stores.wearable.setState({ discovery: { ...getDiscovery(), ...changes } });
+  }
+
+  function speakResult(text: string): void {
+    void speech.enqueueUntilSpoken(
+      { text, priority: 'requested', key: 'wearableDiscovery' },
+      SPEECH_TIMEOUT_MS
+    );
+  }
+
+  function stopScan(): void {
+    scanCleanups.forEach(cleanUp => cleanUp());
+    scanCleanups = [];
+  }
+
+  function reportFailure(status: keyof typeof DISCOVERY_FAILURES): void {
+    stopScan();
+    updateDiscovery({ status });
+    speakResult(DISCOVERY_FAILURES[status]);
+  }
+
+  function addAdvertisement(found: Advertisement): void {
+    const { advertisements } = getDiscovery();
+    if (advertisements.some(({ deviceId }) => deviceId === found.deviceId))
+      return;
+    updateDiscovery({ advertisements: [...advertisements, found] });
+    speakResult(`Found ${getAdvertisedName(found)}.`);
+  }
+
+  function finishScan(): void {
+    if (getDiscovery().advertisements.length === 0)
+      return reportFailure('nothingFound');
+    stopScan();
+    updateDiscovery({ status: 'idle' });
+  }
+
+  async function startScan(): Promise<void> {
+    if (!(await permissions.ensurePermission('bluetooth'))) return;
+    await monitorRadio();
+    if (
+      getBluetoothStatus(stores) !== 'on' ||
+      getDiscovery().status === 'pairing'
+    )
+      return;
+    stopScan();
+    updateDiscovery({ status: 'scanning', advertisements: [] });
+    scanCleanups = [
+      clock.startTimeout(finishScan, SCAN_DURATION_MS),
+      wearableLink.scanForDevices(NOONWARD_SERVICE_UUID, addAdvertisement, () =>
+        reportFailure('scanFailed')
+      ),
+    ];
+  }
+
+  function pairDevice(deviceId: string): void {
+    if (
+      stores.wearable.getState().pairing ||
+      getDiscovery().status === 'pairing'
+    )
+      return;
+    stopScan();
+    updateDiscovery({ status: 'pairing' });
+    supervisor.connectToDevice(deviceId);
+    const cancelTimeout = clock.startTimeout(
+      supervisor.disconnectFromDevice,
+      PAIRING_TIMEOUT_MS
+    );
+    const unsubscribe = watchDerivedValue(
+      [stores.wearable],
+      () => stores.wearable.getState().connection,
+      connection => {
+        unsubscribe();
+        cancelTimeout();
+        if (connection === 'connected')
+          updateDiscovery({ status: 'idle', advertisements: [] });
+        else reportFailure('pairingFailed');
+      }
+    );
+  }
+
+  return { startScan, pairDevice };
+}

@@ -1,0 +1,153 @@
+// Checks for new firmware, downloads it, and reports the install's progress.
+import {
+  compareFirmwareVersions,
+  type FirmwareRelease,
+} from '@noonward/shared';
+import type { Devices } from '../../devices';
+import type { ApiClient } from '../../services/apiClient';
+import { ApiError } from '../../services/apiError';
+import { createFirmwareService } from '../../services/firmware';
+import type { SpeechQueue } from '../../speech/types';
+import type { Stores } from '../../stores';
+import type { FirmwareUpdate } from '../../stores/wearable';
+import { watchConnected } from '../link/connectionState';
+import type { LinkSupervisor } from '../link/supervisor';
+import { SPEECH_TIMEOUT_MS } from '../wording';
+import { getUpdateBlocker } from './blockers';
+import { verifyImage } from './image';
+import { confirmRunningImage } from './imageCommands';
+import { installImage } from './installer';
+import {
+  describeUpdateChange,
+  UPDATE_FAILURES,
+  UPDATE_REFUSALS,
+} from './updateWording';
+
+const SPEECH_KEY = 'firmwareUpdate';
+
+export interface FirmwareUpdater {
+  /** Does nothing while a check or an install is running. */
+  checkForUpdate: () => void;
+  /** Installs the release that the last check found. */
+  installUpdate: () => void;
+  cancelUpdate: () => void;
+}
+
+interface UpdaterDependencies {
+  devices: Pick<Devices, 'clock'>;
+  stores: Pick<Stores, 'guidance' | 'wearable'>;
+  api: ApiClient;
+  speech: SpeechQueue;
+  supervisor: Pick<LinkSupervisor, 'getSession'>;
+}
+
+/** Resolves the state that the task ends in. */
+type UpdateTask = (isCancelled: () => boolean) => Promise<FirmwareUpdate>;
+
+export function createFirmwareUpdater({
+  devices,
+  stores,
+  api,
+  speech,
+  supervisor,
+}: UpdaterDependencies): FirmwareUpdater {
+  const service = createFirmwareService(api);
+  let runningTask: UpdateTask | null = null;
+
+  function publishUpdate(firmwareUpdate: FirmwareUpdate): void {
+    const text = describeUpdateChange(
+      firmwareUpdate,
+      stores.wearable.getState().firmwareUpdate
+    );
+    stores.wearable.setState({ firmwareUpdate });
+    if (text)
+      void speech.enqueueUntilSpoken(
+        { text, priority: 'requested', key: SPEECH_KEY },
+        SPEECH_TIMEOUT_MS
+      );
+  }
+
+  async function runTask(task: UpdateTask): Promise<void> {
+    if (runningTask) return;
+    const blocker = getUpdateBlocker(stores);
+    if (blocker)
+      return publishUpdate({
+        status: 'failed',
+        message: UPDATE_REFUSALS[blocker],
+      });
+
+    runningTask = task;
+    const result = await task(() => runningTask !== task).catch(
+      (error: unknown): FirmwareUpdate => ({
+        status: 'failed',
+        message:
+          error instanceof ApiError
+            ? error.message
+            : UPDATE_FAILURES.interrupted,
+      })
+    );
+    if (runningTask !== task) return;
+    runningTask = null;
+    publishUpdate(result);
+  }
+
+  async function findUpdate(): Promise<FirmwareUpdate> {
+    publishUpdate({ status: 'checking' });
+    const release = await service.fetchLatestRelease();
+    const { pairing } = stores.wearable.getState();
+    return release &&
+      pairing &&
+      compareFirmwareVersions(release.version, pairing.identity.firmware) > 0
+      ? { status: 'available', release }
+      : { status: 'upToDate' };
+  }
+
+  async function installRelease(
+    release: FirmwareRelease,
+    isCancelled: () => boolean
+  ): Promise<FirmwareUpdate> {
+    publishUpdate({ status: 'downloading' });
+    const image = verifyImage(
+      await service.downloadImage(release.version),
+      release
+    );
+    if (!image) return { status: 'failed', message: UPDATE_FAILURES.damaged };
+
+    const outcome = await installImage({
+      devices,
+      stores,
+      image,
+      isCancelled,
+      getSession: supervisor.getSession,
+      onProgress: update => {
+        if (!isCancelled()) publishUpdate(update);
+      },
+    });
+    if (outcome === 'installed')
+      return { status: 'installed', version: image.version };
+    if (outcome === 'cancelled') return { status: 'idle' };
+    return { status: 'failed', message: UPDATE_FAILURES[outcome] };
+  }
+
+  // The app may have been killed between the restart and the confirmation.
+  watchConnected(stores.wearable, () => {
+    const session = supervisor.getSession();
+    // On failure the next connection tries again, or the bootloader reverts.
+    if (session && !runningTask)
+      confirmRunningImage(session.smp).catch(() => {});
+  });
+
+  return {
+    checkForUpdate: () => void runTask(() => findUpdate()),
+    installUpdate: () => {
+      const update = stores.wearable.getState().firmwareUpdate;
+      if (update.status !== 'available') return;
+      void runTask(isCancelled => installRelease(update.release, isCancelled));
+    },
+    cancelUpdate: () => {
+      runningTask = null;
+      speech.cancelSpeech(SPEECH_KEY);
+      publishUpdate({ status: 'idle' });
+    },
+  };
+}

@@ -1,0 +1,42 @@
+// Whether the phone's Bluetooth can be used.
+import type { PermissionStatus } from '../../devices/system';
+import type { RadioState, WearableLink } from '../../devices/wearableLink';
+import type { Stores } from '../../stores';
+
+export type BluetoothStatus = RadioState | 'unknown';
+
+export function combineBluetoothStatus(
+  permission: PermissionStatus,
+  radioState: RadioState | null
+): BluetoothStatus {
+  return permission === 'denied' ? 'unauthorized' : (radioState ?? 'unknown');
+}
+
+export function getBluetoothStatus(
+  stores: Pick<Stores, 'system' | 'wearable'>
+): BluetoothStatus {
+  return combineBluetoothStatus(
+    stores.system.getState().permissions.bluetooth,
+    stores.wearable.getState().radioState
+  );
+}
+
+/**
+ * Returns a function that starts watching the radio and resolves once its state
+ * is known. Watching prompts on iOS, so it waits until a wearable is wanted.
+ */
+export function createRadioMonitor(
+  wearableLink: WearableLink,
+  store: Stores['wearable']
+): () => Promise<void> {
+  let firstState: Promise<void> | undefined;
+  return () => {
+    firstState ??= new Promise(resolve => {
+      wearableLink.watchRadioState(radioState => {
+        store.setState({ radioState });
+        resolve();
+      });
+    });
+    return firstState;
+  };
+}
