@@ -18,7 +18,13 @@ const TIMER_GLOBALS = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/android', '**/ios', '**/out', '**/test-results']),
+  globalIgnores([
+    '**/android',
+    '**/ios',
+    '**/out',
+    '**/vendor',
+    '**/test-results',
+  ]),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
@@ -26,7 +32,10 @@ export default defineConfig(
     rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' },
   },
   {
-    files: ['packages/*/{src,dev}/**/*.{ts,tsx}', 'packages/mobile/App.tsx'],
+    files: [
+      'packages/*/{src,dev,scripts}/**/*.{ts,tsx}',
+      'packages/mobile/App.tsx',
+    ],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: {

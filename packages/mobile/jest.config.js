@@ -1,9 +1,12 @@
 const ES_MODULE_PACKAGES = [
   '@?react-native',
+  '@bacons',
   '@react-navigation',
   '@rnmapbox',
   'cborg',
   'cheap-ruler',
+  'flatbush',
+  'flatqueue',
   'lucide-react-native',
   'uuid',
 ];

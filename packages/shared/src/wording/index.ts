@@ -1,3 +1,4 @@
+export * from './dates';
 export * from './directions';
 export * from './quantities';
 export * from './steps';
