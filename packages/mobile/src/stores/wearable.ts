@@ -45,7 +45,8 @@ export interface Discovery {
 export type UpdateBlocker = 'guidance' | 'disconnected' | 'battery';
 
 export type FirmwareUpdate =
-  | { status: 'idle' | 'checking' | 'upToDate' | 'downloading' | 'restarting' }
+  | { status: 'idle' | 'checking' | 'upToDate' | 'cancelled' }
+  | { status: 'downloading' | 'restarting' }
   | { status: 'available'; release: FirmwareRelease }
   | { status: 'uploading'; percent: number }
   | { status: 'paused'; percent: number; blocker: UpdateBlocker }

@@ -5,11 +5,12 @@ import type { PermissionsManager } from '../permissions/permissionsManager';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
 import type { Discovery } from '../stores/wearable';
-import { getBluetoothStatus } from './link/bluetooth';
+import { getBluetoothState } from './link/bluetooth';
 import type { LinkSupervisor } from './link/supervisor';
 import { NOONWARD_SERVICE_UUID } from './protocol/characteristics';
 import { watchDerivedValue } from './watchDerivedValue';
 import {
+  BLUETOOTH_PROBLEMS,
   DISCOVERY_FAILURES,
   getAdvertisedName,
   SPEECH_TIMEOUT_MS,
@@ -86,13 +87,11 @@ export function createDiscovery({
   }
 
   async function startScan(): Promise<void> {
-    if (!(await permissions.ensurePermission('bluetooth'))) return;
-    await monitorRadio();
-    if (
-      getBluetoothStatus(stores) !== 'on' ||
-      getDiscovery().status === 'pairing'
-    )
-      return;
+    if (await permissions.ensurePermission('bluetooth')) await monitorRadio();
+    const bluetoothState = getBluetoothState(stores) ?? 'unauthorized';
+    if (bluetoothState !== 'on')
+      return speakResult(BLUETOOTH_PROBLEMS[bluetoothState]);
+    if (getDiscovery().status === 'pairing') return;
     stopScan();
     updateDiscovery({ status: 'scanning', advertisements: [] });
     scanCleanups = [

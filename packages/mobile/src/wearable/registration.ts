@@ -41,6 +41,16 @@ export function findRegistration(
   );
 }
 
+/** Null for a guest, an expired session, or a phone that is offline. */
+export function getReachableUid(
+  stores: Pick<Stores, 'account' | 'system'>
+): string | null {
+  const { status, profile } = stores.account.getState();
+  const isReachable =
+    status === 'signedIn' && stores.system.getState().isOnline;
+  return isReachable && profile ? profile.uid : null;
+}
+
 function getErrorCode(error: unknown): string {
   return (error instanceof ApiError && error.code) || '';
 }
@@ -57,14 +67,6 @@ export function startRegistrationSync({
   let syncQueue = Promise.resolve();
   let cancelRetry: CancelTimer | undefined;
   let syncedPairing: Pairing | null = null;
-
-  /** Null for a guest, an expired session, or a phone that is offline. */
-  function getReachableUid(): string | null {
-    const { status, profile } = stores.account.getState();
-    const isReachable =
-      status === 'signedIn' && stores.system.getState().isOnline;
-    return isReachable && profile ? profile.uid : null;
-  }
 
   function getStatusOf(
     key: RegistrationKey
@@ -155,7 +157,7 @@ export function startRegistrationSync({
 
   async function syncAccount(): Promise<void> {
     cancelRetry?.();
-    const uid = getReachableUid();
+    const uid = getReachableUid(stores);
     const token = getToken();
     if (!uid || !token) return;
     await unlinkUnpaired(token, uid);
@@ -167,7 +169,7 @@ export function startRegistrationSync({
       await registerPairing(token, key, pairing);
     if (getStatusOf(key) === 'registered')
       await reportPairing(token, key, pairing);
-    if (uid === getReachableUid()) syncedPairing = pairing;
+    if (uid === getReachableUid(stores)) syncedPairing = pairing;
   }
 
   function requestSync(): void {
@@ -176,10 +178,14 @@ export function startRegistrationSync({
     });
   }
 
-  watchDerivedValue([stores.account, stores.system], getReachableUid, () => {
-    syncedPairing = null;
-    requestSync();
-  });
+  watchDerivedValue(
+    [stores.account, stores.system],
+    () => getReachableUid(stores),
+    () => {
+      syncedPairing = null;
+      requestSync();
+    }
+  );
   // Every connection and every change of settings replaces the pairing.
   watchDerivedValue(
     [stores.wearable],

@@ -10,6 +10,7 @@ import type { PositionTracker } from '../position/types';
 import type { BackgroundExecution } from '../services/backgroundExecution';
 import type { Stores } from '../stores';
 import { startBatteryAnnouncer } from './alerts/batteryAnnouncer';
+import { startHeadsetAnnouncer } from './alerts/headsetAnnouncer';
 import { createObjectAlerts } from './alerts/objectAlerts';
 import { startStatusAnnouncer } from './alerts/statusAnnouncer';
 import { createDiscovery, type WearableDiscovery } from './discovery';
@@ -96,6 +97,7 @@ export function createWearableController(
   startBackgroundLease(dependencies);
   startStatusAnnouncer(dependencies);
   startBatteryAnnouncer(dependencies);
+  startHeadsetAnnouncer(dependencies);
   startRegistrationSync(dependencies);
 
   watchConnected(store, isConnected => {
@@ -117,10 +119,7 @@ export function createWearableController(
       await readStoredState();
       if (store.getState().pairing) void monitorRadio();
     },
-    unpairDevice: () => {
-      updater.cancelUpdate();
-      store.setState({ pairing: null });
-    },
+    unpairDevice: () => store.setState({ pairing: null }),
     updateSettings: changes => {
       const { pairing } = store.getState();
       if (!pairing) return;

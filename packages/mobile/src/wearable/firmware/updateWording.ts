@@ -58,6 +58,8 @@ export function describeUpdateChange(
       return UPDATE_PAUSES[update.blocker];
     case 'installed':
       return `Firmware updated to ${update.version}.`;
+    case 'cancelled':
+      return 'Update cancelled.';
     case 'failed':
       return update.message;
     default:

@@ -44,6 +44,10 @@ interface UpdaterDependencies {
 /** Resolves the state that the task ends in. */
 type UpdateTask = (isCancelled: () => boolean) => Promise<FirmwareUpdate>;
 
+export function isInstalling({ status }: FirmwareUpdate): boolean {
+  return ['downloading', 'uploading', 'paused', 'restarting'].includes(status);
+}
+
 export function createFirmwareUpdater({
   devices,
   stores,
@@ -67,6 +71,11 @@ export function createFirmwareUpdater({
       );
   }
 
+  function endTask(result: FirmwareUpdate): void {
+    runningTask = null;
+    publishUpdate(result);
+  }
+
   async function runTask(task: UpdateTask): Promise<void> {
     if (runningTask) return;
     const blocker = getUpdateBlocker(stores);
@@ -86,9 +95,7 @@ export function createFirmwareUpdater({
             : UPDATE_FAILURES.interrupted,
       })
     );
-    if (runningTask !== task) return;
-    runningTask = null;
-    publishUpdate(result);
+    if (runningTask === task) endTask(result);
   }
 
   async function findUpdate(): Promise<FirmwareUpdate> {
@@ -129,6 +136,10 @@ export function createFirmwareUpdater({
     return { status: 'failed', message: UPDATE_FAILURES[outcome] };
   }
 
+  stores.wearable.subscribe(({ pairing }, previous) => {
+    if (previous.pairing && !pairing) endTask({ status: 'idle' });
+  });
+
   // The app may have been killed between the restart and the confirmation.
   watchConnected(stores.wearable, () => {
     const session = supervisor.getSession();
@@ -144,10 +155,6 @@ export function createFirmwareUpdater({
       if (update.status !== 'available') return;
       void runTask(isCancelled => installRelease(update.release, isCancelled));
     },
-    cancelUpdate: () => {
-      runningTask = null;
-      speech.cancelSpeech(SPEECH_KEY);
-      publishUpdate({ status: 'idle' });
-    },
+    cancelUpdate: () => endTask({ status: 'cancelled' }),
   };
 }

@@ -3,19 +3,17 @@ import type { PermissionStatus } from '../../devices/system';
 import type { RadioState, WearableLink } from '../../devices/wearableLink';
 import type { Stores } from '../../stores';
 
-export type BluetoothStatus = RadioState | 'unknown';
-
-export function combineBluetoothStatus(
+export function combineBluetoothState(
   permission: PermissionStatus,
   radioState: RadioState | null
-): BluetoothStatus {
-  return permission === 'denied' ? 'unauthorized' : (radioState ?? 'unknown');
+): RadioState | null {
+  return permission === 'denied' ? 'unauthorized' : radioState;
 }
 
-export function getBluetoothStatus(
+export function getBluetoothState(
   stores: Pick<Stores, 'system' | 'wearable'>
-): BluetoothStatus {
-  return combineBluetoothStatus(
+): RadioState | null {
+  return combineBluetoothState(
     stores.system.getState().permissions.bluetooth,
     stores.wearable.getState().radioState
   );

@@ -7,7 +7,7 @@ import { DISCONNECTED_STATE } from '../../stores/wearable';
 import { CHARACTERISTICS } from '../protocol/characteristics';
 import { encodeSettings } from '../protocol/codec';
 import { watchDerivedValue } from '../watchDerivedValue';
-import { getBluetoothStatus } from './bluetooth';
+import { getBluetoothState } from './bluetooth';
 import type { NotificationListeners } from './notifications';
 import { startSession, type OpenSession } from './session';
 
@@ -43,7 +43,7 @@ export function createLinkSupervisor({
   /** Null when there is no pairing or Bluetooth cannot be used. */
   function getTargetDeviceId(): string | null {
     const { pairing } = stores.wearable.getState();
-    return pairing && getBluetoothStatus(stores) === 'on'
+    return pairing && getBluetoothState(stores) === 'on'
       ? pairing.deviceId
       : null;
   }

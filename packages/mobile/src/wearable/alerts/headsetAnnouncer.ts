@@ -1,0 +1,29 @@
+// Speaks the headset's state as its pairing mode starts and ends.
+import type { SpeechQueue } from '../../speech/types';
+import type { Stores } from '../../stores';
+import { HEADSET_DESCRIPTIONS, SPEECH_TIMEOUT_MS } from '../wording';
+
+interface HeadsetDependencies {
+  stores: Pick<Stores, 'wearable'>;
+  speech: SpeechQueue;
+}
+
+export function startHeadsetAnnouncer({
+  stores,
+  speech,
+}: HeadsetDependencies): void {
+  stores.wearable.subscribe(({ headsetState }, previous) => {
+    const isDiscoverable = headsetState === 'discoverable';
+    const wasDiscoverable = previous.headsetState === 'discoverable';
+    if (headsetState === null || isDiscoverable === wasDiscoverable) return;
+    const { title, detail } = HEADSET_DESCRIPTIONS[headsetState];
+    void speech.enqueueUntilSpoken(
+      {
+        text: `${title}. ${detail}.`,
+        priority: 'requested',
+        key: 'wearableHeadset',
+      },
+      SPEECH_TIMEOUT_MS
+    );
+  });
+}
