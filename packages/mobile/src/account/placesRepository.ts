@@ -56,7 +56,7 @@ export function createPlacesRepository({
     });
   }
 
-  function savePlace(place: Place): string {
+  function savePlace(place: Place): void {
     const id = random.createUuid();
     const label = getDefaultLabel(place);
     const createdAt = getServerTime().toISOString();
@@ -70,7 +70,6 @@ export function createPlacesRepository({
       },
       `Saved ${predictLabel(id, label)} in My Places.`
     );
-    return id;
   }
 
   return {

@@ -32,8 +32,7 @@ export interface AccountSession extends AuthActions {
 
 /** An edit shows at once, and is confirmed aloud once it is stored on the phone. */
 export interface PlacesRepository {
-  /** Returns the new saved place's id. */
-  savePlace: (place: Place) => string;
+  savePlace: (place: Place) => void;
   /** "Save where I am". Never rejects: it speaks the reason for a failure. */
   saveCurrentPosition: () => Promise<void>;
   renamePlace: (id: string, label: string) => void;

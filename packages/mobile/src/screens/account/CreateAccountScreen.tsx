@@ -1,0 +1,68 @@
+// Creates an account from an email and a password.
+import { credentialsSchema } from '@noonward/shared';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSpokenForm } from '../../hooks/useSpokenForm';
+import type { ScreenProps } from '../../navigation/types';
+import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credentialFields';
+import { SubmitButton } from './SubmitButton';
+import { useFinishSignIn } from './useFinishSignIn';
+
+export function CreateAccountScreen({
+  navigation,
+  route,
+}: ScreenProps<'CreateAccount'>): ReactElement {
+  const { email = '', placeToSave } = route.params ?? {};
+  const { account } = useRuntime();
+  const finishSignIn = useFinishSignIn(placeToSave);
+  const { control, formState, getValues, setFocus, submitForm } = useSpokenForm(
+    {
+      schema: credentialsSchema,
+      defaultValues: { email, password: '' },
+      fieldsByErrorCode: { email_taken: 'email' },
+      onSubmit: credentials => account.signUp(credentials).then(finishSignIn),
+    }
+  );
+
+  return (
+    <ScreenFrame title="Create Account" hasBack>
+      <AppText color="secondaryText">
+        A free account keeps your places and history, and includes three months
+        of Explore.
+      </AppText>
+      <FormField
+        {...EMAIL_FIELD}
+        control={control}
+        name="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormField
+        {...NEW_PASSWORD_FIELD}
+        control={control}
+        name="password"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Create Account"
+        hint="Creates the account and signs you in"
+        formState={formState}
+        onPress={submitForm}
+      />
+      <Button
+        label="Sign In"
+        hint="Opens the form for an account that you already have"
+        variant="secondary"
+        onPress={() =>
+          navigation.replace('SignIn', {
+            email: getValues('email'),
+            placeToSave,
+          })
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,76 @@
+// Signs in with an email and password.
+import { signInSchema } from '@noonward/shared';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSpokenForm } from '../../hooks/useSpokenForm';
+import type { AccountFormParams, ScreenProps } from '../../navigation/types';
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD } from './credentialFields';
+import { SubmitButton } from './SubmitButton';
+import { useFinishSignIn } from './useFinishSignIn';
+
+export function SignInScreen({
+  navigation,
+  route,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const { email, placeToSave } = route.params ?? {};
+  const { account } = useRuntime();
+  const previousEmail = useAppStore('account', ({ profile }) => profile?.email);
+  const finishSignIn = useFinishSignIn(placeToSave);
+  const { control, formState, getValues, setFocus, submitForm } = useSpokenForm(
+    {
+      schema: signInSchema,
+      defaultValues: { email: email ?? previousEmail ?? '', password: '' },
+      fieldsByErrorCode: { invalid_credentials: 'password' },
+      onSubmit: credentials => account.signIn(credentials).then(finishSignIn),
+    }
+  );
+
+  function getFormParams(): AccountFormParams {
+    return { email: getValues('email'), placeToSave };
+  }
+
+  return (
+    <ScreenFrame title="Sign In" hasBack>
+      <AppText color="secondaryText">
+        {placeToSave
+          ? `Sign in to save ${placeToSave.name} in My Places.`
+          : 'Your places, history and settings follow your account to any phone.'}
+      </AppText>
+      <FormField
+        {...EMAIL_FIELD}
+        control={control}
+        name="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormField
+        {...CURRENT_PASSWORD_FIELD}
+        control={control}
+        name="password"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        label="Sign In"
+        hint="Signs in with this email and password"
+        formState={formState}
+        onPress={submitForm}
+      />
+      <Button
+        label="Create Account"
+        hint="Opens the form for a new, free account"
+        variant="secondary"
+        onPress={() => navigation.replace('CreateAccount', getFormParams())}
+      />
+      <Button
+        label="Reset Password"
+        hint="Lets you choose a new password with a code sent by email"
+        variant="secondary"
+        onPress={() => navigation.navigate('ResetPassword', getFormParams())}
+      />
+    </ScreenFrame>
+  );
+}
