@@ -14,7 +14,7 @@ const sideSchema = z.enum(['left', 'right']);
 export type Side = z.infer<typeof sideSchema>;
 
 const crossingSchema = z.object({
-  over: z.enum(['road', 'railway', 'tramway']),
+  over: z.enum(['road', 'serviceRoad', 'railway', 'tramway']),
   name: z.string().nullable(),
   isMainRoad: z.boolean(),
   control: z.enum(['signals', 'marked', 'unmarked', 'unknown']),
@@ -26,6 +26,8 @@ const crossingSchema = z.object({
   stageCount: z.int().min(1),
   /** Set when tram tracks run in the road that is crossed. */
   hasTramTracks: z.boolean().optional(),
+  /** Set when the crossing lies up the crossed road, away from the corner. */
+  setback: z.object({ side: sideSchema, distanceM: z.number() }).optional(),
   /** From the near kerb to the far kerb. */
   lengthM: z.number(),
 });
@@ -43,6 +45,8 @@ const arrivalSchema = z.object({
   endpoint: z.enum(['mainEntrance', 'entrance', 'gate', 'nearestPoint']),
   placeName: z.string().nullable(),
   placeSide: sideSchema.nullable(),
+  /** For 'nearestPoint': from the end of the walk to the place's own position. */
+  placeDistanceM: z.number().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
@@ -100,6 +104,8 @@ export const routeStepSchema = z.object({
   road: z.object({ isMain: z.boolean(), sidewalk: mappedSchema }).optional(),
   /** The side of the walker that the carriageway is on. */
   roadSide: sideSchema.nullable(),
+  /** First step: the bearing from the street to the side that the walker is assumed on. */
+  assumedSideDeg: z.number().optional(),
   crossing: crossingSchema.nullable(),
   stairs: stairsSchema.nullable(),
   arrival: arrivalSchema.nullable(),

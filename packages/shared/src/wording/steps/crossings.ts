@@ -1,7 +1,14 @@
 // Words a crossing. An unknown fact is omitted or called unknown, never denied.
 import type { Crossing, WordingOptions } from '../../model';
+import { describeDistance } from '../quantities';
 import { joinClauses, joinWords, type Fragment } from './sentences';
 
+const NAMELESS_CROSSING_NOUNS = {
+  road: 'a side road',
+  serviceRoad: 'a service road',
+  railway: 'the railway',
+  tramway: 'the tram tracks',
+};
 const SIGNAL_PHRASES = {
   yes: 'signals with sound',
   no: 'signals without sound',
@@ -15,10 +22,7 @@ const TACTILE_PAVING_PHRASES = {
 
 /** Returns what is crossed: "Park Road", "a side road", "the railway". */
 export function getCrossingName({ over, name, isMainRoad }: Crossing): string {
-  if (over === 'road')
-    return name ?? (isMainRoad ? 'a main road' : 'a side road');
-  const tracks = over === 'railway' ? 'the railway' : 'the tram tracks';
-  return joinWords(tracks, name && `on ${name}`);
+  return name ?? (isMainRoad ? 'a main road' : NAMELESS_CROSSING_NOUNS[over]);
 }
 
 function describeControl(crossing: Crossing, isFull: boolean): string | null {
@@ -47,10 +51,12 @@ function describeStages(stageCount: number): string | null {
 /** Brief verbosity keeps only the facts that say where the danger ends. */
 export function listCrossingDetails(
   crossing: Crossing,
-  { verbosity }: WordingOptions
+  { verbosity, units }: WordingOptions
 ): Fragment[] {
-  const { control, isMainRoad, name } = crossing;
+  const { control, isMainRoad, name, setback } = crossing;
   const layout = [
+    setback &&
+      `about ${describeDistance(setback.distanceM, units)} to your ${setback.side}`,
     describeStages(crossing.stageCount),
     crossing.hasTramTracks && 'tram tracks',
   ];

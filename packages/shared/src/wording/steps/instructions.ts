@@ -90,10 +90,8 @@ export function describeStepFacts(
 
 /** Returns "this assumes you are on the north side of the street" for a first step beside a road. */
 export function describeAssumedSide(step: RouteStep): string | null {
-  if (step.maneuverType !== 'depart' || !step.roadSide) return null;
-  const alongsideDeg = step.roadSide === 'left' ? 90 : -90;
-  const fromRoadDeg = step.wayKind === 'unmapped' ? 180 : alongsideDeg;
-  return `this assumes you are on the ${getCompassPoint(step.bearingAfter + fromRoadDeg)} side of the street`;
+  if (step.assumedSideDeg === undefined) return null;
+  return `this assumes you are on the ${getCompassPoint(step.assumedSideDeg)} side of the street`;
 }
 
 /** Returns the instruction as full sentences. */

@@ -1,0 +1,74 @@
+// The import pipeline: from an extract to edges, junctions and components.
+import type { OsmExtract } from '../../osm/types';
+import { parseControl } from '../tags/crossings';
+import { isBlockedNode } from '../tags/nodes';
+import { labelComponents } from './components';
+import { buildNetwork, type Network } from './junctions';
+import { addLandmarks } from './landmarks';
+import {
+  countNodeUses,
+  getNodeTags,
+  isNetworkLine,
+  selectLines,
+  splitLine,
+  type Line,
+} from './lines';
+import { addMissingNodes } from './missingNodes';
+import { markRoadSides } from './roadSides';
+import { indexRoads, nameSidewalks } from './sidewalks';
+import { indexSegments } from './segments';
+import { buildSquareLines } from './squares';
+
+/** Keeps a coastline or a country lane from being copied whole into every tile that it touches. */
+const MAX_EDGE_SEGMENT_COUNT = 64;
+
+export interface Graph extends Network {
+  /** Includes the obstacles, which are not part of the network. */
+  edges: Line[];
+  componentsByEdge: Map<Line, number>;
+}
+
+function splitIntoEdges(
+  lines: Line[],
+  { nodes }: OsmExtract,
+  nodeCount: number
+): Line[] {
+  const useCounts = countNodeUses(lines, nodeCount);
+  function isJunction(line: Line, nodeIndex: number): boolean {
+    if (useCounts[nodeIndex] > 1) return true;
+    const tags = getNodeTags(nodes, nodeIndex);
+    return (
+      isBlockedNode(tags) ||
+      (line.facts.road !== undefined && parseControl(tags) !== null)
+    );
+  }
+  return lines.flatMap(line =>
+    splitLine(
+      line,
+      index =>
+        index % MAX_EDGE_SEGMENT_COUNT === 0 ||
+        (isNetworkLine(line) && isJunction(line, line.nodeIndexes[index]))
+    )
+  );
+}
+
+function buildEdges(extract: OsmExtract): Line[] {
+  const mappedLines = selectLines(extract);
+  const segments = indexSegments(mappedLines);
+  const roads = indexRoads(mappedLines);
+  const nodeCount = addMissingNodes(mappedLines, segments, extract.nodes.count);
+  const lines = [
+    ...nameSidewalks(mappedLines, roads),
+    ...buildSquareLines(extract, segments),
+  ];
+  const edges = splitIntoEdges(lines, extract, nodeCount);
+  markRoadSides(edges, roads);
+  addLandmarks(edges, extract, segments);
+  return edges;
+}
+
+export function buildGraph(extract: OsmExtract): Graph {
+  const edges = buildEdges(extract);
+  const network = buildNetwork(edges, extract.nodes);
+  return { ...network, edges, componentsByEdge: labelComponents(network) };
+}

@@ -1,0 +1,108 @@
+// Adds a node where a path is drawn over a road or track at the same level
+// without sharing one. The crossing would otherwise go unannounced.
+import type { LonLat } from '@noonward/shared';
+import { appendToMultimap } from '../../multimap';
+import { isCarriageway, isTrack } from '../facts';
+import {
+  findIntersection,
+  interpolatePoint,
+  measureDistanceM,
+} from '../../geometry';
+import { parseLayer } from '../tags/values';
+import type { Line } from './lines';
+import {
+  findIntersectedSegments,
+  listSegments,
+  type Segment,
+  type SegmentIndex,
+} from './segments';
+
+/** A path that overshoots a centreline by less than this only ends at the road. */
+const MIN_OVERSHOOT_M = 0.1;
+
+interface Insertion {
+  segment: Segment;
+  nodeIndex: number;
+  point: LonLat;
+}
+
+function isGroundPath({ facts }: Line): boolean {
+  const isOutdoorsOnLevel =
+    facts.level === 'ground' &&
+    facts.kind !== 'corridor' &&
+    facts.kind !== 'stairs';
+  return isOutdoorsOnLevel && facts.access !== 'none' && !isCarriageway(facts);
+}
+
+function isCrossedAtGrade(path: Line, other: Line): boolean {
+  return (
+    (isCarriageway(other.facts) || isTrack(other.facts)) &&
+    other.facts.level === 'ground' &&
+    parseLayer(other.tags) === parseLayer(path.tags)
+  );
+}
+
+function findCrossingPoint(
+  { start, end }: Segment,
+  other: Segment
+): LonLat | null {
+  const point = interpolatePoint(
+    start,
+    end,
+    findIntersection(start, end, other.start, other.end) ?? 0
+  );
+  const isAtVertex = [start, end, other.start, other.end].some(
+    vertex => measureDistanceM(point, vertex) < MIN_OVERSHOOT_M
+  );
+  return isAtVertex ? null : point;
+}
+
+function insertNodes(line: Line, insertions: Insertion[]): void {
+  // Last first, so that each splice leaves the earlier indexes valid.
+  insertions.sort(
+    (first, second) =>
+      second.segment.vertexIndex - first.segment.vertexIndex ||
+      measureDistanceM(second.segment.start, second.point) -
+        measureDistanceM(first.segment.start, first.point)
+  );
+  for (const { segment, nodeIndex, point } of insertions) {
+    line.nodeIndexes.splice(segment.vertexIndex + 1, 0, nodeIndex);
+    line.points.splice(segment.vertexIndex + 1, 0, point);
+  }
+}
+
+/** Edits `lines` in place, numbering new nodes from `nodeCount`. Returns the new node count. */
+export function addMissingNodes(
+  lines: Line[],
+  segments: SegmentIndex,
+  nodeCount: number
+): number {
+  const insertionsByLine = new Map<Line, Insertion[]>();
+  let nodeIndex = nodeCount;
+  for (const segment of lines.filter(isGroundPath).flatMap(listSegments)) {
+    for (const other of findIntersectedSegments(
+      segments,
+      segment.start,
+      segment.end
+    )) {
+      const point =
+        isCrossedAtGrade(segment.line, other.line) &&
+        findCrossingPoint(segment, other);
+      if (!point) continue;
+      appendToMultimap(insertionsByLine, segment.line, {
+        segment,
+        nodeIndex,
+        point,
+      });
+      appendToMultimap(insertionsByLine, other.line, {
+        segment: other,
+        nodeIndex,
+        point,
+      });
+      nodeIndex++;
+    }
+  }
+  for (const [line, insertions] of insertionsByLine)
+    insertNodes(line, insertions);
+  return nodeIndex;
+}

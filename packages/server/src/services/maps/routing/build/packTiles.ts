@@ -1,0 +1,212 @@
+// Groups the graph by tile and packs each tile into columns.
+import Flatbush from 'flatbush';
+import { appendToMultimap, groupByKey } from '../../multimap';
+import { VERTEX_FEATURES, type CrossingFacts, type WayFacts } from '../facts';
+import { getBounds, roundBearing, sampleSegment } from '../../geometry';
+import { parseVertexFeature } from '../tags/nodes';
+import {
+  LINK_FLAGS,
+  toStoredUnits,
+  type EdgeEndTable,
+  type EdgeTable,
+  type LinkTable,
+  type TileData,
+} from '../tiles/format';
+import { listTileKeys } from '../tiles/grid';
+import type { Graph } from './graph';
+import type { Arm, Junction } from './junctions';
+import { getNodeTags, type Line } from './lines';
+import { listLinks, type Link } from './links';
+import { listSegments } from './segments';
+
+/** A long diagonal segment is traced in steps, so it is not stored in every tile of its bounding box. */
+const TRACE_SPACING_M = 500;
+
+interface ValueTable<Value> {
+  values: Value[];
+  /** Returns the index of an equal value, adding `value` if there is none. */
+  intern: (value: Value) => number;
+}
+
+function createValueTable<Value>(): ValueTable<Value> {
+  const values: Value[] = [];
+  const indexesByJson = new Map<string, number>();
+  function intern(value: Value): number {
+    const json = JSON.stringify(value);
+    const index = indexesByJson.get(json) ?? values.push(value) - 1;
+    indexesByJson.set(json, index);
+    return index;
+  }
+  return { values, intern };
+}
+
+/** Returns the running totals of `counts`, starting with 0. */
+function accumulateOffsets(counts: ArrayLike<number>): Int32Array {
+  const offsets = new Int32Array(counts.length + 1);
+  for (let index = 0; index < counts.length; index++)
+    offsets[index + 1] = offsets[index] + counts[index];
+  return offsets;
+}
+
+function listTouchedTiles(edge: Line): Iterable<number> {
+  const keys = listTileKeys(getBounds(edge.points));
+  if (keys.length <= 2) return keys;
+  const trace = listSegments(edge).flatMap(({ start, end }) => [
+    start,
+    ...sampleSegment(start, end, TRACE_SPACING_M),
+    end,
+  ]);
+  return new Set(
+    trace
+      .slice(1)
+      .flatMap((point, index) => listTileKeys(getBounds([trace[index], point])))
+  );
+}
+
+function getLinkFlags({ action }: Link): number {
+  if ('crossing' in action) return LINK_FLAGS.crossing;
+  return (
+    (action.isReversed ? LINK_FLAGS.reversed : 0) |
+    (action.side === 'right' ? LINK_FLAGS.rightSide : 0) |
+    (action.edge.facts.stairs ? LINK_FLAGS.stairs : 0)
+  );
+}
+
+function packLinks(
+  links: Link[],
+  edges: Line[],
+  crossings: ValueTable<CrossingFacts>
+): LinkTable {
+  const edgeIndexes = new Map(edges.map((edge, index) => [edge, index]));
+  return {
+    toTileKeys: new Int32Array(links.map(link => link.toJunction.tileKey)),
+    toCorners: new Int32Array(links.map(link => link.toCorner)),
+    toLons: new Int32Array(
+      links.map(link => toStoredUnits(link.toJunction.point[0]))
+    ),
+    toLats: new Int32Array(
+      links.map(link => toStoredUnits(link.toJunction.point[1]))
+    ),
+    costsM: new Float32Array(links.map(link => link.costM)),
+    lengthsM: new Float32Array(links.map(link => link.lengthM)),
+    startBearingsDeg: new Int16Array(
+      links.map(link => roundBearing(link.startBearingDeg))
+    ),
+    endBearingsDeg: new Int16Array(
+      links.map(link => roundBearing(link.endBearingDeg))
+    ),
+    flags: new Uint8Array(links.map(getLinkFlags)),
+    subjects: new Int32Array(
+      links.map(({ action }) =>
+        'crossing' in action
+          ? crossings.intern(action.crossing)
+          : (edgeIndexes.get(action.edge) ?? -1)
+      )
+    ),
+  };
+}
+
+function packFirstLinks(links: Link[], junctions: Junction[]): Int32Array {
+  const cornerCount = junctions.reduce(
+    (total, junction) => total + junction.cornerCount,
+    0
+  );
+  const linkCounts = new Int32Array(cornerCount);
+  for (const link of links) linkCounts[link.fromCorner]++;
+  return accumulateOffsets(linkCounts);
+}
+
+/** An obstacle has no arms. An arm at an edge's last node looks backwards, which swaps its sides. */
+function packEdgeEnds(arms: (Arm | undefined)[]): EdgeEndTable {
+  return {
+    tileKeys: new Int32Array(arms.map(arm => arm?.junction.tileKey ?? -1)),
+    leftCorners: new Int32Array(
+      arms.map(arm =>
+        arm?.isReversed ? arm.rightCorner : (arm?.leftCorner ?? -1)
+      )
+    ),
+    rightCorners: new Int32Array(
+      arms.map(arm =>
+        arm?.isReversed ? arm.leftCorner : (arm?.rightCorner ?? -1)
+      )
+    ),
+  };
+}
+
+function packEdges(
+  graph: Graph,
+  edgeIds: number[],
+  ways: ValueTable<WayFacts>
+): EdgeTable {
+  const edges = edgeIds.map(id => graph.edges[id]);
+  const arms = edges.map(edge => graph.armsByEdge.get(edge));
+  return {
+    ids: new Int32Array(edgeIds),
+    wayIndexes: new Int32Array(edges.map(edge => ways.intern(edge.facts))),
+    components: new Int32Array(
+      edges.map(edge => graph.componentsByEdge.get(edge) ?? 0)
+    ),
+    firstVertices: accumulateOffsets(edges.map(edge => edge.points.length)),
+    starts: packEdgeEnds(arms.map(pair => pair?.[0])),
+    ends: packEdgeEnds(arms.map(pair => pair?.[1])),
+  };
+}
+
+function packVertices({ nodes }: Graph, edges: Line[]): TileData['vertices'] {
+  const points = edges.flatMap(edge => edge.points);
+  const features = edges
+    .flatMap(edge => edge.nodeIndexes)
+    .map(nodeIndex => parseVertexFeature(getNodeTags(nodes, nodeIndex)));
+  return {
+    lons: new Int32Array(points.map(([lon]) => toStoredUnits(lon))),
+    lats: new Int32Array(points.map(([, lat]) => toStoredUnits(lat))),
+    features: new Uint8Array(
+      features.map(feature => VERTEX_FEATURES.indexOf(feature))
+    ),
+  };
+}
+
+function packEdgeTree(edges: Line[]): ArrayBufferLike {
+  const tree = new Flatbush(edges.length);
+  for (const edge of edges) tree.add(...getBounds(edge.points));
+  tree.finish();
+  return tree.data;
+}
+
+function packTile(
+  graph: Graph,
+  junctions: Junction[],
+  edgeIds: number[]
+): TileData {
+  const edges = edgeIds.map(id => graph.edges[id]);
+  const links = junctions.flatMap(junction => listLinks(graph, junction));
+  const ways = createValueTable<WayFacts>();
+  const crossings = createValueTable<CrossingFacts>();
+  return {
+    firstLinks: packFirstLinks(links, junctions),
+    links: packLinks(links, edges, crossings),
+    edges: packEdges(graph, edgeIds, ways),
+    vertices: packVertices(graph, edges),
+    ways: ways.values,
+    crossings: crossings.values,
+    edgeTreeData: packEdgeTree(edges),
+  };
+}
+
+/** Packs lazily, so that only one tile's links are in memory at a time. */
+export function* packTiles(
+  graph: Graph
+): Generator<[key: number, data: TileData]> {
+  const junctionsByTile = groupByKey(
+    graph.junctions,
+    junction => junction.tileKey
+  );
+  const edgeIdsByTile = new Map<number, number[]>();
+  graph.edges.forEach((edge, id) => {
+    for (const key of listTouchedTiles(edge))
+      appendToMultimap(edgeIdsByTile, key, id);
+  });
+  for (const [key, edgeIds] of edgeIdsByTile) {
+    yield [key, packTile(graph, junctionsByTile.get(key) ?? [], edgeIds)];
+  }
+}

@@ -1,0 +1,159 @@
+// Finds, from geometry, the sides of roads that should not be walked: beside a
+// separately mapped sidewalk, along a central reservation or inside a roundabout.
+import { getTurnAngle, type Side } from '@noonward/shared';
+import { appendToMultimap } from '../../multimap';
+import { getOppositeSide, isCarriageway, SIDES, type Sidewalk } from '../facts';
+import {
+  getAngleBetween,
+  measureBearingDeg,
+  measureDistanceM,
+  measureLengthM,
+  sampleSegment,
+} from '../../geometry';
+import { isRoundabout } from '../tags/roads';
+import type { Line } from './lines';
+import { isSameStorey, SAMPLE_SPACING_M, SIDEWALK_RADIUS_M } from './sidewalks';
+import {
+  findParallelNeighbours,
+  indexSegments,
+  listSegments,
+  type Neighbour,
+  type SegmentIndex,
+} from './segments';
+
+const MIN_FLANKED_SHARE = 0.6;
+const MAX_CARRIAGEWAY_GAP_M = 25;
+/** Sidewalks stop short of a junction's centre by up to this much. */
+const MAX_JUNCTION_STUB_M = 20;
+
+function setSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
+  const { road } = edge.facts;
+  if (!road) return;
+  edge.facts = {
+    ...edge.facts,
+    road: { ...road, sidewalks: { ...road.sidewalks, [side]: sidewalk } },
+  };
+}
+
+/** Returns the sides of `edge` that have an accepted neighbour for most of its length. */
+function findFlankedSides(
+  edge: Line,
+  search: SegmentIndex,
+  radiusM: number,
+  accepts: (neighbour: Neighbour, isOpposed: boolean) => boolean
+): Side[] {
+  const flankedM = { left: 0, right: 0 };
+  for (const { start, end } of listSegments(edge)) {
+    const headingDeg = measureBearingDeg(start, end);
+    const samples = sampleSegment(start, end, SAMPLE_SPACING_M);
+    const sampleLengthM = measureDistanceM(start, end) / samples.length;
+    for (const point of samples) {
+      const neighbours = findParallelNeighbours(
+        search,
+        point,
+        headingDeg,
+        radiusM
+      ).filter(
+        neighbour =>
+          isSameStorey(neighbour.line.facts, edge.facts) &&
+          accepts(
+            neighbour,
+            getAngleBetween(neighbour.bearingDeg, headingDeg) > 90
+          )
+      );
+      for (const side of SIDES) {
+        if (neighbours.some(neighbour => neighbour.side === side))
+          flankedM[side] += sampleLengthM;
+      }
+    }
+  }
+  const lengthM = measureLengthM(edge.points);
+  return SIDES.filter(side => flankedM[side] > lengthM * MIN_FLANKED_SHARE);
+}
+
+function findSidewalkSides(edge: Line, sidewalks: SegmentIndex): Side[] {
+  return findFlankedSides(
+    edge,
+    sidewalks,
+    SIDEWALK_RADIUS_M,
+    ({ line: { facts, tags }, side }, isOpposed) => {
+      const facesEdge =
+        facts.roadSide === (isOpposed ? side : getOppositeSide(side));
+      return (
+        facesEdge && (tags.name !== undefined || facts.name === edge.facts.name)
+      );
+    }
+  );
+}
+
+function findInsideOfCurve({ points }: Line): Side[] {
+  if (points.length < 3) return [];
+  const angleDeg = getTurnAngle(
+    measureBearingDeg(points[0], points[1]),
+    measureBearingDeg(points[1], points[2])
+  );
+  return [angleDeg < 0 ? 'left' : 'right'];
+}
+
+function findMedianSides(edge: Line, roads: SegmentIndex): Side[] {
+  const { name, road } = edge.facts;
+  if (isRoundabout(edge.tags)) return findInsideOfCurve(edge);
+  if (!road?.isOneWay || !name) return [];
+  return findFlankedSides(
+    edge,
+    roads,
+    MAX_CARRIAGEWAY_GAP_M,
+    ({ line: { facts } }, isOpposed) =>
+      isOpposed && facts.name === name && facts.road?.isOneWay === true
+  );
+}
+
+function hasSeparateSidewalks({ facts: { road } }: Line): boolean {
+  const sidewalks = SIDES.map(side => road?.sidewalks[side]);
+  return (
+    sidewalks.includes('separate') &&
+    !sidewalks.includes('yes') &&
+    !sidewalks.includes('unknown')
+  );
+}
+
+function getEndNodes({ nodeIndexes }: Line): number[] {
+  return [nodeIndexes[0], nodeIndexes[nodeIndexes.length - 1]];
+}
+
+/** Marks the short edges between a street's last crossing and the junction's centre. */
+function markJunctionStubs(roadEdges: Line[]): void {
+  const namesByNode = new Map<number, (string | null)[]>();
+  for (const edge of roadEdges.filter(hasSeparateSidewalks)) {
+    for (const nodeIndex of getEndNodes(edge))
+      appendToMultimap(namesByNode, nodeIndex, edge.facts.name);
+  }
+  for (const edge of roadEdges) {
+    const continuesStreet = getEndNodes(edge).some(nodeIndex =>
+      namesByNode.get(nodeIndex)?.includes(edge.facts.name)
+    );
+    if (!continuesStreet || measureLengthM(edge.points) > MAX_JUNCTION_STUB_M)
+      continue;
+    for (const side of SIDES) setUnknownSidewalk(edge, side, 'separate');
+  }
+}
+
+function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
+  if (edge.facts.road?.sidewalks[side] === 'unknown')
+    setSidewalk(edge, side, sidewalk);
+}
+
+/** Replaces the facts of the affected `edges`. */
+export function markRoadSides(edges: Line[], roads: SegmentIndex): void {
+  const sidewalks = indexSegments(edges.filter(({ facts }) => facts.roadSide));
+  const roadEdges = edges.filter(
+    ({ facts }) => isCarriageway(facts) && facts.access !== 'none'
+  );
+  for (const edge of roadEdges) {
+    for (const side of findMedianSides(edge, roads))
+      setUnknownSidewalk(edge, side, 'median');
+    for (const side of findSidewalkSides(edge, sidewalks))
+      setSidewalk(edge, side, 'separate');
+  }
+  markJunctionStubs(roadEdges);
+}

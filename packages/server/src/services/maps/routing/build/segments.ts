@@ -1,0 +1,91 @@
+// Spatial lookups over the lines of a whole extract.
+import { createRuler, type LonLat, type Side } from '@noonward/shared';
+import {
+  findIntersection,
+  getAxisAngle,
+  getBounds,
+  getRelativeSide,
+  measureBearingDeg,
+} from '../../geometry';
+import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';
+import type { Line } from './lines';
+
+const MAX_PARALLEL_ANGLE_DEG = 30;
+/** A line that is nearer to straight ahead than this continues ours instead of running beside it. */
+const MIN_ABEAM_ANGLE_DEG = 60;
+const MIN_LATERAL_DISTANCE_M = 1;
+
+export interface Segment {
+  line: Line;
+  /** The index of `start` in the line's points. */
+  vertexIndex: number;
+  start: LonLat;
+  end: LonLat;
+}
+
+export type SegmentIndex = SpatialIndex<Segment>;
+
+export interface Neighbour {
+  line: Line;
+  bearingDeg: number;
+  distanceM: number;
+  side: Side;
+}
+
+export function listSegments(line: Line): Segment[] {
+  return line.points
+    .slice(1)
+    .map((end, vertexIndex) => ({
+      line,
+      vertexIndex,
+      start: line.points[vertexIndex],
+      end,
+    }));
+}
+
+export function indexSegments(lines: Line[]): SegmentIndex {
+  return createSpatialIndex(lines.flatMap(listSegments), ({ start, end }) =>
+    getBounds([start, end])
+  );
+}
+
+export function findIntersectedSegments(
+  search: SegmentIndex,
+  from: LonLat,
+  to: LonLat
+): Segment[] {
+  return search(getBounds([from, to])).filter(
+    ({ start, end }) => findIntersection(from, to, start, end) !== null
+  );
+}
+
+/** Returns the lines that run beside `point`, parallel to `headingDeg`, nearest first. */
+export function findParallelNeighbours(
+  search: SegmentIndex,
+  point: LonLat,
+  headingDeg: number,
+  radiusM: number
+): Neighbour[] {
+  const ruler = createRuler(point[1]);
+  const neighbours: Neighbour[] = [];
+  for (const { line, start, end } of search(
+    ruler.bufferPoint(point, radiusM)
+  )) {
+    const bearingDeg = measureBearingDeg(start, end);
+    if (getAxisAngle(bearingDeg, headingDeg) > MAX_PARALLEL_ANGLE_DEG) continue;
+    const { point: foot, dist: distanceM } = ruler.pointOnLine(
+      [start, end],
+      point
+    );
+    if (distanceM > radiusM || distanceM < MIN_LATERAL_DISTANCE_M) continue;
+    const towardsDeg = ruler.bearing(point, foot);
+    if (getAxisAngle(towardsDeg, headingDeg) < MIN_ABEAM_ANGLE_DEG) continue;
+    neighbours.push({
+      line,
+      bearingDeg,
+      distanceM,
+      side: getRelativeSide(headingDeg, towardsDeg),
+    });
+  }
+  return neighbours.sort((first, second) => first.distanceM - second.distanceM);
+}

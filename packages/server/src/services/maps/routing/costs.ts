@@ -1,0 +1,150 @@
+// The router's preferences. Every cost is in metres: the extra distance that a
+// walker is sent to avoid the thing it prices.
+import type { Mapped, Side } from '@noonward/shared';
+import {
+  getOppositeSide,
+  type CrossingFacts,
+  type RoadFacts,
+  type Sidewalk,
+  type WayFacts,
+} from './facts';
+
+export const TURN_COST_M = 10;
+export const MIN_TURN_ANGLE_DEG = 40;
+const STAIRS_COST_M = 80;
+/** Added to each flight when the request avoids stairs. */
+export const AVOIDED_STAIRS_COST_M = 5000;
+
+type CrossingGrade = 'sound' | 'signals' | 'marked' | 'untyped' | 'none';
+
+const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
+  sound: 10,
+  signals: 60,
+  marked: 400,
+  untyped: 440,
+  none: 700,
+};
+const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
+  sound: 3,
+  signals: 12,
+  marked: 22,
+  untyped: 27,
+  none: 40,
+};
+const SERVICE_ROAD_CROSSING_COST_M = 5;
+const TRAMWAY_CROSSING_COST_M = 10;
+const RAILWAY_CROSSING_COST_M = 100;
+/** Smaller than the gap between any two grades, so it only breaks ties. */
+const TACTILE_PAVING_COSTS_M: Record<Mapped, number> = {
+  yes: 0,
+  unknown: 3,
+  no: 4,
+};
+/** Crossing between junctions, where no kerb corner or traffic flow gives a line. */
+export const MID_BLOCK_CROSSING_FACTOR = 3;
+
+const MAIN_ROAD_FACTORS: Record<Sidewalk, number> = {
+  yes: 1,
+  unknown: 1.6,
+  no: 10,
+  median: 10,
+  separate: 20,
+};
+const SIDE_ROAD_FACTORS: Record<Sidewalk, number> = {
+  yes: 1,
+  unknown: 1,
+  no: 1.3,
+  median: 4,
+  separate: 20,
+};
+/** For the side of a road that may have no sidewalk when the other side has one. */
+const OPPOSITE_SIDEWALK_FACTOR = 4;
+const WAY_KIND_FACTORS: Partial<Record<WayFacts['kind'], number>> = {
+  cyclePath: 1.1,
+  serviceRoad: 1.15,
+  square: 1.15,
+  corridor: 2,
+};
+/** GPS does not work underground. */
+const UNDERGROUND_FACTOR = 1.3;
+const LIMITED_ACCESS_FACTOR = 3;
+
+function getRoadFactor(
+  { roadClass, sidewalks }: RoadFacts,
+  side: Side
+): number {
+  if (roadClass === 'service') return 1;
+  const factors = roadClass === 'side' ? SIDE_ROAD_FACTORS : MAIN_ROAD_FACTORS;
+  const factor = factors[sidewalks[side]];
+  const opposite = sidewalks[getOppositeSide(side)];
+  const isWorseSide =
+    sidewalks[side] !== 'yes' &&
+    (opposite === 'yes' || opposite === 'separate');
+  return isWorseSide ? Math.max(factor, OPPOSITE_SIDEWALK_FACTOR) : factor;
+}
+
+/** Never less than `lengthM`, which the search's distance estimate relies on. */
+export function getWalkCostM(
+  way: WayFacts,
+  side: Side,
+  lengthM: number
+): number {
+  const factor =
+    (way.road ? getRoadFactor(way.road, side) : 1) *
+    (WAY_KIND_FACTORS[way.kind] ?? 1) *
+    (way.level === 'underground' ? UNDERGROUND_FACTOR : 1) *
+    (way.access === 'limited' ? LIMITED_ACCESS_FACTOR : 1);
+  return lengthM * factor + (way.stairs ? STAIRS_COST_M : 0);
+}
+
+function getCrossingGrade({
+  control,
+  sound,
+  isMapped,
+}: CrossingFacts): CrossingGrade {
+  if (control === 'signals') return sound === 'yes' ? 'sound' : 'signals';
+  if (control === 'marked') return 'marked';
+  return control === 'unknown' && isMapped ? 'untyped' : 'none';
+}
+
+function getHazardCostM(crossing: CrossingFacts): number {
+  switch (crossing.over) {
+    case 'railway':
+      return RAILWAY_CROSSING_COST_M;
+    case 'tramway':
+      return TRAMWAY_CROSSING_COST_M;
+    case 'serviceRoad':
+      return SERVICE_ROAD_CROSSING_COST_M;
+    case 'road': {
+      const costsM = crossing.isMainRoad
+        ? MAIN_ROAD_CROSSING_COSTS_M
+        : SIDE_ROAD_CROSSING_COSTS_M;
+      return costsM[getCrossingGrade(crossing)];
+    }
+  }
+}
+
+export function getCrossingCostM(crossing: CrossingFacts): number {
+  return (
+    getHazardCostM(crossing) +
+    TACTILE_PAVING_COSTS_M[crossing.tactilePaving] +
+    (crossing.setback?.distanceM ?? 0)
+  );
+}
+
+/**
+ * Bearings are whole degrees from 0 to 359. An exact reversal is forbidden: it
+ * would change sides round a road's dead end without a crossing.
+ */
+export function getTurnCostM(
+  fromDeg: number | null,
+  toDeg: number | null
+): number {
+  if (fromDeg === null || toDeg === null) return 0;
+  const differenceDeg = Math.abs(fromDeg - toDeg);
+  if (differenceDeg === 180) return Infinity;
+  const isStraight =
+    differenceDeg < MIN_TURN_ANGLE_DEG ||
+    differenceDeg > 360 - MIN_TURN_ANGLE_DEG;
+  return isStraight ? 0 : TURN_COST_M;
+}

@@ -1,0 +1,120 @@
+// What the router knows about a way or a crossing. The import derives these
+// from tags and stores them in the tiles.
+import type {
+  Crossing,
+  Landmark,
+  Mapped,
+  Side,
+  Stairs,
+  WayKind,
+} from '@noonward/shared';
+
+/**
+ * 'separate': the sidewalk on this side is mapped as its own way.
+ * 'median': this side faces a central reservation or a roundabout's island.
+ */
+export type Sidewalk = Mapped | 'separate' | 'median';
+
+export type RoadClass = 'motorway' | 'main' | 'side' | 'service';
+
+export interface RoadFacts {
+  roadClass: RoadClass;
+  widthM: number;
+  isOneWay: boolean;
+  sidewalks: Record<Side, Sidewalk>;
+}
+
+export interface StairsFacts extends Stairs {
+  /** The length of the whole mapped flight, to which `stepCount` applies. */
+  flightLengthM: number;
+}
+
+/** Every side and direction is relative to the order of the way's nodes. */
+export interface WayFacts {
+  kind:
+    | WayKind
+    | 'crossing'
+    | 'stairs'
+    | 'lift'
+    | 'railway'
+    | 'tramway'
+    | 'water'
+    | 'wall';
+  name: string | null;
+  /** 'limited' is open only to people with business there, such as customers. */
+  access: 'public' | 'limited' | 'none';
+  level: 'ground' | 'bridge' | 'underground';
+  /** Set when walkers may go only one way, as on an escalator. */
+  onlyDirection?: 'forward' | 'backward';
+  road?: RoadFacts;
+  /** For a sidewalk: the side that its road is on. */
+  roadSide?: Side;
+  stairs?: StairsFacts;
+  landmark?: Landmark;
+}
+
+export interface CrossingFacts extends Crossing {
+  /** False when the map has no crossing here and the road is simply crossed. */
+  isMapped: boolean;
+  /** Set for one carriageway of several, so an island can follow. */
+  isOneWay: boolean;
+}
+
+/** A vertex's feature is stored as its index in this list. */
+export const VERTEX_FEATURES = [null, 'kerb', 'gate', 'lift'] as const;
+export type VertexFeature = (typeof VERTEX_FEATURES)[number];
+
+export const SIDES: readonly Side[] = ['left', 'right'];
+
+export function getOppositeSide(side: Side): Side {
+  return side === 'left' ? 'right' : 'left';
+}
+
+/** A carriageway has two sides, and changing between them is a crossing. */
+export function isCarriageway(way: WayFacts): boolean {
+  return way.kind === 'street';
+}
+
+export function isTrack({ kind }: WayFacts): boolean {
+  return kind === 'railway' || kind === 'tramway';
+}
+
+/** No straight leg and no line across a square may intersect an obstacle. */
+export function isObstacle(way: WayFacts): boolean {
+  return (
+    way.level !== 'underground' &&
+    (isCarriageway(way) || isTrack(way) || way.kind === 'water')
+  );
+}
+
+export function allowsDirection(way: WayFacts, isReversed: boolean): boolean {
+  return (
+    way.access !== 'none' &&
+    way.onlyDirection !== (isReversed ? 'forward' : 'backward')
+  );
+}
+
+const TRACK_WIDTH_M = 4;
+
+function getCrossedKind({ kind }: WayFacts): Crossing['over'] {
+  return kind === 'railway' || kind === 'tramway' || kind === 'serviceRoad'
+    ? kind
+    : 'road';
+}
+
+/** Describes crossing `way` at a point where the map has no crossing. */
+export function createUnmappedCrossing(way: WayFacts): CrossingFacts {
+  const { road } = way;
+  return {
+    over: getCrossedKind(way),
+    name: way.name,
+    isMainRoad: road?.roadClass === 'main' || road?.roadClass === 'motorway',
+    control: 'unknown',
+    sound: 'unknown',
+    tactilePaving: 'unknown',
+    stageCount: 1,
+    lengthM: road?.widthM ?? TRACK_WIDTH_M,
+    isMapped: false,
+    isOneWay: road?.isOneWay ?? false,
+  };
+}

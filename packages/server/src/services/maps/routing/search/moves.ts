@@ -1,0 +1,118 @@
+// A path through the graph, as a list of walks and crossings.
+import type { LonLat, Side } from '@noonward/shared';
+import {
+  AVOIDED_STAIRS_COST_M,
+  getCrossingCostM,
+  getWalkCostM,
+  MID_BLOCK_CROSSING_FACTOR,
+} from '../costs';
+import type { CrossingFacts, VertexFeature, WayFacts } from '../facts';
+import { getAngleBetween, measureLengthM } from '../../geometry';
+import { readEdge, type Edge } from '../tiles/edges';
+import { LINK_FLAGS, type Tile } from '../tiles/format';
+import type { Snap } from './snaps';
+
+/** Another way that leaves a corner within this angle of the chosen one makes a fork. */
+const MAX_FORK_ANGLE_DEG = 60;
+
+export interface WalkMove {
+  type: 'walk';
+  way: WayFacts;
+  /** The side of the way that is walked, relative to its node order. */
+  side: Side;
+  isReversed: boolean;
+  /** In walking order. */
+  points: LonLat[];
+  features: VertexFeature[];
+  startsAtFork: boolean;
+}
+
+export interface CrossingMove {
+  type: 'cross';
+  crossing: CrossingFacts;
+  /** At right angles to what is crossed. */
+  bearingDeg: number;
+}
+
+export type Move = WalkMove | CrossingMove;
+
+export interface Path {
+  start: Snap;
+  moves: Move[];
+  goal: Snap;
+}
+
+export function createWalkMove(
+  { way, points, features }: Pick<Edge, 'way' | 'points' | 'features'>,
+  side: Side,
+  isReversed: boolean
+): WalkMove {
+  return {
+    type: 'walk',
+    way,
+    side,
+    isReversed,
+    points: isReversed ? points.toReversed() : points,
+    features: isReversed ? features.toReversed() : features,
+    startsAtFork: false,
+  };
+}
+
+function isFork(
+  { firstLinks, links }: Tile,
+  corner: number,
+  link: number
+): boolean {
+  for (
+    let other = firstLinks[corner];
+    other < firstLinks[corner + 1];
+    other++
+  ) {
+    const isOtherWay =
+      !(links.flags[other] & LINK_FLAGS.crossing) &&
+      links.subjects[other] !== links.subjects[link];
+    if (
+      isOtherWay &&
+      getAngleBetween(
+        links.startBearingsDeg[other],
+        links.startBearingsDeg[link]
+      ) < MAX_FORK_ANGLE_DEG
+    )
+      return true;
+  }
+  return false;
+}
+
+/** `corner` is the corner that `link` leaves. */
+export function readLinkMove(tile: Tile, corner: number, link: number): Move {
+  const flags = tile.links.flags[link];
+  const subject = tile.links.subjects[link];
+  if (flags & LINK_FLAGS.crossing) {
+    return {
+      type: 'cross',
+      crossing: tile.crossings[subject],
+      bearingDeg: tile.links.startBearingsDeg[link],
+    };
+  }
+  const move = createWalkMove(
+    readEdge(tile, subject),
+    flags & LINK_FLAGS.rightSide ? 'right' : 'left',
+    Boolean(flags & LINK_FLAGS.reversed)
+  );
+  move.startsAtFork = isFork(tile, corner, link);
+  return move;
+}
+
+/** Prices the moves within a route's first or last edge, which have no stored cost. */
+export function getPartialCostM(moves: Move[], avoidsStairs: boolean): number {
+  let costM = 0;
+  for (const move of moves) {
+    if (move.type === 'cross')
+      costM += getCrossingCostM(move.crossing) * MID_BLOCK_CROSSING_FACTOR;
+    else {
+      costM += getWalkCostM(move.way, move.side, measureLengthM(move.points));
+      if (avoidsStairs && move.way.stairs) costM += AVOIDED_STAIRS_COST_M;
+    }
+  }
+  return costM;
+}

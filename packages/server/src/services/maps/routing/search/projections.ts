@@ -1,0 +1,40 @@
+// Finds the edges near a point, and the nearest point on each.
+import { createRuler, type LonLat } from '@noonward/shared';
+import { getBounds, measureBearingDeg } from '../../geometry';
+import type { TileLoader } from '../tiles/cache';
+import { findEdges, type Edge } from '../tiles/edges';
+import { listTileKeys } from '../tiles/grid';
+
+export interface EdgePosition {
+  segmentIndex: number;
+  point: LonLat;
+}
+
+export interface EdgeProjection extends EdgePosition {
+  edge: Edge;
+  distanceM: number;
+}
+
+export function getEdgeBearingDeg({
+  edge: { points },
+  segmentIndex,
+}: EdgeProjection): number {
+  return measureBearingDeg(points[segmentIndex], points[segmentIndex + 1]);
+}
+
+/** Returns every edge and obstacle within `radiusM` of `target`, nearest first. */
+export async function projectOntoEdges(
+  loadTiles: TileLoader,
+  target: LonLat,
+  radiusM: number
+): Promise<EdgeProjection[]> {
+  const bounds = getBounds([target], radiusM);
+  const ruler = createRuler(target[1]);
+  return findEdges(await loadTiles(listTileKeys(bounds)), bounds)
+    .map(edge => {
+      const { point, index, dist } = ruler.pointOnLine(edge.points, target);
+      return { edge, segmentIndex: index, point, distanceM: dist };
+    })
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}

@@ -1,0 +1,198 @@
+// Chooses where a route joins the network near one of its ends.
+import {
+  createRuler,
+  type Arrival,
+  type LonLat,
+  type Side,
+} from '@noonward/shared';
+import {
+  getOppositeSide,
+  isCarriageway,
+  isObstacle,
+  SIDES,
+  type WayFacts,
+} from '../facts';
+import {
+  getRelativeSide,
+  getSideBearing,
+  interpolatePoint,
+  intersectsLine,
+  measureBearingDeg,
+} from '../../geometry';
+import { getEdgeBearingDeg, type EdgeProjection } from './projections';
+
+/** Nearer than this, a point is on the way and has no side. */
+export const ON_WAY_M = 1;
+const TIE_TOLERANCE_M = 0.3;
+/** From a road's centreline, each of its sidewalks is as good as the nearest. */
+const CENTRELINE_TIE_TOLERANCE_M = 10;
+/** A leg is tested to a point this far inside the edge and beside it, clear of junctions. */
+const LEG_END_INSET_M = 0.4;
+
+const KIND_PENALTIES_M: Partial<Record<WayFacts['kind'], number>> = {
+  crossing: 3,
+  stairs: 3,
+  corridor: 25,
+};
+const CARRIAGEWAY_PENALTY_M = 30;
+/** A walker cannot get over an obstacle to start, but a place is seen across one. */
+const BLOCKED_ORIGIN_PENALTY_M = 1000;
+const BLOCKED_PLACE_PENALTY_M = 60;
+
+export interface RouteEnd {
+  kind: 'origin' | Arrival['endpoint'];
+  point: LonLat;
+  /** How far `point` may be from the true position. */
+  accuracyM: number;
+}
+
+export interface Snap extends EdgeProjection {
+  end: RouteEnd;
+  /** The sides of the edge that are reached without crossing it. */
+  sides: readonly Side[];
+  /** The distance plus penalties; the lowest is chosen. */
+  rankM: number;
+  /** False when the straight leg to the end would cross an obstacle. */
+  isClear: boolean;
+}
+
+export function isEntrance({ kind }: RouteEnd): boolean {
+  return kind !== 'origin' && kind !== 'nearestPoint';
+}
+
+function getSideOfEnd(projection: EdgeProjection, end: RouteEnd): Side {
+  return getRelativeSide(
+    getEdgeBearingDeg(projection),
+    measureBearingDeg(projection.point, end.point)
+  );
+}
+
+/** When the position cannot tell the side, the one with the only sidewalk is assumed. */
+function chooseSides(
+  projection: EdgeProjection,
+  end: RouteEnd
+): readonly Side[] {
+  const { way } = projection.edge;
+  if (!way.road || !isCarriageway(way) || projection.distanceM < ON_WAY_M)
+    return SIDES;
+  const side = getSideOfEnd(projection, end);
+  const opposite = getOppositeSide(side);
+  const { sidewalks, widthM } = way.road;
+  const isUncertain =
+    projection.distanceM <= Math.max(end.accuracyM, widthM / 2);
+  return isUncertain &&
+    sidewalks[side] === 'no' &&
+    sidewalks[opposite] === 'yes'
+    ? [opposite]
+    : [side];
+}
+
+function getPenaltyM(
+  { edge: { way }, distanceM }: EdgeProjection,
+  sides: readonly Side[]
+): number {
+  const isBesideSidewalk = sides.some(
+    side => way.road?.sidewalks[side] === 'separate'
+  );
+  return (
+    (KIND_PENALTIES_M[way.kind] ?? 0) +
+    (isBesideSidewalk ? CARRIAGEWAY_PENALTY_M : 0) +
+    // A bridge can be joined only at its ends, so it counts when the point is practically on it.
+    (way.level === 'bridge' ? distanceM : 0)
+  );
+}
+
+function isLegClear(
+  projection: EdgeProjection,
+  end: RouteEnd,
+  obstacles: EdgeProjection[]
+): boolean {
+  const { edge, segmentIndex, point, distanceM } = projection;
+  if (distanceM < ON_WAY_M) return true;
+  const ruler = createRuler(point[1]);
+  const middle = interpolatePoint(
+    edge.points[segmentIndex],
+    edge.points[segmentIndex + 1],
+    0.5
+  );
+  const inside = ruler.destination(
+    point,
+    LEG_END_INSET_M,
+    ruler.bearing(point, middle)
+  );
+  const outwardDeg = getSideBearing(
+    getEdgeBearingDeg(projection),
+    getSideOfEnd(projection, end)
+  );
+  const legEnd = ruler.destination(inside, LEG_END_INSET_M / 2, outwardDeg);
+  // A door lies in its own wall, and a position can lie on a centreline.
+  const legStart = interpolatePoint(end.point, legEnd, ON_WAY_M / distanceM);
+  return !obstacles.some(obstacle =>
+    intersectsLine(legStart, legEnd, obstacle.edge.points)
+  );
+}
+
+function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
+  return projections
+    .flatMap(projection => {
+      const { edge, segmentIndex, point, distanceM } = projection;
+      const isOnOwnWay = isEntrance(end) && distanceM < ON_WAY_M;
+      if (
+        edge.way.access === 'none' ||
+        (edge.way.level === 'underground' && !isOnOwnWay)
+      )
+        return [];
+      const sides = chooseSides(projection, end);
+      const rankM =
+        distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides));
+      return {
+        edge,
+        segmentIndex,
+        point,
+        distanceM,
+        end,
+        sides,
+        rankM,
+        isClear: true,
+      };
+    })
+    .sort((first, second) => first.rankM - second.rankM);
+}
+
+/** Returns, for each connected component, its best snap and those that tie with it, best first. */
+export function selectSnaps(
+  projections: EdgeProjection[],
+  end: RouteEnd
+): Map<number, Snap[]> {
+  const obstacles = projections.filter(
+    ({ edge: { way } }) =>
+      isObstacle(way) || (way.kind === 'wall' && isEntrance(end))
+  );
+  const isOnCentreline = obstacles.some(
+    ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
+  );
+  const toleranceM = isOnCentreline
+    ? CENTRELINE_TIE_TOLERANCE_M
+    : TIE_TOLERANCE_M;
+  const snapsByComponent = new Map<number, Snap[]>();
+  for (const snap of listCandidates(projections, end)) {
+    const rivals = snapsByComponent.get(snap.edge.component) ?? [];
+    if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM)
+      continue;
+    snap.isClear = isLegClear(snap, end, obstacles);
+    if (!snap.isClear && isEntrance(end)) continue;
+    if (!snap.isClear)
+      snap.rankM +=
+        end.kind === 'origin'
+          ? BLOCKED_ORIGIN_PENALTY_M
+          : BLOCKED_PLACE_PENALTY_M;
+    const ranked = [...rivals, snap].sort(
+      (first, second) => first.rankM - second.rankM
+    );
+    snapsByComponent.set(
+      snap.edge.component,
+      ranked.filter(({ rankM }) => rankM <= ranked[0].rankM + toleranceM)
+    );
+  }
+  return snapsByComponent;
+}

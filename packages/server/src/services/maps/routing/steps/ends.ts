@@ -1,0 +1,93 @@
+// Completes a route's first and last steps: the side assumed, and where the place is.
+import {
+  getBearingDeg,
+  getDistanceM,
+  getPointAtOffset,
+  toPoint,
+  type Arrival,
+  type Side,
+} from '@noonward/shared';
+import {
+  getAxisAngle,
+  getRelativeSide,
+  getSideBearing,
+  reverseBearing,
+} from '../../geometry';
+import type { Snap } from '../search/snaps';
+import type { Maneuver } from './maneuvers';
+import type { Span } from './spans';
+import type { Trace } from './trace';
+
+const MIN_PLACE_OFFSET_M = 2;
+const MIN_PLACE_ANGLE_DEG = 30;
+
+function getSideOfStreetDeg({
+  bearingAfter,
+  crossing,
+  way: { roadSide },
+}: Maneuver): number | undefined {
+  if (crossing)
+    return crossing.over === 'road' ? reverseBearing(bearingAfter) : undefined;
+  return roadSide
+    ? reverseBearing(getSideBearing(bearingAfter, roadSide))
+    : undefined;
+}
+
+/** A departure that is off the mapped ways takes the name and side of what it leads to. */
+export function completeDeparture(
+  departure: Maneuver,
+  next: Maneuver
+): Maneuver {
+  if (departure.way.wayKind !== 'unmapped')
+    return { ...departure, assumedSideDeg: getSideOfStreetDeg(departure) };
+  const { crossing, way } = next;
+  return {
+    ...departure,
+    way: crossing
+      ? { wayKind: 'unmapped', street: crossing.name, roadSide: null }
+      : {
+          wayKind: 'unmapped',
+          street: way.street,
+          roadSide: way.roadSide,
+          landmark: way.landmark,
+        },
+    assumedSideDeg: getSideOfStreetDeg(next),
+  };
+}
+
+function getPlaceSide(trace: Trace, lastSpan: Span, goal: Snap): Side | null {
+  const from = getPointAtOffset(trace.line, lastSpan.endM);
+  const place = toPoint(goal.end.point);
+  if (getDistanceM(from, place) < MIN_PLACE_OFFSET_M) return null;
+  const placeDeg = getBearingDeg(from, place);
+  const isBeside =
+    getAxisAngle(lastSpan.endBearingDeg, placeDeg) >= MIN_PLACE_ANGLE_DEG;
+  return isBeside ? getRelativeSide(lastSpan.endBearingDeg, placeDeg) : null;
+}
+
+export function createArrival(
+  trace: Trace,
+  lastSpan: Span,
+  goal: Snap,
+  placeName: string | null
+): Maneuver {
+  const endpoint: Arrival['endpoint'] =
+    goal.end.kind === 'origin' ? 'nearestPoint' : goal.end.kind;
+  return {
+    maneuverType: 'arrive',
+    offsetM: trace.line.lengthM,
+    bearingBefore: lastSpan.endBearingDeg,
+    bearingAfter: lastSpan.endBearingDeg,
+    turn: null,
+    way: { street: null, roadSide: null },
+    crossing: null,
+    stairs: null,
+    arrival: {
+      endpoint,
+      placeName,
+      placeSide: getPlaceSide(trace, lastSpan, goal),
+      placeDistanceM:
+        endpoint === 'nearestPoint' ? Math.round(goal.distanceM) : undefined,
+    },
+  };
+}

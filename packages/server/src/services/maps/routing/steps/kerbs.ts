@@ -1,0 +1,113 @@
+// Finds the kerbs on each side of the point where a route meets a centreline.
+import { isCarriageway, type CrossingFacts } from '../facts';
+import { getAngleBetween } from '../../geometry';
+import type { Interval } from './spans';
+import {
+  measureChordBearingDeg,
+  type CrossingPoint,
+  type Trace,
+} from './trace';
+
+/** A route that meets a road at a shallower angle runs along it, so the walker turns to cross. */
+const MAX_APPROACH_ANGLE_DEG = 45;
+/** How far beyond the estimated kerb a mapped one is believed. */
+const KERB_SEARCH_M = 8;
+const MIN_KERB_DISTANCE_M = 1;
+
+/** The crossing of one carriageway or track, from kerb to kerb. */
+export interface Stage extends Interval {
+  crossing: CrossingFacts;
+  bearingDeg: number;
+}
+
+/** -1 looks back along the route, 1 ahead. */
+type Direction = -1 | 1;
+
+interface Kerb {
+  distanceM: number;
+  /** The direction of travel between the kerb and the centreline; null when it is not the route's. */
+  bearingDeg: number | null;
+}
+
+function findMappedKerbM(
+  trace: Trace,
+  offsetM: number,
+  direction: Direction,
+  maxM: number
+): number | undefined {
+  function findNearest(offsetsM: number[]): number | undefined {
+    return offsetsM
+      .map(otherM => (otherM - offsetM) * direction)
+      .filter(
+        distanceM => distanceM >= MIN_KERB_DISTANCE_M && distanceM <= maxM
+      )
+      .sort((first, second) => first - second)
+      .at(0);
+  }
+  const kerbNodes = trace.markers.filter(({ feature }) => feature === 'kerb');
+  // Without a kerb node, the footway's next node is where it leaves the sidewalk.
+  return (
+    findNearest(kerbNodes.map(marker => marker.offsetM)) ??
+    findNearest(trace.line.offsetsM)
+  );
+}
+
+function findKerb(
+  trace: Trace,
+  { offsetM, move }: CrossingPoint,
+  direction: Direction,
+  roomM: number
+): Kerb {
+  if (roomM < MIN_KERB_DISTANCE_M) return { distanceM: 0, bearingDeg: null };
+  const estimateM = Math.min(move.crossing.lengthM / 2, roomM);
+  const besideM = offsetM + direction * MIN_KERB_DISTANCE_M;
+  const stretch = trace.stretches.find(
+    ({ startM, endM }) => startM <= besideM && besideM <= endM
+  );
+  const isOnCentreline =
+    stretch !== undefined && isCarriageway(stretch.move.way);
+  const distanceM = isOnCentreline
+    ? estimateM
+    : (findMappedKerbM(
+        trace,
+        offsetM,
+        direction,
+        Math.min(estimateM + KERB_SEARCH_M, roomM)
+      ) ?? estimateM);
+  const kerbM = offsetM + direction * distanceM;
+  const bearingDeg = measureChordBearingDeg(
+    trace,
+    Math.min(offsetM, kerbM),
+    Math.max(offsetM, kerbM)
+  );
+  const runsAlongRoad =
+    isOnCentreline &&
+    getAngleBetween(bearingDeg, move.bearingDeg) > MAX_APPROACH_ANGLE_DEG;
+  return runsAlongRoad
+    ? { distanceM: 0, bearingDeg: null }
+    : { distanceM, bearingDeg };
+}
+
+/** Stages never overlap: each takes at most half of the gap to its neighbour. */
+export function listStages(trace: Trace): Stage[] {
+  const points = trace.crossingPoints;
+  return points.map((point, index) => {
+    const { offsetM, move } = point;
+    const roomBeforeM =
+      index === 0
+        ? offsetM - trace.startM
+        : (offsetM - points[index - 1].offsetM) / 2;
+    const roomAfterM =
+      index === points.length - 1
+        ? trace.endM - offsetM
+        : (points[index + 1].offsetM - offsetM) / 2;
+    const near = findKerb(trace, point, -1, roomBeforeM);
+    const far = findKerb(trace, point, 1, roomAfterM);
+    return {
+      startM: offsetM - near.distanceM,
+      endM: offsetM + far.distanceM,
+      crossing: move.crossing,
+      bearingDeg: near.bearingDeg ?? far.bearingDeg ?? move.bearingDeg,
+    };
+  });
+}

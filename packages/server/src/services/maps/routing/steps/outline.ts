@@ -1,0 +1,77 @@
+// Lists a route's spans in walking order: crossings and structures, the legs
+// between them, and the straight leg at each end.
+import { isCarriageway } from '../facts';
+import type { Path } from '../search/moves';
+import type { Snap } from '../search/snaps';
+import { listCrossingSpans } from './crossingSpans';
+import { createLeg, listLegs } from './legs';
+import { MIN_LEG_M, type Span } from './spans';
+import { listPointSpans, listStairsSpans } from './structureSpans';
+import type { Trace } from './trace';
+
+/** A fix this near a sidewalk is taken to be on it, so the walker is not first sent to it. */
+const MIN_LEAD_IN_M = 10;
+const MAX_FIX_ERROR_M = 25;
+const MIN_OPENING_LEG_M = 1;
+
+/** A leg to a centreline really ends at the sidewalk. */
+function getOffWayDistanceM({
+  edge: { way },
+  distanceM,
+  isClear,
+}: Snap): number {
+  if (!isClear) return 0;
+  return way.road && isCarriageway(way)
+    ? distanceM - way.road.widthM / 2
+    : distanceM;
+}
+
+function listMappedSpans(trace: Trace): Span[] {
+  const features = [
+    ...listPointSpans(trace),
+    ...listCrossingSpans(trace),
+    ...listStairsSpans(trace),
+  ];
+  features.sort((first, second) => first.startM - second.startM);
+  const spans: Span[] = [];
+  let cursorM = trace.startM;
+  for (const feature of features) {
+    spans.push(
+      ...listLegs(trace, { startM: cursorM, endM: feature.startM }),
+      feature
+    );
+    cursorM = Math.max(cursorM, feature.endM);
+  }
+  return [...spans, ...listLegs(trace, { startM: cursorM, endM: trace.endM })];
+}
+
+/** Every route opens with a leg, however short, because the first step says how to set off. */
+function createOpeningLeg(trace: Trace, next: Span | undefined): Span {
+  if (!next) return createLeg(trace, 0, trace.line.lengthM);
+  if (next.startM - trace.startM >= MIN_OPENING_LEG_M)
+    return createLeg(trace, trace.startM, next.startM);
+  const bearingDeg = next.startBearingDeg;
+  return {
+    type: 'leg',
+    startM: 0,
+    endM: 0,
+    startBearingDeg: bearingDeg,
+    endBearingDeg: bearingDeg,
+  };
+}
+
+export function listSpans(trace: Trace, { start, goal }: Path): Span[] {
+  const spans = listMappedSpans(trace);
+  const minLeadInM = Math.max(
+    MIN_LEAD_IN_M,
+    Math.min(start.end.accuracyM, MAX_FIX_ERROR_M)
+  );
+  if (getOffWayDistanceM(start) >= minLeadInM)
+    spans.unshift(createLeg(trace, 0, trace.startM));
+  const { lengthM } = trace.line;
+  if (lengthM > trace.endM && getOffWayDistanceM(goal) >= MIN_LEG_M)
+    spans.push(createLeg(trace, trace.endM, lengthM));
+  if (spans.at(0)?.type !== 'leg')
+    spans.unshift(createOpeningLeg(trace, spans.at(0)));
+  return spans;
+}

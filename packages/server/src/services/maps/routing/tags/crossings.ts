@@ -1,0 +1,64 @@
+// Reads a crossing's control, sound and paving from its tags.
+import type { Crossing, Mapped } from '@noonward/shared';
+import type { Tags } from '../../osm/types';
+import { isOneOf, isSet, parseMapped } from './values';
+
+const SIGNALLED_TYPES = /traffic_signals|pelican|toucan|puffin|pegasus|hawk/;
+// In OpenStreetMap, 'uncontrolled' means marked but without signals.
+const MARKED_TYPES = /zebra|marked|uncontrolled/;
+const UNSIGNALLED_TYPES = /zebra|uncontrolled/;
+
+function joinCrossingTypes(tags: Tags): string {
+  return `${tags.crossing ?? ''} ${tags.crossing_ref ?? ''}`;
+}
+
+function hasSignals(tags: Tags): boolean {
+  if (tags['crossing:signals']) return isSet(tags['crossing:signals']);
+  return (
+    SIGNALLED_TYPES.test(joinCrossingTypes(tags)) ||
+    isOneOf(tags.traffic_signals, ['pedestrian_crossing', 'crossing'])
+  );
+}
+
+/** Returns null when the tags describe no crossing. */
+export function parseControl(tags: Tags): Crossing['control'] | null {
+  if (tags.crossing === 'no') return null;
+  if (hasSignals(tags)) return 'signals';
+  if (
+    isOneOf(tags.crossing, ['unmarked', 'informal']) ||
+    tags['crossing:markings'] === 'no'
+  )
+    return 'unmarked';
+  if (MARKED_TYPES.test(joinCrossingTypes(tags)) || tags['crossing:markings'])
+    return 'marked';
+  const isCrossing =
+    tags.highway === 'crossing' || tags.footway === 'crossing' || tags.crossing;
+  return isCrossing ? 'unknown' : null;
+}
+
+export function rulesOutSignals(tags: Tags): boolean {
+  return (
+    tags['crossing:signals'] === 'no' ||
+    UNSIGNALLED_TYPES.test(joinCrossingTypes(tags))
+  );
+}
+
+/** 'locate' is a tone for finding the pole, which says nothing of when to walk. */
+export function parseSound(tags: Tags): Mapped {
+  const sound = tags['traffic_signals:sound'];
+  return /\b(yes|walk)\b/.test(sound ?? '') ? 'yes' : parseMapped(sound);
+}
+
+export function parseTactilePaving(tags: Tags): Mapped {
+  return tags.tactile_paving === 'contrasted'
+    ? 'yes'
+    : parseMapped(tags.tactile_paving);
+}
+
+export function hasIsland(tags: Tags): boolean {
+  return (
+    tags['crossing:island'] === 'yes' ||
+    tags.traffic_calming === 'island' ||
+    /island/.test(tags.crossing ?? '')
+  );
+}

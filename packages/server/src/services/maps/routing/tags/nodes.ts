@@ -1,0 +1,37 @@
+// Reads gates, kerbs and lifts from a node's tags.
+import type { Tags } from '../../osm/types';
+import type { VertexFeature } from '../facts';
+import { isOneOf, parseAccess } from './values';
+
+const GATES = [
+  'gate',
+  'kissing_gate',
+  'wicket_gate',
+  'sliding_gate',
+  'swing_gate',
+  'hampshire_gate',
+  'turnstile',
+  'full-height_turnstile',
+];
+const SOLID_BARRIERS = ['wall', 'fence', 'hedge', 'retaining_wall'];
+
+export function isSolidBarrier(tags: Tags): boolean {
+  return isOneOf(tags.barrier, SOLID_BARRIERS);
+}
+
+/** True for a locked or private gate or door, and for a barrier with no opening. */
+export function isBlockedNode(tags: Tags): boolean {
+  if (!tags.barrier && !tags.entrance && !tags.door) return false;
+  if (tags.locked === 'yes' || tags.entrance === 'emergency') return true;
+  const access = parseAccess(tags.foot) ?? parseAccess(tags.access);
+  return access ? access === 'none' : isSolidBarrier(tags);
+}
+
+export function parseVertexFeature(tags: Tags): VertexFeature {
+  if (isOneOf(tags.barrier, GATES)) return 'gate';
+  if (tags.highway === 'elevator') return 'lift';
+  // On a crossing node, `kerb` describes kerbs that are elsewhere.
+  const isKerb =
+    tags.barrier === 'kerb' || (tags.kerb && tags.highway !== 'crossing');
+  return isKerb ? 'kerb' : null;
+}

@@ -1,0 +1,93 @@
+// The stored form of a tile. Its tables are columns of typed arrays, so that
+// loading a tile creates no object for each link or vertex.
+import { deserialize, serialize } from 'node:v8';
+import Flatbush from 'flatbush';
+import { HttpError } from '../../../httpError';
+import type { CrossingFacts, WayFacts } from '../facts';
+
+const FORMAT_VERSION = 1;
+export const TILE_TABLE = 'routing_tiles';
+/** Coordinates are stored as integers, at OpenStreetMap's own precision. */
+export const UNITS_PER_DEGREE = 1e7;
+
+export const LINK_FLAGS = {
+  crossing: 1,
+  reversed: 2,
+  rightSide: 4,
+  stairs: 8,
+} as const;
+
+/** Directed moves between corners, ordered by the corner that they leave. */
+export interface LinkTable {
+  toTileKeys: Int32Array;
+  toCorners: Int32Array;
+  toLons: Int32Array;
+  toLats: Int32Array;
+  costsM: Float32Array;
+  lengthsM: Float32Array;
+  startBearingsDeg: Int16Array;
+  endBearingsDeg: Int16Array;
+  flags: Uint8Array;
+  /** An index into `crossings` if the link has that flag, else into `edges`. */
+  subjects: Int32Array;
+}
+
+/** One end of each edge. Left and right are relative to the edge's node order. */
+export interface EdgeEndTable {
+  tileKeys: Int32Array;
+  leftCorners: Int32Array;
+  rightCorners: Int32Array;
+}
+
+/** Every edge and obstacle that touches the tile. */
+export interface EdgeTable {
+  /** The same in each tile that holds a copy of the edge. */
+  ids: Int32Array;
+  wayIndexes: Int32Array;
+  /** 0 for an edge that cannot be walked. */
+  components: Int32Array;
+  /** Has one more entry than there are edges. */
+  firstVertices: Int32Array;
+  starts: EdgeEndTable;
+  ends: EdgeEndTable;
+}
+
+export interface TileData {
+  /** The index of each corner's first link. Has one more entry than there are corners. */
+  firstLinks: Int32Array;
+  links: LinkTable;
+  edges: EdgeTable;
+  vertices: { lons: Int32Array; lats: Int32Array; features: Uint8Array };
+  ways: WayFacts[];
+  crossings: CrossingFacts[];
+  /** A Flatbush index of the edges' bounds. */
+  edgeTreeData: ArrayBufferLike;
+}
+
+export interface Tile extends TileData {
+  key: number;
+  edgeTree: Flatbush;
+}
+
+export function toStoredUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+export function encodeTile(data: TileData): Buffer {
+  return serialize({ version: FORMAT_VERSION, data });
+}
+
+export function decodeTile(key: number, bytes: Buffer): Tile {
+  const { version, data } = deserialize(bytes) as {
+    version: number;
+    data: TileData;
+  };
+  if (version !== FORMAT_VERSION) {
+    throw new HttpError(
+      503,
+      'map_outdated',
+      'The server needs its map imported again. Please try later.'
+    );
+  }
+  return { ...data, key, edgeTree: Flatbush.from(data.edgeTreeData) };
+}
