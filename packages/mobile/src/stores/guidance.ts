@@ -20,6 +20,7 @@ export interface GuidanceSession {
   /** The best estimate of the walker's position. */
   position: Point | null;
   isLocationUncertain: boolean;
+  isWrongWay: boolean;
   /** The nearest point of the route, while off route. */
   routeVector: { distanceM: number; bearingDeg: number } | null;
 }

@@ -1,0 +1,16 @@
+// Arrival: the best estimate of the position is within 15 m of the destination.
+import { getDistanceM } from '@noonward/shared';
+import type { Fix } from '../../devices/sensors';
+import { isPoorFix } from '../../position/fixQuality';
+import type { Walk } from './walk';
+
+const ARRIVAL_M = 15;
+
+export function checkArrival(walk: Walk, fix: Fix): Walk {
+  const { estimate, route } = walk.track;
+  const hasArrived =
+    !isPoorFix(fix) &&
+    !walk.deviation.isOffRoute &&
+    getDistanceM(estimate.position, route.destination) <= ARRIVAL_M;
+  return hasArrived ? { ...walk, hasArrived, notices: ['arrived'] } : walk;
+}

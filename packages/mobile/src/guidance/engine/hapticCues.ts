@@ -1,0 +1,82 @@
+// Haptic cues. They follow changes of state at once and never wait for speech.
+import { getTurnAngle, type RouteStep } from '@noonward/shared';
+import type { HapticPattern } from '../../devices/haptics';
+import {
+  areCuesHeld,
+  getGapM,
+  hasCueExpired,
+  isAtCrossing,
+  isHazard,
+  TURN_LEAD_M,
+} from './cuePoints';
+import { patchTrack, type Track, type Walk, type WalkUpdate } from './walk';
+
+const ALIGNED_ANGLE_DEG = 15;
+const ALIGNMENT_RANGE_M = 15;
+
+function getStepPattern(track: Track, step: RouteStep): HapticPattern | null {
+  if (isHazard(step)) return 'crossing';
+  // On a centreline, the step after a crossing can share the near kerb's offset.
+  if (getGapM(track, step) < -TURN_LEAD_M) return null;
+  // At a crossing, 'ahead' would feel like a signal to walk.
+  return step.turn ?? (isAtCrossing(track) ? null : 'ahead');
+}
+
+function getStatusPattern(previous: Walk, walk: Walk): HapticPattern | null {
+  const added = walk.notices.filter(
+    notice => !previous.notices.includes(notice)
+  );
+  if (added.includes('arrived')) return 'arrival';
+  return added.includes('offRoute') || added.includes('wrongWay')
+    ? 'offRoute'
+    : null;
+}
+
+function hasBodyAligned(walk: Walk): boolean {
+  const {
+    conditions: { heading },
+    track,
+  } = walk;
+  if (track.unalignedStepIndex === null || heading?.source !== 'wearable')
+    return false;
+  const step = track.route.steps[track.unalignedStepIndex];
+  return (
+    Math.abs(getTurnAngle(heading.trueDeg, step.bearingAfter)) <=
+      ALIGNED_ANGLE_DEG &&
+    track.offsetM - step.offsetM <= ALIGNMENT_RANGE_M &&
+    !areCuesHeld(walk) &&
+    !isAtCrossing(track)
+  );
+}
+
+function createUpdate(walk: Walk, pattern: HapticPattern | null): WalkUpdate {
+  return { walk, cues: pattern ? [{ channel: 'haptic', pattern }] : [] };
+}
+
+/** `reachedSteps` are the steps whose cue points this event passed. */
+export function selectHapticCue(
+  previous: Walk,
+  walk: Walk,
+  reachedSteps: RouteStep[]
+): WalkUpdate {
+  const statusPattern = getStatusPattern(previous, walk);
+  if (statusPattern) return createUpdate(walk, statusPattern);
+
+  const lastStep = reachedSteps.at(-1);
+  if (lastStep) {
+    const steps = reachedSteps.filter(step => !hasCueExpired(walk.track, step));
+    // Patterns cannot overlap, and a hazard matters most.
+    const step = steps.find(isHazard) ?? steps.at(0);
+    const unalignedStepIndex =
+      lastStep.turn && !isHazard(lastStep) ? lastStep.index : null;
+    return createUpdate(
+      patchTrack(walk, { unalignedStepIndex }),
+      step ? getStepPattern(walk.track, step) : null
+    );
+  }
+  if (!hasBodyAligned(walk)) return createUpdate(walk, null);
+  return createUpdate(
+    patchTrack(walk, { unalignedStepIndex: null }),
+    'aligned'
+  );
+}

@@ -1,0 +1,149 @@
+// Gives one announcement at a time, and records it only once it has been spoken.
+// One that was dropped stays due, so it is made afresh while it applies.
+import { MIN_MOVING_SPEED_MPS } from '../../position/fixQuality';
+import type { SpeechOutcome } from '../../speech/types';
+import { isHazard } from './cuePoints';
+import {
+  ANNOUNCEMENT_PRIORITIES,
+  compareAnnouncements,
+  listDueAnnouncements,
+} from './dueAnnouncements';
+import { addNotice, removeNotices } from './notices';
+import { isReroutingUnavailable } from './offRoute';
+import { patchSignal } from './signal';
+import { markApproachSpoken, markStepSpoken } from './stepSchedule';
+import {
+  patchTrack,
+  type Announcement,
+  type Notice,
+  type Walk,
+  type WalkUpdate,
+} from './walk';
+
+// Every instruction leads with its action, which takes no longer than this to say.
+const MIN_INSTRUCTION_MS = 3000;
+const INSTRUCTION_KINDS: Announcement['kind'][] = [
+  'departure',
+  'resumed',
+  'newRoute',
+  'step',
+];
+
+function markNoticeSpoken(walk: Walk, notice: Notice): Walk {
+  switch (notice) {
+    case 'offRoute':
+      return walk.deviation.isOffRoute && isReroutingUnavailable(walk)
+        ? addNotice(walk, 'routeDirection')
+        : walk;
+    case 'uncertain':
+      return patchSignal(walk, {
+        warnedAtMs: walk.conditions.timeMs,
+        isWarningActive: true,
+      });
+    case 'recovered':
+      return markPassedStepsSpoken(
+        patchSignal(walk, { isWarningActive: false })
+      );
+    case 'departure':
+    case 'resumed':
+    case 'newRoute':
+    case 'rejoined':
+      return patchTrack(walk, { passedStepIndices: [], isPreviewDue: true });
+    default:
+      return walk;
+  }
+}
+
+function markPassedStepsSpoken(walk: Walk): Walk {
+  if (walk.track.passedStepIndices.length === 0) return walk;
+  return patchTrack(walk, { passedStepIndices: [], isPreviewDue: true });
+}
+
+function markSpoken(walk: Walk, announcement: Announcement): Walk {
+  switch (announcement.kind) {
+    case 'step':
+      return markStepSpoken(walk, announcement.stepIndex);
+    case 'approach':
+      return markApproachSpoken(
+        walk,
+        announcement.stepIndex,
+        announcement.distanceM
+      );
+    case 'passedSteps':
+      return markPassedStepsSpoken(walk);
+    case 'reassurance':
+      return walk;
+    default:
+      return markNoticeSpoken(
+        removeNotices(walk, announcement.kind),
+        announcement.kind
+      );
+  }
+}
+
+export function recordSpeechOutcome(
+  walk: Walk,
+  announcement: Announcement,
+  outcome: SpeechOutcome
+): Walk {
+  if (walk.speaking?.announcement !== announcement) return walk;
+  const silent = { ...walk, speaking: null };
+  // Repeating after a timeout would loop on an engine that never reports back.
+  return outcome === 'spoken' || outcome === 'timeout'
+    ? markSpoken(silent, announcement)
+    : silent;
+}
+
+/** True when the walker is moving through the step and has not had its cue. */
+function isOverdue({ track }: Walk, announcement?: Announcement): boolean {
+  return (
+    announcement?.kind === 'step' &&
+    track.offsetM >= track.route.steps[announcement.stepIndex].offsetM &&
+    track.estimate.velocityMps >= MIN_MOVING_SPEED_MPS
+  );
+}
+
+function canPreempt(
+  walk: Walk,
+  next: Announcement,
+  current: Announcement
+): boolean {
+  if (current.kind === 'step' || compareAnnouncements(next, current) >= 0)
+    return false;
+  // A hazard's cue comes early, so there is time to finish the sentence.
+  if (next.kind === 'step' && current.kind === 'approach')
+    return !isHazard(walk.track.route.steps[next.stepIndex]);
+  return (
+    ANNOUNCEMENT_PRIORITIES[next.kind] === 'maneuver' ||
+    current.kind === 'reassurance'
+  );
+}
+
+function startAnnouncement(walk: Walk, announcement: Announcement): WalkUpdate {
+  const speaking = { announcement, sinceMs: walk.conditions.timeMs };
+  // A cue about a step also answers a waiting Repeat.
+  const next =
+    'stepIndex' in announcement ? removeNotices(walk, 'repeat') : walk;
+  return {
+    walk: { ...next, speaking },
+    cues: [{ channel: 'speech', announcement }],
+  };
+}
+
+export function selectSpeechCue(walk: Walk): WalkUpdate {
+  const { conditions, speaking } = walk;
+  const next = listDueAnnouncements(walk).at(0);
+  if (next && (!speaking || canPreempt(walk, next, speaking.announcement)))
+    return startAnnouncement(walk, next);
+
+  if (speaking && conditions.timeMs - speaking.sinceMs >= MIN_INSTRUCTION_MS) {
+    const { announcement } = speaking;
+    const cutShort = INSTRUCTION_KINDS.includes(announcement.kind)
+      ? markSpoken(walk, announcement)
+      : walk;
+    const [following] = listDueAnnouncements(cutShort);
+    if (following?.kind === 'step' && isOverdue(cutShort, following))
+      return startAnnouncement(cutShort, following);
+  }
+  return { walk, cues: [] };
+}

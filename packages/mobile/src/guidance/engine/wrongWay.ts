@@ -1,0 +1,65 @@
+// Detects walking back along the route: lost progress with a reversed direction.
+import { getBearingAtOffset, getTurnAngle } from '@noonward/shared';
+import type { Fix } from '../../devices/sensors';
+import {
+  getMovingCourseDeg,
+  isPoorFix,
+  MIN_MOVING_SPEED_MPS,
+} from '../../position/fixQuality';
+import { addNotice, removeNotices, reverseNotice } from './notices';
+import { rewindSteps } from './stepSchedule';
+import { patchTrack, type Walk } from './walk';
+
+const LOST_PROGRESS_M = 20;
+const REGAINED_PROGRESS_M = 4;
+const REVERSED_ANGLE_DEG = 120;
+
+function isReversed(
+  { conditions: { heading }, track }: Walk,
+  fix: Fix
+): boolean {
+  const { estimate, line } = track;
+  const bodyDeg = heading?.source === 'wearable' ? heading.trueDeg : null;
+  const directionsDeg = [getMovingCourseDeg(fix), bodyDeg].filter(
+    deg => deg !== null
+  );
+  // Slow walkers and some receivers give no course, so the track stands in for it.
+  if (directionsDeg.length === 0)
+    return estimate.velocityMps < -MIN_MOVING_SPEED_MPS / 2;
+  const routeDeg = getBearingAtOffset(line.polyline, estimate.offsetM);
+  return directionsDeg.some(
+    deg => Math.abs(getTurnAngle(routeDeg, deg)) >= REVERSED_ANGLE_DEG
+  );
+}
+
+function resumeProgress(walk: Walk, offsetM: number): Walk {
+  const next = patchTrack(walk, {
+    peakM: offsetM,
+    troughM: offsetM,
+    wrongWayAtM: null,
+  });
+  if (walk.track.wrongWayAtM === null) return next;
+  return reverseNotice(rewindSteps(next, offsetM), 'wrongWay', 'rejoined');
+}
+
+export function checkWrongWay(walk: Walk, fix: Fix): Walk {
+  if (walk.deviation.isOffRoute || isPoorFix(fix)) return walk;
+  const {
+    estimate: { offsetM },
+    peakM,
+    troughM,
+    wrongWayAtM,
+  } = walk.track;
+  if (offsetM >= Math.min(peakM, troughM + REGAINED_PROGRESS_M))
+    return resumeProgress(walk, offsetM);
+
+  const next = patchTrack(walk, { troughM: Math.min(troughM, offsetM) });
+  const isWarningDue =
+    (wrongWayAtM ?? peakM) - offsetM >= LOST_PROGRESS_M &&
+    isReversed(walk, fix);
+  if (!isWarningDue) return next;
+  return addNotice(
+    removeNotices(patchTrack(next, { wrongWayAtM: offsetM }), 'rejoined'),
+    'wrongWay'
+  );
+}
