@@ -71,7 +71,6 @@ export function createAccount(dependencies: AccountDependencies): {
       }),
       restoreState,
       getToken: () => local.getState().token ?? undefined,
-      handleRejectedToken: sync.handleRejectedToken,
       refreshProfile: sync.refreshSnapshot,
       syncSettings: changes =>
         sync.enqueueWrite({ type: 'updateSettings', changes }),

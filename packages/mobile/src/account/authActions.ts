@@ -8,6 +8,7 @@ import type { LocalStore } from './localStore';
 import { applySignIn, applySignUp } from './sessionChanges';
 import type { AuthActions } from './types';
 
+const SIGN_IN_REQUIRED_MESSAGE = 'Please sign in again to sync your places.';
 const UNREADABLE_STORAGE_MESSAGE =
   'Noonward could not read its data on this phone. Restart the phone, then try again.';
 const INCOMPLETE_REMOVAL_MESSAGE =
@@ -17,19 +18,20 @@ interface AuthDependencies {
   auth: AuthService;
   local: LocalStore;
   announcer: AccountAnnouncer;
-  stores: Pick<Stores, 'settings'>;
+  stores: Pick<Stores, 'account' | 'settings'>;
   onSettingsReceived: (settings: Settings) => void;
 }
 
 export function createAuthActions({
   auth,
   local,
-  announcer: { announceResult },
+  announcer: { announceResult, announceProblem },
   stores,
   onSettingsReceived,
 }: AuthDependencies): AuthActions {
   // Incremented by each sign-in and sign-out, so that a late response can tell it is stale.
   let sessionVersion = 0;
+  let isDeleting = false;
   let unconfirmedDeletionToken: string | null = null;
 
   function revokeToken(token: string): void {
@@ -73,14 +75,17 @@ export function createAuthActions({
   }
 
   async function requestDeletion(token: string): Promise<void> {
+    isDeleting = true;
     try {
       await auth.deleteAccount(token);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       // On a retry, a 401 means that the attempt whose response was lost succeeded.
       if (error.status === 401 && token === unconfirmedDeletionToken) return;
-      if (error.kind !== 'refused') unconfirmedDeletionToken = token;
+      if (error.kind === 'unavailable') unconfirmedDeletionToken = token;
       throw error;
+    } finally {
+      isDeleting = false;
     }
   }
 
@@ -114,6 +119,16 @@ export function createAuthActions({
       await requestDeletion(token);
       if (version === sessionVersion)
         await removeAccount('Your account was deleted.');
+    },
+    handleRejectedToken: token => {
+      if (token !== local.getState().token) return;
+      void local.updateState({ token: null });
+      // A deletion reports its own outcome.
+      if (isDeleting) return;
+      announceProblem(
+        SIGN_IN_REQUIRED_MESSAGE,
+        () => stores.account.getState().status === 'signInRequired'
+      );
     },
   };
 }

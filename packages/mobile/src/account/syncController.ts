@@ -13,14 +13,12 @@ import { appendWrite, describeWrite } from './writeQueue';
 
 // The Date header has whole seconds, and a response can take eight to arrive.
 const CLOCK_OFFSET_TOLERANCE_MS = 10_000;
-const SIGN_IN_REQUIRED_MESSAGE = 'Please sign in again to sync your places.';
 const STORAGE_FAILURE_MESSAGE =
   'The phone could not store that change, and may be out of space. Keep Noonward open until it has synced.';
 
 export interface SyncController {
   /** Replaces the worker when `token` differs from the current one. */
   setToken: (token: string | null) => void;
-  handleRejectedToken: (token: string) => void;
   /** `confirmation` is spoken once `write` is stored. Does nothing for a guest. */
   enqueueWrite: (write: QueuedWrite, confirmation?: string) => void;
   refreshSnapshot: () => Promise<void>;
@@ -70,7 +68,9 @@ export function createSyncController(
       remote: createRemoteAccount(api, token),
       onWriteRefused: reportRefusal,
       onAttemptEnd: isSuccessful =>
-        stores.places.setState({ isSyncDelayed: !isSuccessful }),
+        stores.places.setState({
+          isSyncDelayed: !isSuccessful && connectivity.isOnline(),
+        }),
     });
   }
 
@@ -112,14 +112,6 @@ export function createSyncController(
       worker = token ? createWorker(token) : null;
       stores.places.setState({ isSyncDelayed: false, refusalMessages: [] });
       void refreshSnapshot();
-    },
-    handleRejectedToken: token => {
-      if (token !== currentToken) return;
-      void local.updateState({ token: null });
-      announceProblem(
-        SIGN_IN_REQUIRED_MESSAGE,
-        () => stores.account.getState().status === 'signInRequired'
-      );
     },
     enqueueWrite: (write, confirmation) => {
       if (local.getState().cache) void commitWrite(write, confirmation);

@@ -17,13 +17,14 @@ export interface AuthActions {
   /** Removes the account from the phone, unsent writes included. Works offline. */
   signOut: () => Promise<void>;
   deleteAccount: () => Promise<void>;
+  /** After a 401: asks for a sign-in, and keeps the cache and the queue. */
+  handleRejectedToken: (token: string) => void;
 }
 
 export interface AccountSession extends AuthActions {
   /** Reads the token, cache and write queue. It does not wait for the network. */
   restoreState: () => Promise<void>;
   getToken: () => string | undefined;
-  handleRejectedToken: (token: string) => void;
   /** Sends the queue, then fetches the profile and both lists. Never rejects. */
   refreshProfile: () => Promise<void>;
   /** Does nothing for a guest. */

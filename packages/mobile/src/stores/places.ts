@@ -11,7 +11,7 @@ export interface PlacesState {
   pendingIds: string[];
   /** False from sign-in until the server has first sent the lists. */
   hasFetchedLists: boolean;
-  /** The last attempt to sync got no answer, a 429 or a 5xx. */
+  /** The phone was online, but its last attempt to sync got no answer, a 429 or a 5xx. */
   isSyncDelayed: boolean;
   /** Why writes were refused, until the user dismisses them. */
   refusalMessages: string[];

@@ -36,6 +36,7 @@ export function EmptyList({
     'account',
     ({ status }) => status === 'signedIn'
   );
+  const isOnline = useAppStore('system', state => state.isOnline);
   const hasFetchedLists = useAppStore('places', state => state.hasFetchedLists);
   const isSyncDelayed = useAppStore('places', state => state.isSyncDelayed);
 
@@ -43,7 +44,7 @@ export function EmptyList({
     return (
       <EmptyState {...EMPTY_STATES[listName]} hasAutoFocus={hasAutoFocus} />
     );
-  if (isSignedIn && !isSyncDelayed)
+  if (isSignedIn && isOnline && !isSyncDelayed)
     return <LoadingState label="Loading your places" />;
   const retryAction = {
     label: 'Try again',
