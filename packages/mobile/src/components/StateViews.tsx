@@ -1,13 +1,10 @@
-// What a screen shows in place of its content: empty, loading or failed.
+// What a screen shows in place of its content: a message or a spinner.
 import { joinSentences } from '@noonward/shared';
 import type { LucideIcon } from 'lucide-react-native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePalette } from '../hooks/usePalette';
-import { ApiError, describeError } from '../services/apiError';
 import { SPACING } from '../theme/tokens';
 import { AccessibleGroup } from './AccessibleGroup';
 import type { Action } from './actions';
@@ -22,13 +19,6 @@ interface EmptyStateProps {
   message?: string;
   action?: Action;
   hasAutoFocus?: boolean;
-}
-
-interface ErrorStateProps {
-  /** What failed, such as "Search did not work". Offline, "No connection" replaces it. */
-  title: string;
-  error: unknown;
-  onRetry: () => void;
 }
 
 export function EmptyState({
@@ -70,31 +60,6 @@ export function LoadingState({ label }: { label: string }): ReactElement {
         {label}
       </AppText>
     </AccessibleGroup>
-  );
-}
-
-export function ErrorState({
-  title,
-  error,
-  onRetry,
-}: ErrorStateProps): ReactElement {
-  const isOffline = error instanceof ApiError && error.kind === 'offline';
-  return (
-    <EmptyState
-      icon={isOffline ? WifiOff : TriangleAlert}
-      title={isOffline ? 'No connection' : title}
-      message={
-        isOffline
-          ? 'Check mobile data or Wi-Fi. This loads again once you are back online.'
-          : describeError(error)
-      }
-      action={{
-        label: 'Try again',
-        hint: 'Loads this again',
-        onPress: onRetry,
-      }}
-      hasAutoFocus
-    />
   );
 }
 

@@ -6,7 +6,8 @@ import { isPoorFix } from '../position/fixQuality';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
 import { choosePassingPlace, PASSING_RADIUS_M } from './placeSelection';
-import { describeNearbyPlace, type Viewpoint } from './placeWording';
+import { describeNearbyPlace } from './placeWording';
+import { getCurrentViewpoint, type Viewpoint } from './viewpoint';
 
 const SPEECH_KEY = 'passingPlace';
 const REPEAT_INTERVAL_MS = 10 * 60_000;
@@ -44,9 +45,10 @@ export function createPassingSpeaker({
 
   /** Returns null while places must not be spoken. */
   function getViewpoint(): Viewpoint | null {
-    const { fix, heading } = stores.position.getState();
-    if (!fix || !isWalkingFix(fix) || !isOptionalSpeechAllowed()) return null;
-    return { ...fix, headingDeg: heading?.trueDeg ?? null };
+    const position = stores.position.getState();
+    const canSpeak =
+      position.fix && isWalkingFix(position.fix) && isOptionalSpeechAllowed();
+    return canSpeak ? getCurrentViewpoint(position) : null;
   }
 
   function describeIfStillNear(place: Place): string | null {

@@ -6,7 +6,7 @@ import {
   type Place,
   type Point,
 } from '@noonward/shared';
-import type { Viewpoint } from './placeWording';
+import type { Viewpoint } from './viewpoint';
 
 export const PASSING_RADIUS_M = 30;
 const AHEAD_HALF_ANGLE_DEG = 30;

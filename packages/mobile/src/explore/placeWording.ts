@@ -10,17 +10,15 @@ import {
   type Point,
   type WordingOptions,
 } from '@noonward/shared';
-
-export interface Viewpoint extends Point {
-  /** Null when the way that the walker faces is unknown. */
-  headingDeg: number | null;
-}
+import type { Viewpoint } from './viewpoint';
 
 export interface RelativePosition {
   /** "450 m · 2 o'clock" */
   shown: string;
   /** "450 metres, 2 o'clock" */
   spoken: string;
+  /** Clockwise from straight ahead for a clock hour, or from north for a compass point. */
+  angleDeg: number;
 }
 
 export function describeRelativePosition(
@@ -29,14 +27,13 @@ export function describeRelativePosition(
   { units, directionStyle }: WordingOptions
 ): RelativePosition {
   const distanceM = getDistanceM(viewpoint, target);
-  const direction = describeDirection(
-    getBearingDeg(viewpoint, target),
-    viewpoint.headingDeg,
-    directionStyle
-  );
+  const bearingDeg = getBearingDeg(viewpoint, target);
+  const headingDeg = directionStyle === 'clock' ? viewpoint.headingDeg : null;
+  const direction = describeDirection(bearingDeg, headingDeg, directionStyle);
   return {
     shown: `${abbreviateDistance(distanceM, units)} · ${direction}`,
     spoken: joinClauses(describeDistance(distanceM, units), direction),
+    angleDeg: Math.round(bearingDeg - (headingDeg ?? 0)),
   };
 }
 

@@ -9,7 +9,7 @@ import { useRuntime } from './useRuntime';
 // Both platforms ignore a focus move made during the screen transition.
 export const FOCUS_DELAY_MS = 550;
 
-export function useFocusScope(titleRef: FocusTarget): FocusScope {
+export function useFocusScope(titleRef?: FocusTarget): FocusScope {
   const { clock, screenReader } = useRuntime().devices;
   const navigation = useNavigation();
   const nextTarget = useRef<FocusTarget>(null);
@@ -18,7 +18,7 @@ export function useFocusScope(titleRef: FocusTarget): FocusScope {
   const scheduleMove = useCallback(() => {
     cancelMove.current?.();
     cancelMove.current = clock.startTimeout(() => {
-      const view = nextTarget.current?.current ?? titleRef.current;
+      const view = nextTarget.current?.current ?? titleRef?.current;
       nextTarget.current = null;
       if (view) screenReader.moveFocus(view);
     }, FOCUS_DELAY_MS);

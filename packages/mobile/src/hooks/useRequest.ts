@@ -1,5 +1,6 @@
 // Runs an asynchronous load and reports its progress. Stale replies are ignored.
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import type { SystemState } from '../stores/system';
 import { useRuntime } from './useRuntime';
 
 export type RequestState<Data> =
@@ -9,14 +10,25 @@ export type RequestState<Data> =
 
 export type RequestResult<Data> = RequestState<Data> & { retry: () => void };
 
+function hasRecovered(
+  { isOnline, permissions }: SystemState,
+  previous: SystemState
+): boolean {
+  return (
+    (isOnline && !previous.isOnline) ||
+    (permissions.location === 'granted' &&
+      previous.permissions.location !== 'granted')
+  );
+}
+
 /**
  * Runs `loadData` whenever its identity changes, so wrap it in useCallback. A
- * failed load runs again when the connection returns.
+ * failed load runs again when the connection returns or location is allowed.
  */
 export function useRequest<Data>(
   loadData: () => Promise<Data>
 ): RequestResult<Data> {
-  const { connectivity } = useRuntime().devices;
+  const { system } = useRuntime().stores;
   const [retryCount, setRetryCount] = useState(0);
   const attempt = useMemo(
     () => ({ loadData, retryCount }),
@@ -48,10 +60,10 @@ export function useRequest<Data>(
 
   useEffect(
     () =>
-      connectivity.watchOnline(isOnline => {
-        if (isOnline && hasFailed) retry();
+      system.subscribe((current, previous) => {
+        if (hasFailed && hasRecovered(current, previous)) retry();
       }),
-    [connectivity, hasFailed, retry]
+    [system, hasFailed, retry]
   );
 
   return { ...state, retry };

@@ -34,7 +34,7 @@ export type ScreenParams = {
   RoutePreview: { place: Place };
 
   Navigate: undefined;
-  Results: { text: string };
+  Results: { text: string; isDictated: boolean };
 
   Explore: undefined;
   CategoryPlaces: { category: Category };

@@ -2,7 +2,7 @@
 // colour has 7:1 contrast on the surfaces that it is used on.
 export const SPACING = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { s: 8, m: 12, l: 16, xl: 22, round: 999 } as const;
-export const ICON_SIZES = { s: 20, m: 24, l: 52 } as const;
+export const ICON_SIZES = { s: 20, m: 24, l: 52, xl: 140 } as const;
 export const MIN_TOUCH_SIZE = 48;
 
 export const TYPE_SCALE = {

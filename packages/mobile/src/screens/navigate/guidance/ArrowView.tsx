@@ -1,0 +1,53 @@
+// The Arrow view: one large arrow, the distance to the next turn and its instruction.
+import { joinSentences } from '@noonward/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccessibleGroup } from '../../../components/AccessibleGroup';
+import { AppText } from '../../../components/AppText';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { SPACING } from '../../../theme/tokens';
+import { GuidanceSymbol } from './GuidanceSymbol';
+import { TripSummary } from './TripSummary';
+import { useInstructionDisplay } from './useInstructionDisplay';
+
+export function ArrowView(): ReactElement | null {
+  const display = useInstructionDisplay();
+  const isLargeText = useIsLargeText();
+  if (!display) return null;
+  const { symbol, angleDeg, distance, distanceLabel, instruction, note } =
+    display;
+  return (
+    <View style={styles.view}>
+      <View style={styles.maneuver}>
+        <GuidanceSymbol symbol={symbol} angleDeg={angleDeg} />
+        {distanceLabel !== null && (
+          <AccessibleGroup label={distanceLabel}>
+            <AppText variant={isLargeText ? 'title' : 'figure'} isCentered>
+              {distance}
+            </AppText>
+          </AccessibleGroup>
+        )}
+        <AccessibleGroup
+          label={joinSentences(instruction, note)}
+          style={styles.instruction}
+        >
+          <AppText variant={isLargeText ? 'subheading' : 'headline'} isCentered>
+            {instruction}
+          </AppText>
+          {note !== null && (
+            <AppText color="secondaryText" isCentered>
+              {note}
+            </AppText>
+          )}
+        </AccessibleGroup>
+      </View>
+      <TripSummary isCentered />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flexGrow: 1, gap: SPACING.l, paddingHorizontal: SPACING.l },
+  maneuver: { flexGrow: 1, justifyContent: 'center' },
+  instruction: { gap: SPACING.m },
+});
