@@ -53,3 +53,16 @@ export const nearbyRequestSchema = pointSchema.extend({
   category: z.enum(CATEGORIES).optional(),
 });
 export type NearbyRequest = z.infer<typeof nearbyRequestSchema>;
+
+/**
+ * Returns the part of `address` that `name` does not already say. The address
+ * of a house or a street starts with its name: "12 Mill Street, Newport".
+ */
+export function getAddressDetail({
+  name,
+  address,
+}: Pick<Place, 'name' | 'address'>): string {
+  const prefix = `${name}, `;
+  if (address.startsWith(prefix)) return address.slice(prefix.length);
+  return address === name ? '' : address;
+}

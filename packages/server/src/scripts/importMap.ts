@@ -1,0 +1,42 @@
+// `npm run map:import -- FILE`: replaces the map with an OpenStreetMap extract.
+import { Presets, SingleBar } from 'cli-progress';
+import { loadEnvironment, parseDatabaseUrl } from '../config/env';
+import { closeDatabase } from '../services/db/connection';
+import { connectOrCreateDatabase } from '../services/db/createDatabase';
+import { migrateDatabase } from '../services/db/migrate';
+import { importMap } from '../services/maps';
+import { getFileArgument, runCommand } from './runCommand';
+
+function formatCount(count: number, singular: string, plural: string): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+runCommand(async () => {
+  const filePath = getFileArgument('map:import');
+  const database = await connectOrCreateDatabase(
+    parseDatabaseUrl(loadEnvironment())
+  );
+  await migrateDatabase(database);
+
+  const progressBar = new SingleBar(
+    {
+      format: 'Importing {bar} {percentage}%',
+      stream: process.stdout,
+      clearOnComplete: true,
+      linewrap: true,
+    },
+    Presets.shades_classic
+  );
+  progressBar.start(1, 0);
+  const { streetCount, addressCount, placeCount } = await importMap(
+    database,
+    filePath,
+    fraction => progressBar.update(fraction)
+  ).finally(() => progressBar.stop());
+  await closeDatabase(database);
+
+  const streets = formatCount(streetCount, 'street', 'streets');
+  const addresses = formatCount(addressCount, 'address', 'addresses');
+  const places = formatCount(placeCount, 'place', 'places');
+  console.log(`Imported ${streets}, ${addresses} and ${places}.`);
+});

@@ -1,0 +1,145 @@
+// Decides from an object's tags whether it is a place, and of which kind.
+import type { Category } from '@noonward/shared';
+import type { Tags } from '../osm/types';
+import { IGNORED_TAGS, KIND_RULES, type KindRule } from './placeKinds';
+import { cleanText } from './tagText';
+
+export interface Classification extends KindRule {
+  category: Category | null;
+}
+
+/** The first of these keys that has a rule decides. */
+const KEYS_BY_PRIORITY = [
+  'place_of_worship',
+  'amenity',
+  'healthcare',
+  'shop',
+  'highway',
+  'station',
+  'railway',
+  'public_transport',
+  'aeroway',
+  'information',
+  'tourism',
+  'leisure',
+  'office',
+  'craft',
+  'historic',
+  'place',
+  'man_made',
+  'natural',
+  'building',
+  'landuse',
+];
+
+const GENERIC_KINDS = ['Area', 'Building'];
+const STOP_KINDS = [
+  'Bus stop',
+  'Metro entrance',
+  'Public transport stop',
+  'Station entrance',
+  'Tram stop',
+];
+
+const CLOSED_KEY_PATTERN =
+  /^(abandoned|closed|demolished|disused|razed|removed|was):(amenity|healthcare|leisure|office|shop|tourism)$/;
+const CLOSED_NAME_PATTERN =
+  /\((permanently )?(closed|closed down|disused|vacant)\)/i;
+const CLOSED_VALUES = new Set<string | undefined>([
+  'abandoned',
+  'closed',
+  'disused',
+  'empty',
+  'vacant',
+]);
+
+const CLASSIFICATIONS_BY_TAG = new Map(
+  Object.entries(KIND_RULES).flatMap(([group, rules]) => {
+    const category = group === 'uncategorized' ? null : (group as Category);
+    return Object.entries(rules).map(
+      ([tag, rule]): [string, Classification] => [tag, { ...rule, category }]
+    );
+  })
+);
+
+/** A generic kind says nothing about what the place is for. */
+export function isGenericKind(kind: string): boolean {
+  return GENERIC_KINDS.includes(kind);
+}
+
+export function isStopKind(kind: string): boolean {
+  return STOP_KINDS.includes(kind);
+}
+
+export function isPrivate(tags: Tags): boolean {
+  const access = tags.foot ?? tags.access;
+  return access === 'private' || access === 'no';
+}
+
+function isClosedDown(tags: Tags, kind: string): boolean {
+  return (
+    tags.disused === 'yes' ||
+    tags.abandoned === 'yes' ||
+    tags.opening_hours === 'closed' ||
+    tags.opening_hours === 'off' ||
+    CLOSED_VALUES.has(tags.amenity ?? tags.shop) ||
+    CLOSED_NAME_PATTERN.test(tags.name ?? '') ||
+    // A building often keeps the name of a business that has closed.
+    (isGenericKind(kind) &&
+      Object.keys(tags).some(key => CLOSED_KEY_PATTERN.test(key)))
+  );
+}
+
+/** Restates a `public_transport=platform` in the older tags that name its vehicle. */
+function normalizePlatform(tags: Tags): Tags {
+  if (tags.tram === 'yes') return { ...tags, railway: 'tram_stop' };
+  if (tags.bus === 'yes' || tags.trolleybus === 'yes')
+    return { ...tags, highway: 'bus_stop' };
+  const isInStation =
+    tags.railway ?? tags.train ?? tags.subway ?? tags.light_rail;
+  return isInStation ? { ...tags, public_transport: undefined } : tags;
+}
+
+/** Rewrites the kinds that take two tags, so that one tag finds their rule. */
+function normalizeTags(tags: Tags): Tags {
+  if (tags.public_transport === 'platform') return normalizePlatform(tags);
+  if (tags.amenity === 'place_of_worship')
+    return { ...tags, place_of_worship: tags.religion };
+  if (tags.station && tags.railway !== 'station')
+    return { ...tags, station: undefined };
+  return tags;
+}
+
+/** Turns `* shop` and `mobile_phone` into "Mobile phone shop". */
+function fillKindTemplate(template: string, value: string): string {
+  const words = value === 'yes' ? '' : value.replace(/[^\p{L}\p{N}-]+/gu, ' ');
+  const kind = template.replace('*', words).trim() || 'Place';
+  return kind[0].toUpperCase() + kind.slice(1);
+}
+
+function classifyTag(key: string, values: string): Classification | undefined {
+  const value = cleanText(values.split(';')[0]) ?? 'no';
+  const tag = `${key}=${value}`;
+  if (value === 'no' || IGNORED_TAGS.has(tag)) return undefined;
+  const rule =
+    CLASSIFICATIONS_BY_TAG.get(tag) ?? CLASSIFICATIONS_BY_TAG.get(`${key}=*`);
+  return rule?.kind.includes('*')
+    ? { ...rule, kind: fillKindTemplate(rule.kind, value) }
+    : rule;
+}
+
+/** Returns null for anything that is not a place, or that has closed down. */
+export function classifyPlace(tags: Tags): Classification | null {
+  const normalizedTags = normalizeTags(tags);
+  for (const key of KEYS_BY_PRIORITY) {
+    const values = normalizedTags[key];
+    const classification = values && classifyTag(key, values);
+    if (!classification) continue;
+    if (isClosedDown(tags, classification.kind)) return null;
+    // Its members and staff can still search for a private place by name.
+    return isPrivate(tags)
+      ? { ...classification, category: null, isListedUnnamed: false }
+      : classification;
+  }
+  return null;
+}

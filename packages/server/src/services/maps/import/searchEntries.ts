@@ -1,0 +1,190 @@
+// Describes places, addresses and streets as entries of the search index.
+import type { Category, Point } from '@noonward/shared';
+import type { Tags } from '../osm/types';
+import { getCellScopes, GLOBAL_SCOPE } from '../search/tokens';
+import { startsWithDigit } from '../search/words';
+import type { Bounds } from '../geometry';
+import { createPointShape, getShapeBounds, getShapeCenter } from '../shapes';
+import { isGenericKind, type Classification } from './classifyPlace';
+import type { Entrance } from './entrances';
+import { getHouseNumberScopes } from './houseNumbers';
+import type { Locality, LocalityFinder } from './localities';
+import type { MappedPlace } from './mappedPlace';
+import {
+  findFrontingStreet,
+  isRoad,
+  type Street,
+  type StreetNetwork,
+} from './streets';
+import { cleanText, formatAddress } from './tagText';
+import type { SearchTerms } from './tokenizer';
+
+export interface SearchEntry {
+  providerId: string;
+  name: string;
+  kind: string;
+  category: Category | null;
+  address: string;
+  position: Point;
+  bounds: Bounds;
+  streetId: number | null;
+  entrances: Entrance[];
+  terms: SearchTerms;
+}
+
+export interface EntrySources {
+  network: StreetNetwork;
+  findLocality: LocalityFinder;
+  entrancesByPlace: Map<MappedPlace, Entrance[]>;
+  /** The mapped street that each address names. */
+  streetsByAddress: Map<MappedPlace, Street | null>;
+}
+
+function getNameScopes(bounds: Bounds): string[] {
+  return [GLOBAL_SCOPE, ...getCellScopes(bounds)];
+}
+
+function pluralizeKind(kind: string): string {
+  return kind
+    .replace(/([^aeiou])y$/, '$1ie')
+    .replace(/(ch|sh|x)$/, '$1e')
+    .replace(/s?$/, 's');
+}
+
+function listKindTerms({ kind, synonyms }: Classification): string[] {
+  return isGenericKind(kind) ? [] : [kind, pluralizeKind(kind), ...synonyms];
+}
+
+function listContext(tags: Tags, locality: Locality): string[] {
+  const taggedTexts = [
+    tags['addr:city'],
+    tags['addr:suburb'],
+    tags['addr:postcode'],
+    tags.cuisine,
+  ];
+  return [
+    ...taggedTexts.filter(text => text !== undefined),
+    ...locality.searchNames,
+  ];
+}
+
+function appendLocality(
+  name: string,
+  localityName: string | undefined
+): string {
+  return localityName ? `${name}, ${localityName}` : name;
+}
+
+function createBaseEntry(
+  place: MappedPlace,
+  { entrancesByPlace }: EntrySources
+): Omit<SearchEntry, 'address' | 'terms'> {
+  const {
+    object,
+    names,
+    classification: { kind, category },
+  } = place;
+  return {
+    providerId: object.id,
+    name: names.at(0) ?? kind,
+    kind,
+    category,
+    position: object.position,
+    bounds: getShapeBounds(createPointShape(object.position)),
+    streetId: null,
+    entrances: entrancesByPlace.get(place) ?? [],
+  };
+}
+
+export function createPlaceEntry(
+  place: MappedPlace,
+  sources: EntrySources
+): SearchEntry {
+  const { object, names, classification, address } = place;
+  const entry = createBaseEntry(place, sources);
+  const locality = sources.findLocality(object.position);
+  // A town or a neighbourhood is not on any one street.
+  const streetName = object.tags.place
+    ? undefined
+    : (address?.street ??
+      findFrontingStreet(sources.network, object)?.names[0]);
+  const context = listContext(object.tags, locality);
+  return {
+    ...entry,
+    address: address
+      ? formatAddress(address)
+      : (streetName ?? locality.spokenName ?? ''),
+    terms: {
+      scopes: getNameScopes(entry.bounds),
+      names,
+      kinds: listKindTerms(classification),
+      context: streetName ? [streetName, ...context] : context,
+    },
+  };
+}
+
+/** An address is indexed under its number alone, so houses never crowd a search for their street. */
+export function createAddressEntry(
+  place: MappedPlace,
+  sources: EntrySources
+): SearchEntry {
+  const { tags, position } = place.object;
+  const { houseNumber = '', street = '' } = place.address ?? {};
+  const entry = createBaseEntry(place, sources);
+  const locality = sources.findLocality(position);
+  const streetNames = [
+    street,
+    ...(sources.streetsByAddress.get(place)?.names ?? []),
+  ];
+  const context = listContext(tags, locality);
+  return {
+    ...entry,
+    providerId: `address/${entry.providerId}`,
+    address: appendLocality(
+      entry.name,
+      cleanText(tags['addr:city']) ?? locality.spokenName
+    ),
+    terms: {
+      scopes: getHouseNumberScopes(houseNumber),
+      names: [...new Set(streetNames)],
+      kinds: [],
+      // The "Unit" of "Unit 5".
+      context: startsWithDigit(houseNumber)
+        ? context
+        : [houseNumber, ...context],
+    },
+  };
+}
+
+function getStreetKind({ ways }: Street): string {
+  if (ways.every(way => way.shape.isArea)) return 'Square';
+  return ways.some(way => isRoad(way.tags)) ? 'Street' : 'Path';
+}
+
+export function createStreetEntry(
+  street: Street,
+  { findLocality }: EntrySources
+): SearchEntry {
+  const { id, names, ways } = street;
+  const shape = { lines: ways.flatMap(way => way.shape.lines), isArea: false };
+  const position = getShapeCenter(shape);
+  const bounds = getShapeBounds(shape);
+  const locality = findLocality(position);
+  return {
+    providerId: `street/${ways[0].id}`,
+    name: names[0],
+    kind: getStreetKind(street),
+    category: null,
+    address: appendLocality(names[0], locality.spokenName),
+    position,
+    bounds,
+    streetId: id,
+    entrances: [],
+    terms: {
+      scopes: getNameScopes(bounds),
+      names,
+      kinds: [],
+      context: locality.searchNames,
+    },
+  };
+}

@@ -1,0 +1,151 @@
+// Groups highway ways into streets: nearby ways that have the same name.
+import type { Point } from '@noonward/shared';
+import { groupByKey } from '../multimap';
+import type { OsmExtract, Tags } from '../osm/types';
+import { getCanonicalKey } from '../search/synonyms';
+import { getShapeBounds } from '../shapes';
+import { listMapObjects, type MapObject } from './mapObjects';
+import { ShapeIndex } from './shapeIndex';
+import { cleanText, readNames } from './tagText';
+
+/** A street continues across a gap, such as a square or a roundabout, up to this length. */
+const MAX_STREET_GAP_M = 150;
+const MAX_FRONTAGE_DISTANCE_M = 60;
+
+const ROAD_PATTERN =
+  /^((motorway|trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|pedestrian|service|busway|road)$/;
+const PATH_PATTERN = /^(footway|path|cycleway|bridleway|steps|track)$/;
+
+export interface Street {
+  /** From 1. Valid within one import only. */
+  id: number;
+  /** Every name of its ways. The first is the one to speak. */
+  names: string[];
+  nameKeys: Set<string>;
+  ways: Highway[];
+}
+
+export interface Highway extends MapObject {
+  names: string[];
+  street: Street | null;
+}
+
+export interface StreetNetwork {
+  streets: Street[];
+  highways: Highway[];
+  highwayIndex: ShapeIndex<Highway>;
+}
+
+export function isRoad({ highway = '' }: Tags): boolean {
+  return ROAD_PATTERN.test(highway);
+}
+
+export function isMotorway({ highway = '' }: Tags): boolean {
+  return highway.startsWith('motorway');
+}
+
+export function isUnderground({ tunnel, location }: Tags): boolean {
+  return tunnel === 'yes' || location === 'underground';
+}
+
+export function isHighway(tags: Tags): boolean {
+  return isRoad(tags) || PATH_PATTERN.test(tags.highway ?? '');
+}
+
+/** A road without a name is known by its number. */
+function readStreetNames(tags: Tags): string[] {
+  const names = readNames(tags);
+  const roadNumber = isRoad(tags) && cleanText(tags.ref?.split(';')[0]);
+  return names.length === 0 && roadNumber ? [roadNumber] : names;
+}
+
+function createHighway(object: MapObject): Highway {
+  // A closed way is a loop of road unless it is tagged as an area.
+  const isArea =
+    object.shape.isArea &&
+    (object.tags.area === 'yes' || object.tags.type === 'multipolygon');
+  return {
+    ...object,
+    shape: { ...object.shape, isArea },
+    names: readStreetNames(object.tags),
+    street: null,
+  };
+}
+
+/** Splits ways of one name into clusters that are more than MAX_STREET_GAP_M apart. */
+function clusterWays(ways: Highway[]): Highway[][] {
+  const index = new ShapeIndex(ways);
+  const unassignedWays = new Set(ways);
+  const clusters: Highway[][] = [];
+  for (const firstWay of unassignedWays) {
+    unassignedWays.delete(firstWay);
+    const cluster = [firstWay];
+    for (const { shape } of cluster) {
+      for (const neighbor of index.findOverlapping(
+        getShapeBounds(shape, MAX_STREET_GAP_M)
+      )) {
+        if (unassignedWays.delete(neighbor)) cluster.push(neighbor);
+      }
+    }
+    clusters.push(cluster);
+  }
+  return clusters;
+}
+
+function createStreet(ways: Highway[], index: number): Street {
+  const names = [...new Set(ways.flatMap(way => way.names))];
+  const street = {
+    id: index + 1,
+    names,
+    nameKeys: new Set(names.map(getCanonicalKey)),
+    ways,
+  };
+  for (const way of ways) way.street = street;
+  return street;
+}
+
+export function buildStreetNetwork(extract: OsmExtract): StreetNetwork {
+  const highways = [...listMapObjects(extract, isHighway)]
+    .filter(object => object.outline)
+    .map(createHighway);
+  const namedHighways = highways.filter(way => way.names.length > 0);
+  const waysByName = groupByKey(namedHighways, way =>
+    getCanonicalKey(way.names[0])
+  );
+  const streets = [...waysByName.values()]
+    .flatMap(clusterWays)
+    .map(createStreet);
+  return { streets, highways, highwayIndex: new ShapeIndex(highways) };
+}
+
+export function findStreetByName(
+  { highwayIndex }: StreetNetwork,
+  name: string,
+  point: Point,
+  maxDistanceM: number
+): Street | null {
+  const key = getCanonicalKey(name);
+  return (
+    highwayIndex.findNearest(
+      point,
+      maxDistanceM,
+      way => way.street?.nameKeys.has(key) ?? false
+    )?.street ?? null
+  );
+}
+
+/** Returns the nearest named road at ground level, for a place that has no address. */
+export function findFrontingStreet(
+  { highwayIndex }: StreetNetwork,
+  { position }: MapObject
+): Street | null {
+  const isFrontage = ({ street, tags }: Highway): boolean =>
+    street !== null &&
+    isRoad(tags) &&
+    !isMotorway(tags) &&
+    !isUnderground(tags);
+  return (
+    highwayIndex.findNearest(position, MAX_FRONTAGE_DISTANCE_M, isFrontage)
+      ?.street ?? null
+  );
+}

@@ -1,0 +1,74 @@
+// Turns a place's texts into its tsvector, and collects the vocabulary for typo correction.
+import { LRUCache } from 'lru-cache';
+import { isCorrectable } from '../search/spelling';
+import {
+  formatContextToken,
+  formatKeyToken,
+  formatWordToken,
+} from '../search/tokens';
+import { isUnspacedWord, joinWords, splitWords } from '../search/words';
+
+/** Street names, kinds and towns repeat from row to row. */
+const CACHED_TEXT_COUNT = 50_000;
+
+export interface SearchTerms {
+  scopes: string[];
+  names: string[];
+  kinds: string[];
+  context: string[];
+}
+
+interface AnalyzedText {
+  key: string;
+  words: string[];
+}
+
+/** With every suffix indexed, a prefix query finds any part of an unspaced name. */
+function listSuffixes(word: string): string[] {
+  const characters = [...word];
+  return characters.map((_, index) => characters.slice(index).join(''));
+}
+
+export class Tokenizer {
+  readonly vocabulary = new Set<string>();
+  private readonly cache = new LRUCache<string, AnalyzedText>({
+    max: CACHED_TEXT_COUNT,
+    memoMethod: text => this.analyzeText(text),
+  });
+
+  formatTsvector({ scopes, names, kinds, context }: SearchTerms): string {
+    const contextWords = context.flatMap(text => this.cache.memo(text).words);
+    return [
+      ...names.flatMap(name => this.listScopedTokens(name, scopes, 'A')),
+      ...kinds.flatMap(kind => this.listScopedTokens(kind, scopes, 'B')),
+      ...contextWords.map(formatContextToken),
+    ].join(' ');
+  }
+
+  private listScopedTokens(
+    text: string,
+    scopes: string[],
+    weight: 'A' | 'B'
+  ): string[] {
+    const { key, words } = this.cache.memo(text);
+    return scopes.flatMap(scope => [
+      formatKeyToken(scope, key),
+      ...words.map(word => `${formatWordToken(scope, word)}:1${weight}`),
+    ]);
+  }
+
+  private analyzeText(text: string): AnalyzedText {
+    const words = splitWords(text);
+    // "Co-op" is also typed as "coop".
+    const compounds = (text.match(/\p{L}+([-'’.&]\p{L}+)+/gu) ?? []).map(
+      compound => joinWords(splitWords(compound))
+    );
+    for (const word of [...words, ...compounds].filter(isCorrectable))
+      this.vocabulary.add(word);
+    const suffixes = words.filter(isUnspacedWord).flatMap(listSuffixes);
+    return {
+      key: joinWords(words),
+      words: [...words, ...compounds, ...suffixes],
+    };
+  }
+}

@@ -1,0 +1,104 @@
+// Derives streets, addresses and places from an extract, and writes their tables.
+import type pg from 'pg';
+import { groupByKey } from '../multimap';
+import type { OsmExtract } from '../osm/types';
+import { collectAddresses, collectPlaces } from './collectPlaces';
+import { findEntrances, listBuildingsWithEntrances } from './entrances';
+import { createLocalityFinder } from './localities';
+import type { MappedPlace } from './mappedPlace';
+import {
+  createAddressEntry,
+  createPlaceEntry,
+  createStreetEntry,
+  type EntrySources,
+  type SearchEntry,
+} from './searchEntries';
+import {
+  buildStreetNetwork,
+  findStreetByName,
+  isMotorway,
+  type Street,
+  type StreetNetwork,
+} from './streets';
+import { writePlaceTables } from './writePlaceTables';
+import { writeStreetTables } from './writeStreetTables';
+
+const MAX_ADDRESS_SETBACK_M = 150;
+const CLUSTER_CELL_SIZE_DEG = 0.005;
+
+export interface MapCounts {
+  streetCount: number;
+  addressCount: number;
+  placeCount: number;
+}
+
+/** Puts neighbours on the same table pages, so a nearby query reads few of them. */
+function clusterByPosition(places: MappedPlace[]): MappedPlace[] {
+  const cells = groupByKey(places, ({ object: { position } }) =>
+    [position.lat, position.lon]
+      .map(degrees => Math.floor(degrees / CLUSTER_CELL_SIZE_DEG))
+      .join()
+  );
+  return [...cells.values()].flat();
+}
+
+function findAddressStreet(
+  network: StreetNetwork,
+  { address, object }: MappedPlace
+): Street | null {
+  return address
+    ? findStreetByName(
+        network,
+        address.street,
+        object.position,
+        MAX_ADDRESS_SETBACK_M
+      )
+    : null;
+}
+
+function* listEntries(
+  places: MappedPlace[],
+  addresses: MappedPlace[],
+  sources: EntrySources
+): Generator<SearchEntry> {
+  for (const place of clusterByPosition(places))
+    yield createPlaceEntry(place, sources);
+  for (const address of addresses) yield createAddressEntry(address, sources);
+  for (const street of sources.network.streets) {
+    if (street.ways.some(way => !isMotorway(way.tags)))
+      yield createStreetEntry(street, sources);
+  }
+}
+
+export async function writeSearchTables(
+  client: pg.ClientBase,
+  schema: string,
+  extract: OsmExtract
+): Promise<MapCounts> {
+  const network = buildStreetNetwork(extract);
+  const places = collectPlaces(extract, network);
+  const addresses = collectAddresses(extract);
+  const buildings = listBuildingsWithEntrances(extract);
+  const sources: EntrySources = {
+    network,
+    findLocality: createLocalityFinder(extract),
+    entrancesByPlace: new Map([
+      ...findEntrances(extract.nodes, buildings, places),
+      ...findEntrances(extract.nodes, buildings, addresses),
+    ]),
+    streetsByAddress: new Map(
+      addresses.map(address => [address, findAddressStreet(network, address)])
+    ),
+  };
+  await writeStreetTables(client, schema, extract, sources);
+  await writePlaceTables(
+    client,
+    schema,
+    listEntries(places, addresses, sources)
+  );
+  return {
+    streetCount: network.streets.length,
+    addressCount: addresses.length,
+    placeCount: places.length,
+  };
+}

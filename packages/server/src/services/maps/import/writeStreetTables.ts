@@ -1,0 +1,142 @@
+// Writes the tables behind My Location: ways, junctions and each street's addresses.
+import { toPoint, type Point } from '@noonward/shared';
+import type pg from 'pg';
+import { copyRows, type CopyRow } from '../copyRows';
+import { formatSqlBox, formatSqlPoint } from '../mercator';
+import type { OsmExtract, Tags } from '../osm/types';
+import { listSidewalks } from '../routing';
+import { getShapeBounds, type Shape } from '../shapes';
+import { findJunctions } from './junctions';
+import type { EntrySources } from './searchEntries';
+import {
+  findStreetByName,
+  isMotorway,
+  isRoad,
+  isUnderground,
+  type Street,
+  type StreetNetwork,
+} from './streets';
+
+/** Added to a way's distance from the walker, to rank the ways that they could be on. */
+const UNLIKELY_WAY_PENALTY_M = 100;
+const PATH_PENALTY_M = 5;
+
+const MAX_SIDEWALK_OFFSET_M = 50;
+
+function getWayPenaltyM(tags: Tags): number {
+  if (isUnderground(tags) || isMotorway(tags)) return UNLIKELY_WAY_PENALTY_M;
+  return isRoad(tags) ? 0 : PATH_PENALTY_M;
+}
+
+function createWayRow(
+  street: Street | null,
+  shape: Shape,
+  penaltyM: number
+): CopyRow {
+  return [
+    street?.id ?? null,
+    street?.names[0] ?? null,
+    penaltyM,
+    formatSqlBox(getShapeBounds(shape)),
+    JSON.stringify(shape),
+  ];
+}
+
+function* listWayRows(
+  extract: OsmExtract,
+  network: StreetNetwork
+): Generator<CopyRow> {
+  for (const { street, shape, tags } of network.highways) {
+    yield createWayRow(street, shape, getWayPenaltyM(tags));
+  }
+  // On the sidewalk of a wide road, a side street's centreline can be nearer than the road's own.
+  for (const { name, points } of listSidewalks(extract)) {
+    const street = findStreetByName(
+      network,
+      name,
+      toPoint(points[0]),
+      MAX_SIDEWALK_OFFSET_M
+    );
+    if (street)
+      yield createWayRow(street, { lines: [points], isArea: false }, 0);
+  }
+}
+
+function createStreetPointRow(
+  street: Street,
+  name: string,
+  position: Point
+): CopyRow {
+  return [
+    street.id,
+    name,
+    position.lat,
+    position.lon,
+    formatSqlPoint(position),
+  ];
+}
+
+function* listJunctionRows(
+  { nodes }: OsmExtract,
+  { highways }: StreetNetwork
+): Generator<CopyRow> {
+  for (const { street, crossStreet, position } of findJunctions(
+    nodes,
+    highways
+  )) {
+    yield createStreetPointRow(street, crossStreet.names[0], position);
+  }
+}
+
+function* listAddressRows({
+  streetsByAddress,
+}: EntrySources): Generator<CopyRow> {
+  for (const [{ names, object }, street] of streetsByAddress) {
+    if (street) yield createStreetPointRow(street, names[0], object.position);
+  }
+}
+
+export async function writeStreetTables(
+  client: pg.ClientBase,
+  schema: string,
+  extract: OsmExtract,
+  sources: EntrySources
+): Promise<void> {
+  await client.query(`
+    create table ${schema}.ways (
+      street_id integer,
+      name text,
+      penalty_m smallint not null,
+      bounds box not null,
+      shape json not null
+    );
+    create table ${schema}.junctions (
+      street_id integer not null,
+      name text not null,
+      lat float8 not null,
+      lon float8 not null,
+      position point not null
+    );
+    create table ${schema}.street_addresses (like ${schema}.junctions)`);
+  await copyRows(
+    client,
+    `${schema}.ways`,
+    listWayRows(extract, sources.network)
+  );
+  await copyRows(
+    client,
+    `${schema}.junctions`,
+    listJunctionRows(extract, sources.network)
+  );
+  await copyRows(
+    client,
+    `${schema}.street_addresses`,
+    listAddressRows(sources)
+  );
+  await client.query(`
+    create index on ${schema}.ways using gist (bounds);
+    create index on ${schema}.ways (street_id);
+    create index on ${schema}.junctions (street_id);
+    create index on ${schema}.street_addresses (street_id);
+    analyze ${schema}.ways (street_id), ${schema}.junctions (street_id), ${schema}.street_addresses (street_id)`);
+}

@@ -1,0 +1,42 @@
+// The map operations behind /maps, each run on the active map.
+import type {
+  GeocodeRequest,
+  NearbyRequest,
+  Place,
+  Point,
+  ReverseResult,
+  Route,
+  RouteRequest,
+} from '@noonward/shared';
+import type { Database } from '../db/connection';
+import { createMapReader } from './activeMap';
+import { createRouter } from './routing';
+import { findDestination } from './search/findDestination';
+import { geocodeText } from './search/geocode';
+import { findNearbyPlaces } from './search/nearby';
+import { reverseGeocode } from './search/reverse';
+
+export interface MapsService {
+  geocodeText: (request: GeocodeRequest) => Promise<Place[]>;
+  reverseGeocode: (point: Point) => Promise<ReverseResult>;
+  findNearbyPlaces: (request: NearbyRequest) => Promise<Place[]>;
+  findRoute: (request: RouteRequest) => Promise<Route>;
+}
+
+export function createMapsService(database: Database): MapsService {
+  const readMap = createMapReader(database);
+  const router = createRouter(database.pool);
+  return {
+    geocodeText: request => readMap(map => geocodeText(map, request)),
+    reverseGeocode: point => readMap(map => reverseGeocode(map, point)),
+    findNearbyPlaces: request => readMap(map => findNearbyPlaces(map, request)),
+    findRoute: request =>
+      readMap(async map =>
+        router.findRoute(
+          map.schema,
+          request,
+          await findDestination(map, request.to)
+        )
+      ),
+  };
+}

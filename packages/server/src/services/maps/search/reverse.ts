@@ -1,0 +1,126 @@
+// My Location: the street that the walker is on, an address on it and the nearest cross street.
+import {
+  getBearingDeg,
+  getDistanceM,
+  type Point,
+  type ReverseResult,
+} from '@noonward/shared';
+import { HttpError } from '../../httpError';
+import type { ActiveMap } from '../activeMap';
+import { formatSqlBoxAround, formatSqlPoint } from '../mercator';
+import { getDistanceToShapeM, type Shape } from '../shapes';
+
+/** Covers half of a wide road, its sidewalk, a forecourt and GPS error. */
+const ON_STREET_RADIUS_M = 50;
+/** Beyond this distance from a street, a walker who is on an unnamed way is not on that street. */
+const STREET_CORRIDOR_M = 30;
+const ON_UNNAMED_WAY_RADIUS_M = 10;
+const ADDRESS_RADIUS_M = 60;
+const CROSS_STREET_RADIUS_M = 500;
+/** A position with no street or path in this radius is outside the map. */
+const MAP_EDGE_RADIUS_M = 500;
+
+interface NearbyWay {
+  streetId: number | null;
+  name: string | null;
+  distanceM: number;
+}
+
+type WayRow = Omit<NearbyWay, 'distanceM'> & { shape: Shape; penaltyM: number };
+
+/** Returns the ways within `radiusM`, the most likely one for a walker first. */
+async function findWays(
+  { pool, schema }: ActiveMap,
+  point: Point,
+  radiusM: number
+): Promise<NearbyWay[]> {
+  const { rows } = await pool.query<WayRow>(
+    `select street_id as "streetId", name, shape, penalty_m as "penaltyM" from ${schema}.ways where bounds && $1::box`,
+    [formatSqlBoxAround(point, radiusM)]
+  );
+  return rows
+    .map(row => ({ ...row, distanceM: getDistanceToShapeM(row.shape, point) }))
+    .filter(way => way.distanceM <= radiusM)
+    .sort(
+      (first, second) =>
+        first.distanceM + first.penaltyM - (second.distanceM + second.penaltyM)
+    );
+}
+
+/** Returns the street's nearest row of `table`, if it is within `radiusM`. */
+async function findNearestOnStreet(
+  { pool, schema }: ActiveMap,
+  table: 'street_addresses' | 'junctions',
+  streetId: number,
+  point: Point,
+  radiusM: number
+): Promise<(Point & { name: string }) | undefined> {
+  const { rows } = await pool.query<Point & { name: string }>(
+    `select name, lat, lon from ${schema}.${table} where street_id = $1 order by position <-> $2::point, name limit 1`,
+    [streetId, formatSqlPoint(point)]
+  );
+  return rows.find(row => getDistanceM(point, row) <= radiusM);
+}
+
+function chooseStreet(ways: NearbyWay[]): NearbyWay | undefined {
+  const isOnUnnamedWay = ways.some(
+    way => !way.name && way.distanceM <= ON_UNNAMED_WAY_RADIUS_M
+  );
+  return ways.find(
+    way => way.name && (!isOnUnnamedWay || way.distanceM <= STREET_CORRIDOR_M)
+  );
+}
+
+async function describeOffStreetPosition(
+  map: ActiveMap,
+  point: Point
+): Promise<ReverseResult> {
+  const ways = await findWays(map, point, MAP_EDGE_RADIUS_M);
+  if (ways.length === 0) {
+    throw new HttpError(
+      422,
+      'outside_map',
+      'You are outside the area that the map covers.'
+    );
+  }
+  const nearestName = ways.find(way => way.name)?.name;
+  return {
+    address: nearestName ? `Near ${nearestName}` : 'No named street is nearby',
+    street: null,
+    crossStreet: null,
+  };
+}
+
+export async function reverseGeocode(
+  map: ActiveMap,
+  point: Point
+): Promise<ReverseResult> {
+  const { streetId, name } =
+    chooseStreet(await findWays(map, point, ON_STREET_RADIUS_M)) ?? {};
+  if (!streetId || !name) return describeOffStreetPosition(map, point);
+  const address = await findNearestOnStreet(
+    map,
+    'street_addresses',
+    streetId,
+    point,
+    ADDRESS_RADIUS_M
+  );
+  const junction = await findNearestOnStreet(
+    map,
+    'junctions',
+    streetId,
+    point,
+    CROSS_STREET_RADIUS_M
+  );
+  return {
+    address: address?.name ?? name,
+    street: name,
+    crossStreet: junction
+      ? {
+          name: junction.name,
+          distanceM: getDistanceM(point, junction),
+          bearingDeg: getBearingDeg(point, junction),
+        }
+      : null,
+  };
+}

@@ -1,0 +1,55 @@
+// Finds the map's words that are one typo away from a search word. Two such
+// words always share a deletion variant, which the `words` table indexes.
+import type { ActiveMap } from '../activeMap';
+
+const MIN_CORRECTABLE_LENGTH = 3;
+
+/** A different digit is a different address, never a typo. */
+export function isCorrectable(word: string): boolean {
+  return word.length >= MIN_CORRECTABLE_LENGTH && !/\p{Nd}/u.test(word);
+}
+
+/** Returns `word`, and `word` without each of its characters in turn. */
+export function getDeletionVariants(word: string): string[] {
+  const characters = [...word];
+  return [
+    word,
+    ...characters.map((_, index) => characters.toSpliced(index, 1).join('')),
+  ];
+}
+
+/** A typo is one insertion, deletion, substitution or swap of adjacent characters. */
+export function isOneTypoApart(firstWord: string, secondWord: string): boolean {
+  const first = [...firstWord];
+  const second = [...secondWord];
+  while (first.length > 0 && first[0] === second[0]) {
+    first.shift();
+    second.shift();
+  }
+  while (first.length > 0 && first.at(-1) === second.at(-1)) {
+    first.pop();
+    second.pop();
+  }
+  const isSwap =
+    first.length === 2 && first.toReversed().join('') === second.join('');
+  return isSwap || Math.max(first.length, second.length) === 1;
+}
+
+/** Returns the corrections of each correctable word. */
+export async function findCorrections(
+  { pool, schema }: ActiveMap,
+  words: string[]
+): Promise<Map<string, string[]>> {
+  const correctableWords = [...new Set(words)].filter(isCorrectable);
+  const { rows } = await pool.query<{ word: string }>(
+    `select word from ${schema}.words where deletion_variants && (select $1::text[])`,
+    [correctableWords.flatMap(getDeletionVariants)]
+  );
+  const candidates = rows.map(row => row.word);
+  return new Map(
+    correctableWords.map(word => [
+      word,
+      candidates.filter(candidate => isOneTypoApart(word, candidate)),
+    ])
+  );
+}

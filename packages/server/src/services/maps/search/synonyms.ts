@@ -1,0 +1,100 @@
+// Abbreviations and other spellings that count as the same word.
+import { appendToMultimap } from '../multimap';
+import { joinWords, splitWords } from './words';
+
+/** The first word of each group is its canonical form. */
+const SYNONYM_GROUPS = [
+  ['st', 'street'],
+  ['st', 'saint'],
+  ['rd', 'road'],
+  ['ave', 'avenue', 'av'],
+  ['blvd', 'boulevard'],
+  ['cl', 'close'],
+  ['cres', 'crescent'],
+  ['ct', 'court'],
+  ['dr', 'drive'],
+  ['dr', 'doctor'],
+  ['gdns', 'gardens'],
+  ['hwy', 'highway'],
+  ['ln', 'lane'],
+  ['mt', 'mount'],
+  ['pkwy', 'parkway'],
+  ['pl', 'place'],
+  ['sq', 'square'],
+  ['stn', 'station'],
+  ['ter', 'terrace'],
+  ['n', 'north'],
+  ['e', 'east'],
+  ['s', 'south'],
+  ['w', 'west'],
+  ['centre', 'center'],
+  ['shop', 'store'],
+  ['theatre', 'theater'],
+];
+
+const CARDINALS =
+  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(
+    ' '
+  );
+
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
+  one: 'st',
+  two: 'nd',
+  few: 'rd',
+};
+
+function indexSynonyms(): Map<string, string[]> {
+  const synonymsByWord = new Map<string, string[]>();
+  for (const group of SYNONYM_GROUPS) {
+    for (const word of group) {
+      for (const synonym of group)
+        appendToMultimap(synonymsByWord, word, synonym);
+    }
+  }
+  return synonymsByWord;
+}
+
+const SYNONYMS_BY_WORD: ReadonlyMap<string, string[]> = indexSynonyms();
+
+/** Dictation writes small numbers as words. Any other word is returned unchanged. */
+export function convertCardinalToDigits(word: string): string {
+  return CARDINALS.includes(word) ? String(CARDINALS.indexOf(word) + 1) : word;
+}
+
+/** Returns "5", "5th", "five" and "fifth" for any one of them. */
+function getNumberSynonyms(word: string): string[] | undefined {
+  const digits = /^([1-9]\d{0,3})(st|nd|rd|th)?$/.exec(
+    convertCardinalToDigits(word)
+  )?.[1];
+  const value = digits ? Number(digits) : ORDINALS.indexOf(word) + 1;
+  if (value === 0) return undefined;
+  const suffix = ORDINAL_SUFFIXES[ORDINAL_RULES.select(value)] ?? 'th';
+  const spelledForms =
+    value <= CARDINALS.length
+      ? [CARDINALS[value - 1], ORDINALS[value - 1]]
+      : [];
+  return [String(value), `${value}${suffix}`, ...spelledForms];
+}
+
+/** German abbreviates inside a compound: "Friedrichstr." for "Friedrichstraße". */
+function getCompoundSynonyms(word: string): string[] | undefined {
+  const stem = /^(.*)str(asse)?$/.exec(word)?.[1];
+  return stem === undefined ? undefined : [`${stem}str`, `${stem}strasse`];
+}
+
+/** Returns `word` and its synonyms, the canonical form first. */
+export function getSynonyms(word: string): string[] {
+  return (
+    SYNONYMS_BY_WORD.get(word) ??
+    getNumberSynonyms(word) ??
+    getCompoundSynonyms(word) ?? [word]
+  );
+}
+
+/** Returns a key that is equal for "St. Mary's Rd" and "Saint Marys Road". */
+export function getCanonicalKey(name: string): string {
+  return joinWords(splitWords(name).map(word => getSynonyms(word)[0])) || name;
+}

@@ -1,0 +1,146 @@
+// Builds tsquery expressions that match a phrase against the index's tokens.
+import { getSynonyms } from './synonyms';
+import { formatContextToken, formatKeyToken, formatWordToken } from './tokens';
+import { isUnspacedWord, joinWords } from './words';
+
+/** These limits bound a query's size whatever the text is. */
+const MAX_SPELLING_COUNT = 48;
+const MAX_CORRECTED_KEY_COUNT = 150;
+const MAX_MATCHED_WORD_COUNT = 10;
+
+const MIN_PREFIX_LENGTH = 2;
+
+/** No token has this form. */
+const MATCH_NOTHING = "'!'";
+
+export type Corrections = ReadonlyMap<string, string[]>;
+
+export interface Phrase {
+  words: string[];
+  scopes: string[];
+}
+
+export function matchAny(expressions: string[]): string {
+  return expressions.length > 0
+    ? `(${[...new Set(expressions)].join('|')})`
+    : MATCH_NOTHING;
+}
+
+function matchEachWord(
+  words: string[],
+  listAlternatives: (word: string) => string[]
+): string {
+  if (words.length > MAX_MATCHED_WORD_COUNT) return MATCH_NOTHING;
+  return `(${words.map(word => matchAny(listAlternatives(word))).join('&')})`;
+}
+
+/** Returns `words` as they are, then with each combination of synonyms. */
+function listSpellings(words: string[]): string[][] {
+  return words.reduce<string[][]>(
+    (prefixes, word) =>
+      [...new Set([word, ...getSynonyms(word)])]
+        .flatMap(synonym => prefixes.map(prefix => [...prefix, synonym]))
+        .slice(0, MAX_SPELLING_COUNT),
+    [[]]
+  );
+}
+
+/** "1" is not the start of "12", and one letter would match too much. */
+function canBePrefix(text: string): boolean {
+  return (
+    isUnspacedWord(text) ||
+    (text.length >= MIN_PREFIX_LENGTH && !/\d$/.test(text))
+  );
+}
+
+function listKeyTokens(scopes: string[], keys: string[]): string[] {
+  return scopes.flatMap(scope => keys.map(key => formatKeyToken(scope, key)));
+}
+
+function listWordTokens(scopes: string[], words: string[]): string[] {
+  return scopes.flatMap(scope =>
+    words.map(word => formatWordToken(scope, word))
+  );
+}
+
+/** The phrase is a whole name or kind. */
+export function matchKey({ words, scopes }: Phrase): string {
+  return matchAny(listKeyTokens(scopes, listSpellings(words).map(joinWords)));
+}
+
+/** The phrase is the start of a name or kind. */
+export function matchKeyPrefix({ words, scopes }: Phrase): string {
+  const lastWord = words[words.length - 1];
+  const keys = listSpellings(words.slice(0, -1))
+    .map(spelling => joinWords([...spelling, lastWord]))
+    .filter(canBePrefix);
+  return matchAny(listKeyTokens(scopes, keys).map(token => `${token}:*`));
+}
+
+/** The phrase is a whole name or kind once one word is corrected. */
+export function matchCorrectedKey(
+  { words, scopes }: Phrase,
+  corrections: Corrections
+): string {
+  const correctedPhrases = words
+    .flatMap((word, index) =>
+      (corrections.get(word) ?? []).map(correction =>
+        words.with(index, correction)
+      )
+    )
+    .slice(0, MAX_CORRECTED_KEY_COUNT);
+  const spellings = [
+    ...correctedPhrases,
+    ...correctedPhrases.flatMap(listSpellings),
+  ];
+  return matchAny(
+    listKeyTokens(
+      scopes,
+      spellings.slice(0, MAX_CORRECTED_KEY_COUNT).map(joinWords)
+    )
+  );
+}
+
+/** Every word is a whole word of a name. */
+export function matchNameWords({ words, scopes }: Phrase): string {
+  return matchEachWord(words, word =>
+    listWordTokens(scopes, getSynonyms(word)).map(token => `${token}:A`)
+  );
+}
+
+/** Every word matches by `listTokens` or is in the context, and not all are in the context. */
+function matchWithContext(
+  words: string[],
+  listTokens: (word: string) => string[]
+): string {
+  const allWords = matchEachWord(words, word => [
+    ...listTokens(word),
+    ...getSynonyms(word).map(formatContextToken),
+  ]);
+  return allWords === MATCH_NOTHING
+    ? MATCH_NOTHING
+    : `(${allWords}&${matchAny(words.flatMap(listTokens))})`;
+}
+
+/** Every word is a whole word of the name, the kind or the context. */
+export function matchWords({ words, scopes }: Phrase): string {
+  return matchWithContext(words, word =>
+    listWordTokens(scopes, getSynonyms(word))
+  );
+}
+
+/** As `matchWords`, but a word can also be a prefix or have one of `corrections`. */
+export function matchPartialWords(
+  { words, scopes }: Phrase,
+  corrections?: Corrections
+): string {
+  return matchWithContext(words, word => [
+    ...listWordTokens(scopes, [
+      ...getSynonyms(word),
+      ...(corrections?.get(word) ?? []),
+    ]),
+    ...listWordTokens(scopes, canBePrefix(word) ? [word] : []).map(
+      token => `${token}:*`
+    ),
+  ]);
+}
