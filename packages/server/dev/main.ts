@@ -10,9 +10,11 @@ import { closeDatabase } from '../src/services/db/connection';
 import { connectOrCreateDatabase } from '../src/services/db/createDatabase';
 import { migrateDatabase } from '../src/services/db/migrate';
 import type { Mail } from '../src/services/mail/mailer';
+import { hasMap } from '../src/services/maps';
 import { startServer } from '../src/startServer';
 import { DEV_WEARABLE_SECRET } from './devKeys';
 import { startMailbox } from './mailbox';
+import { importSampleTown } from './sampleTown';
 import {
   describeTestLogins,
   seedFirmware,
@@ -30,6 +32,7 @@ const DEV_SETTINGS = {
 async function prepareDatabase(databaseUrl: string): Promise<string[]> {
   const database = await connectOrCreateDatabase(databaseUrl);
   await migrateDatabase(database);
+  if (!(await hasMap(database))) await importSampleTown(database);
   await seedFirmware(database.kysely);
   await seedTestLogins(database.kysely);
   const testLogins = await describeTestLogins(database.kysely);

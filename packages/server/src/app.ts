@@ -3,6 +3,7 @@ import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { ServerConfig } from './config/env';
+import { createEntitlementGuard } from './middleware/authentication';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createJsonParser } from './middleware/jsonBody';
 import { createRequestLimit } from './middleware/requestLimit';
@@ -13,6 +14,7 @@ import { buildDiagnosticsRouter } from './routes/diagnostics';
 import { buildFirmwareRouter } from './routes/firmware';
 import { buildHealthRouter } from './routes/health';
 import { buildHistoryRouter } from './routes/history';
+import { buildMapsRouter } from './routes/maps';
 import { buildPlacesRouter } from './routes/places';
 import { buildProfileRouter } from './routes/profile';
 import { buildWearablesRouter } from './routes/wearables';
@@ -20,8 +22,10 @@ import type { Services } from './services';
 import { createRefusal } from './services/httpError';
 
 function buildRouters(services: Services): Record<string, Router> {
+  const entitlementGuard = createEntitlementGuard(services.sessions);
   return {
     '/health': buildHealthRouter(services),
+    '/maps': buildMapsRouter(services.maps, entitlementGuard),
     '/auth': buildAuthRouter(services),
     '/account': buildAccountRouter(services),
     '/profile': buildProfileRouter(services),

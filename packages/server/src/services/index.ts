@@ -8,6 +8,7 @@ import { HashingQueue } from './accounts/secretHashing';
 import { SessionService } from './accounts/sessions';
 import { pingDatabase, type Database } from './db/connection';
 import { DiagnosticsService } from './diagnostics/diagnostics';
+import { createMapsService, type MapsService } from './maps';
 import { HistoryService } from './places/history';
 import { SavedPlaceService } from './places/savedPlaces';
 import { FirmwareService } from './wearables/firmware';
@@ -15,6 +16,7 @@ import { WearableService } from './wearables/wearables';
 
 export interface Services {
   checkHealth: () => Promise<void>;
+  maps: MapsService;
   sessions: SessionService;
   credentials: CredentialService;
   passwordReset: PasswordResetService;
@@ -36,6 +38,7 @@ export function buildServices(
   const hashingQueue = new HashingQueue();
   return {
     checkHealth: () => pingDatabase(database),
+    maps: createMapsService(database),
     sessions,
     credentials: new CredentialService(db, sessions, limiter, hashingQueue),
     passwordReset: new PasswordResetService(db, limiter, hashingQueue),
