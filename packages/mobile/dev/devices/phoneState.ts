@@ -29,6 +29,8 @@ export interface PhoneState {
   isInPocket: boolean;
   isInCall: boolean;
   fontScale: number;
+  /** 320 pt wide instead of 390. */
+  isSmallScreen: boolean;
   screenReader: ScreenReaderKind;
   isScreenReaderSpeaking: boolean;
   /** What the microphone hears; empty for silence. */
@@ -55,6 +57,7 @@ export function createPhoneStore(overrides: Partial<PhoneState>): PhoneStore {
     isInPocket: false,
     isInCall: false,
     fontScale: 1,
+    isSmallScreen: false,
     screenReader: 'none',
     isScreenReaderSpeaking: false,
     microphoneText: 'central library',
@@ -95,4 +98,15 @@ export function setPermission(
   store.setState(({ permissions }) => ({
     permissions: { ...permissions, [name]: status },
   }));
+}
+
+/** The user leaves the app, changes a permission and returns. */
+export function changePermissionInSettings(
+  store: PhoneStore,
+  name: PermissionName,
+  status: PermissionStatus
+): void {
+  store.setState({ isInPocket: true });
+  setPermission(store, name, status);
+  store.setState({ isInPocket: false, openedSettings: null });
 }

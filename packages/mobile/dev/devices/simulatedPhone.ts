@@ -82,6 +82,11 @@ export function createSimulatedPhone(
     speaker: createSimulatedSpeaker(store, clock),
     storage: createSimulatedStorage(backing),
   };
+  const watchListening = createWatcher(store, state => state.isListening);
+  watchListening(isListening => {
+    if (isListening) devices.haptics.playPattern('listening');
+  });
+
   return {
     devices,
     store,

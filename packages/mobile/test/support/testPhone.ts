@@ -5,6 +5,14 @@ import { createMemoryBacking } from '../../dev/devices/storage';
 
 export const START_TIME_MS = Date.parse('2027-01-08T09:00:00Z');
 
+export function createOutputReaders({ store }) {
+  return {
+    getSpokenTexts: () => store.getState().utterances.map(({ text }) => text),
+    getHapticPatterns: () =>
+      store.getState().haptics.map(({ pattern }) => pattern),
+  };
+}
+
 export function createTestPhone({
   phoneState = {},
   storedItems = new Map(),
@@ -15,13 +23,5 @@ export function createTestPhone({
     createMemoryBacking(storedItems),
     phoneState
   );
-  return {
-    ...phone,
-    clock,
-    storedItems,
-    getSpokenTexts: () =>
-      phone.store.getState().utterances.map(({ text }) => text),
-    getHapticPatterns: () =>
-      phone.store.getState().haptics.map(({ pattern }) => pattern),
-  };
+  return { ...phone, ...createOutputReaders(phone), clock, storedItems };
 }

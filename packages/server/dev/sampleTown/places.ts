@@ -82,6 +82,8 @@ const LIBRARY_SERVICE_DOOR: XY = [104, 115];
 const SCHOOL_GATE: XY = [290, -30];
 
 const AREAS: MapFeature[] = [
+  drawNode({ place: 'town', name: 'Lennford' }, [60, 60]),
+
   drawArea(
     {
       ...createPlaceTags(
