@@ -1,3 +1,4 @@
+// DELETE /account.
 import { expect, test } from 'vitest';
 import { computeSha256 } from '../../src/services/sha256';
 import {

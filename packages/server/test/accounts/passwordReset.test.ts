@@ -1,3 +1,4 @@
+// Password reset, end to end through SMTP.
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {

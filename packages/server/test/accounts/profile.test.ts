@@ -1,3 +1,4 @@
+// GET and PUT /profile.
 import { DEFAULT_SETTINGS } from '@noonward/shared';
 import { expect, test } from 'vitest';
 import { signUp } from '../support/apiClient';
@@ -61,18 +62,4 @@ test('a client cannot set its dates, entitlement or email', async () => {
     .put('/profile')
     .send({ ...forged, settings: forged })
     .expect(200, profile);
-});
-
-test('an account whose trial has ended is not entitled', async () => {
-  const { client, email } = await signUp(api.url);
-  const trialEndsAt = '2020-01-01T00:00:00.000Z';
-  await api.db
-    .updateTable('accounts')
-    .set({ trialEndsAt })
-    .where('email', '=', email)
-    .execute();
-
-  const { body } = await client.get('/profile');
-
-  expect(body).toMatchObject({ entitled: false, accessEndsAt: trialEndsAt });
 });

@@ -1,3 +1,4 @@
+// Bearer tokens: which routes need one, and when one stops working.
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { afterEach, expect, test, vi } from 'vitest';

@@ -1,3 +1,4 @@
+// POST /auth/signin and its limits.
 import { expect, test } from 'vitest';
 import { ATTEMPT_LIMITS } from '../../src/services/accounts/attemptLimits';
 import {

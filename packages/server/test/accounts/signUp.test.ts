@@ -1,3 +1,4 @@
+// POST /auth/signup.
 import { DEFAULT_SETTINGS, sessionSchema } from '@noonward/shared';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {

@@ -1,3 +1,4 @@
+// The /history routes: merging, retries and isolation between accounts.
 import { expect, test } from 'vitest';
 import {
   buildVisit,

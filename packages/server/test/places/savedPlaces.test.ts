@@ -1,3 +1,4 @@
+// The /places routes: labels, retries and isolation between accounts.
 import { MAX_SAVED_PLACE_COUNT } from '@noonward/shared';
 import { expect, test } from 'vitest';
 import {

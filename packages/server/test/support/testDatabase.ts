@@ -9,9 +9,19 @@ import {
 } from '../../src/services/db/createDatabase';
 import { migrateDatabase } from '../../src/services/db/migrate';
 
-export async function createTestDatabase() {
+/** Names a temporary database without creating it. */
+export function reserveTestDatabase() {
   const name = `noonward_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(parseDatabaseUrl(loadEnvironment()), name);
+  return {
+    url,
+    drop: () =>
+      runAdminStatement(url, `drop database if exists ${name} with (force)`),
+  };
+}
+
+export async function createTestDatabase() {
+  const { url, drop } = reserveTestDatabase();
   const database = await connectOrCreateDatabase(url);
   await migrateDatabase(database);
   return {
@@ -19,7 +29,7 @@ export async function createTestDatabase() {
     database,
     drop: async () => {
       await closeDatabase(database);
-      await runAdminStatement(url, `drop database ${name} with (force)`);
+      await drop();
     },
   };
 }

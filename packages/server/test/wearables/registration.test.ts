@@ -1,3 +1,4 @@
+// The /wearables routes: proof, warranty and access period.
 import { addUtcMonths, DEFAULT_WEARABLE_SETTINGS } from '@noonward/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { computeProof } from '../../src/services/wearables/proof';
