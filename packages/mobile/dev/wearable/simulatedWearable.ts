@@ -18,6 +18,7 @@ import { encodeHeading, encodeHeadsetState, encodeObjectEvent } from './codec';
 import { createGattTable } from './gattTable';
 import { createSimulatedHeadset } from './headset';
 import { createImageManagement } from './imageManagement';
+import { createObjectSensor, type ObjectSensor } from './objectSensor';
 import { createSimulatedRadio } from './radio';
 import { createSmpServer } from './smpServer';
 import {
@@ -34,13 +35,11 @@ const RESET_DELAY_MS = 250;
 const RESTART_DURATION_MS = 3000;
 const GARBLED_PACKET = Uint8Array.of(0xde, 0xad, 0xbe, 0xef);
 
-export interface SimulatedWearable {
+export interface SimulatedWearable extends ObjectSensor {
   link: WearableLink;
   store: WearableStore;
   flash: StoreApi<Flash>;
   pressButton: () => void;
-  /** `bearingDeg` is clockwise from the direction that the body faces. */
-  reportObstacle: (obstacle: { bearingDeg: number; distanceM: number }) => void;
   connectHeadset: () => void;
   dropConnection: () => void;
   sendNotification: (
@@ -175,18 +174,14 @@ export function createSimulatedWearable({
         CHARACTERISTICS.button,
         buildCodePacket(SHORT_PRESS_CODE)
       ),
-    reportObstacle: obstacle => {
-      const { isPoweredOn, isObjectSensorWorking, settings } = store.getState();
-      const isDetecting =
-        isPoweredOn && isObjectSensorWorking && settings.objectAlerts;
-      if (!isDetecting || obstacle.distanceM > settings.objectAlertDistanceM)
-        return;
+    ...createObjectSensor(store, clock, obstacle => {
       playVibration('obstacle');
-      sendNotification(
-        CHARACTERISTICS.objectEvent,
-        encodeObjectEvent({ ...obstacle, uptimeMs: getUptimeMs() })
-      );
-    },
+      const packet = encodeObjectEvent({
+        ...obstacle,
+        uptimeMs: getUptimeMs(),
+      });
+      sendNotification(CHARACTERISTICS.objectEvent, packet);
+    }),
     sendGarbledPacket: () =>
       Object.values(CHARACTERISTICS).forEach(characteristic =>
         sendNotification(characteristic, GARBLED_PACKET)

@@ -4,20 +4,21 @@ import type { Advertisement } from '../devices/wearableLink';
 import type { PermissionsManager } from '../permissions/permissionsManager';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
-import type { Discovery } from '../stores/wearable';
+import type { Discovery, WearableState } from '../stores/wearable';
 import { getBluetoothState } from './link/bluetooth';
 import type { LinkSupervisor } from './link/supervisor';
 import { NOONWARD_SERVICE_UUID } from './protocol/characteristics';
+import { speakResult } from './speakResult';
 import { watchDerivedValue } from './watchDerivedValue';
 import {
   BLUETOOTH_PROBLEMS,
   DISCOVERY_FAILURES,
   getAdvertisedName,
-  SPEECH_TIMEOUT_MS,
+  PAIRING_INSTRUCTION,
 } from './wording';
 
 const SCAN_DURATION_MS = 8000;
-const PAIRING_TIMEOUT_MS = 60_000;
+const SPEECH_KEY = 'wearableDiscovery';
 
 export interface WearableDiscovery {
   /** Asks for the Bluetooth permission first, if it is undecided. */
@@ -53,13 +54,6 @@ export function createDiscovery({
     stores.wearable.setState({ discovery: { ...getDiscovery(), ...changes } });
   }
 
-  function speakResult(text: string): void {
-    void speech.enqueueUntilSpoken(
-      { text, priority: 'requested', key: 'wearableDiscovery' },
-      SPEECH_TIMEOUT_MS
-    );
-  }
-
   function stopScan(): void {
     scanCleanups.forEach(cleanUp => cleanUp());
     scanCleanups = [];
@@ -68,7 +62,7 @@ export function createDiscovery({
   function reportFailure(status: keyof typeof DISCOVERY_FAILURES): void {
     stopScan();
     updateDiscovery({ status });
-    speakResult(DISCOVERY_FAILURES[status]);
+    speakResult(speech, SPEECH_KEY, DISCOVERY_FAILURES[status]);
   }
 
   function addAdvertisement(found: Advertisement): void {
@@ -76,7 +70,7 @@ export function createDiscovery({
     if (advertisements.some(({ deviceId }) => deviceId === found.deviceId))
       return;
     updateDiscovery({ advertisements: [...advertisements, found] });
-    speakResult(`Found ${getAdvertisedName(found)}.`);
+    speakResult(speech, SPEECH_KEY, `Found ${getAdvertisedName(found)}.`);
   }
 
   function finishScan(): void {
@@ -90,7 +84,11 @@ export function createDiscovery({
     if (await permissions.ensurePermission('bluetooth')) await monitorRadio();
     const bluetoothState = getBluetoothState(stores) ?? 'unauthorized';
     if (bluetoothState !== 'on')
-      return speakResult(BLUETOOTH_PROBLEMS[bluetoothState]);
+      return speakResult(
+        speech,
+        SPEECH_KEY,
+        BLUETOOTH_PROBLEMS[bluetoothState]
+      );
     if (getDiscovery().status === 'pairing') return;
     stopScan();
     updateDiscovery({ status: 'scanning', advertisements: [] });
@@ -110,23 +108,22 @@ export function createDiscovery({
       return;
     stopScan();
     updateDiscovery({ status: 'pairing' });
+    speakResult(speech, SPEECH_KEY, PAIRING_INSTRUCTION);
     supervisor.connectToDevice(deviceId);
-    const cancelTimeout = clock.startTimeout(
-      supervisor.disconnectFromDevice,
-      PAIRING_TIMEOUT_MS
-    );
-    const unsubscribe = watchDerivedValue(
-      [stores.wearable],
-      () => stores.wearable.getState().connection,
-      connection => {
-        unsubscribe();
-        cancelTimeout();
-        if (connection === 'connected')
-          updateDiscovery({ status: 'idle', advertisements: [] });
-        else reportFailure('pairingFailed');
-      }
-    );
   }
 
+  function finishPairing(connection: WearableState['connection']): void {
+    if (getDiscovery().status !== 'pairing' || connection === 'connecting')
+      return;
+    speech.cancelSpeech(SPEECH_KEY);
+    if (connection === 'disconnected') reportFailure('pairingFailed');
+    else updateDiscovery({ status: 'idle', advertisements: [] });
+  }
+
+  watchDerivedValue(
+    [stores.wearable],
+    () => stores.wearable.getState().connection,
+    finishPairing
+  );
   return { startScan, pairDevice };
 }

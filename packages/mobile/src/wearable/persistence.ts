@@ -9,7 +9,7 @@ import { createStoredValue } from '../services/storedValue';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
 import { REGISTRATION_STATUSES } from '../stores/wearable';
-import { SPEECH_TIMEOUT_MS } from './wording';
+import { speakResult } from './speakResult';
 
 const storedWearableSchema = z.object({
   pairing: z
@@ -48,13 +48,10 @@ export function startPersistence({
   );
 
   function reportWriteFailure(): void {
-    void speech.enqueueUntilSpoken(
-      {
-        text: "The wearable's settings could not be saved. The phone may be out of space.",
-        priority: 'status',
-        key: 'wearableStorage',
-      },
-      SPEECH_TIMEOUT_MS
+    speakResult(
+      speech,
+      'wearableStorage',
+      "The wearable's settings could not be saved. The phone may be out of space."
     );
   }
 

@@ -34,7 +34,7 @@ import type { WearablePattern } from './protocol/packetFormat';
 import {
   startRegistrationSync,
   type RegistrationDependencies,
-} from './registration';
+} from './registration/registrationSync';
 
 export interface WearableController extends WearableDiscovery, FirmwareUpdater {
   /** Reads the stored pairing. It does not wait for the wearable to connect. */
@@ -49,7 +49,7 @@ export interface WearableController extends WearableDiscovery, FirmwareUpdater {
 }
 
 interface WearableDependencies extends RegistrationDependencies {
-  devices: Pick<Devices, 'clock' | 'storage' | 'wearableLink'>;
+  devices: Pick<Devices, 'clock' | 'lifecycle' | 'storage' | 'wearableLink'>;
   stores: Stores;
   background: BackgroundExecution;
   permissions: Pick<PermissionsManager, 'ensurePermission'>;
@@ -94,11 +94,11 @@ export function createWearableController(
   });
   const updater = createFirmwareUpdater({ ...dependencies, supervisor });
   const readStoredState = startPersistence(dependencies);
+  const requestSync = startRegistrationSync(dependencies);
   startBackgroundLease(dependencies);
   startStatusAnnouncer(dependencies);
   startBatteryAnnouncer(dependencies);
   startHeadsetAnnouncer(dependencies);
-  startRegistrationSync(dependencies);
 
   watchConnected(store, isConnected => {
     if (!isConnected) position.setWearableHeading(null);
@@ -117,6 +117,7 @@ export function createWearableController(
     playPattern,
     restoreState: async () => {
       await readStoredState();
+      requestSync();
       if (store.getState().pairing) void monitorRadio();
     },
     unpairDevice: () => store.setState({ pairing: null }),

@@ -1,8 +1,8 @@
 // The wearable's sentences that are both spoken and shown.
 import type { Advertisement } from '../devices/wearableLink';
 
-/** How long an answer keeps trying to be spoken. It also stays on the screen. */
-export const SPEECH_TIMEOUT_MS = 10_000;
+export const PAIRING_INSTRUCTION =
+  'Pairing. Accept the request if the phone asks.';
 
 export const BLUETOOTH_PROBLEMS = {
   unauthorized:
@@ -21,7 +21,8 @@ export const DISCOVERY_FAILURES = {
     'Pairing did not finish. Keep the wearable on and near the phone, try again, and accept the pairing request.',
 };
 
-export const REGISTRATION_REFUSALS = {
+export const REGISTRATION_RESULTS = {
+  registered: 'Wearable registered.',
   otherAccount:
     'This wearable is registered to another account. It still guides you. To register it here, unpair it from that account first.',
   rejected:

@@ -1,6 +1,6 @@
 // The wearable's Bluetooth link, over react-native-ble-plx.
 import { fromByteArray, toByteArray } from 'base64-js';
-import { BleManager, State, type Device } from 'react-native-ble-plx';
+import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 import { createEmitter } from '../emitter';
 import type {
   RadioState,
@@ -12,6 +12,8 @@ import type {
 const REQUESTED_MTU = 247;
 const ATT_HEADER_SIZE = 3;
 const MAX_ATTRIBUTE_SIZE = 512;
+// Android's default mode listens only a tenth of the time.
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency };
 
 // Unknown is transient: another state always follows it.
 const RADIO_STATES: Record<State, RadioState | null> = {
@@ -98,7 +100,7 @@ export function createPhoneWearableLink(): WearableLink {
     },
     scanForDevices: (serviceUuid, onFound, onError) => {
       getManager()
-        .startDeviceScan([serviceUuid], null, (error, device) => {
+        .startDeviceScan([serviceUuid], SCAN_OPTIONS, (error, device) => {
           if (error || !device) onError();
           else
             onFound({

@@ -9,7 +9,11 @@ import { EmptyState, LoadingState } from '../../components/StateViews';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Discovery } from '../../stores/wearable';
-import { DISCOVERY_FAILURES, getAdvertisedName } from '../../wearable/wording';
+import {
+  DISCOVERY_FAILURES,
+  getAdvertisedName,
+  PAIRING_INSTRUCTION,
+} from '../../wearable/wording';
 
 const FAILURES_BY_STATUS: Partial<Record<Discovery['status'], string>> =
   DISCOVERY_FAILURES;
@@ -47,9 +51,7 @@ export function NearbyWearables(): ReactElement {
           ))}
         </Card>
       )}
-      {status === 'pairing' && (
-        <LoadingState label="Pairing. Accept the request if the phone asks." />
-      )}
+      {status === 'pairing' && <LoadingState label={PAIRING_INSTRUCTION} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Banner, Notice } from '../../components/Notice';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
-import { REGISTRATION_REFUSALS } from '../../wearable/wording';
+import { REGISTRATION_RESULTS } from '../../wearable/wording';
 import { useRegistration } from './useRegistration';
 
 export function RegistrationNotice(): ReactElement | null {
@@ -38,5 +38,5 @@ export function RegistrationNotice(): ReactElement | null {
       />
     );
   }
-  return <Banner icon={TriangleAlert} text={REGISTRATION_REFUSALS[status]} />;
+  return <Banner icon={TriangleAlert} text={REGISTRATION_RESULTS[status]} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Stores } from '../../stores';
-import { getReachableUid } from '../../wearable/registration';
+import { getReachableUid } from '../../wearable/registration/registrationSync';
 
 function describeConsequences(stores: Stores): string {
   const lossSentence = 'Its directions and object alerts stop.';

@@ -1,7 +1,7 @@
 // Returns the current account's registration of the paired wearable, if any.
 import { useAppStore } from '../../hooks/useAppStore';
 import type { Registration } from '../../stores/wearable';
-import { findRegistration } from '../../wearable/registration';
+import { findRegistration } from '../../wearable/registration/records';
 
 export function useRegistration(): Registration | undefined {
   const uid = useAppStore('account', state => state.profile?.uid);

@@ -1,7 +1,8 @@
 // Speaks the headset's state as its pairing mode starts and ends.
 import type { SpeechQueue } from '../../speech/types';
 import type { Stores } from '../../stores';
-import { HEADSET_DESCRIPTIONS, SPEECH_TIMEOUT_MS } from '../wording';
+import { speakResult } from '../speakResult';
+import { HEADSET_DESCRIPTIONS } from '../wording';
 
 interface HeadsetDependencies {
   stores: Pick<Stores, 'wearable'>;
@@ -17,13 +18,6 @@ export function startHeadsetAnnouncer({
     const wasDiscoverable = previous.headsetState === 'discoverable';
     if (headsetState === null || isDiscoverable === wasDiscoverable) return;
     const { title, detail } = HEADSET_DESCRIPTIONS[headsetState];
-    void speech.enqueueUntilSpoken(
-      {
-        text: `${title}. ${detail}.`,
-        priority: 'requested',
-        key: 'wearableHeadset',
-      },
-      SPEECH_TIMEOUT_MS
-    );
+    speakResult(speech, 'wearableHeadset', `${title}. ${detail}.`);
   });
 }

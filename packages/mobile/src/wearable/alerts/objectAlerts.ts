@@ -8,6 +8,7 @@ import type { Stores } from '../../stores';
 import { MAX_EVENT_AGE_MS, type ObjectEvent } from '../link/notifications';
 import { describeObject } from './objectWording';
 
+const SPEECH_KEY = 'objectAlert';
 const SAME_DIRECTION_DEG = 30;
 const SAME_DISTANCE_M = 0.5;
 // An object that goes unreported for this long counts as new when it returns.
@@ -20,12 +21,22 @@ interface ObjectAlertDependencies {
   speech: SpeechQueue;
 }
 
+function isSameDirection(first: ObjectEvent, second: ObjectEvent): boolean {
+  const angleDeg = getTurnAngle(first.bearingDeg, second.bearingDeg);
+  return Math.abs(angleDeg) < SAME_DIRECTION_DEG;
+}
+
+function isCloser(event: ObjectEvent, reference: ObjectEvent): boolean {
+  return event.distanceM <= reference.distanceM - SAME_DISTANCE_M;
+}
+
 function isRepeatOf(announced: ObjectEvent, event: ObjectEvent): boolean {
-  return (
-    Math.abs(getTurnAngle(announced.bearingDeg, event.bearingDeg)) <
-      SAME_DIRECTION_DEG &&
-    event.distanceM > announced.distanceM - SAME_DISTANCE_M
-  );
+  return isSameDirection(announced, event) && !isCloser(event, announced);
+}
+
+/** An object that approaches does not cut off its own alert, or none would finish. */
+function shouldPreempt(playing: ObjectEvent, event: ObjectEvent): boolean {
+  return !isSameDirection(playing, event) && isCloser(event, playing);
 }
 
 /** A farther event does not keep `announced` alive, so it is not masked for good. */
@@ -34,8 +45,7 @@ function refreshAnnounced(
   event: ObjectEvent
 ): ObjectEvent {
   const isSameObject =
-    isRepeatOf(announced, event) &&
-    event.distanceM < announced.distanceM + SAME_DISTANCE_M;
+    isRepeatOf(announced, event) && !isCloser(announced, event);
   return isSameObject ? { ...announced, timeMs: event.timeMs } : announced;
 }
 
@@ -47,6 +57,7 @@ export function createObjectAlerts({
 }: ObjectAlertDependencies): (event: ObjectEvent) => void {
   let recentEvents: ObjectEvent[] = [];
   let announcedEvents: ObjectEvent[] = [];
+  let lastStartedEvent: ObjectEvent | undefined;
 
   function dropOlderThan(
     events: ObjectEvent[],
@@ -85,9 +96,10 @@ export function createObjectAlerts({
     let chosen: ObjectEvent | undefined;
     const outcome = await speech.enqueueSpeech({
       priority: 'obstacle',
-      key: 'objectAlert',
+      key: SPEECH_KEY,
       text: () => {
         chosen = findNearestUnannounced();
+        lastStartedEvent = chosen;
         return chosen ? describeEvent(chosen) : null;
       },
     });
@@ -109,6 +121,10 @@ export function createObjectAlerts({
       announced => refreshAnnounced(announced, event)
     );
     // Enqueueing cuts off other speech, so a repeat must not get that far.
-    if (findNearestUnannounced()) void speakNearest();
+    const nearest = findNearestUnannounced();
+    if (!nearest) return;
+    if (lastStartedEvent && shouldPreempt(lastStartedEvent, nearest))
+      speech.cancelSpeech(SPEECH_KEY);
+    void speakNearest();
   };
 }

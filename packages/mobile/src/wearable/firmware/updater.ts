@@ -12,7 +12,7 @@ import type { Stores } from '../../stores';
 import type { FirmwareUpdate } from '../../stores/wearable';
 import { watchConnected } from '../link/connectionState';
 import type { LinkSupervisor } from '../link/supervisor';
-import { SPEECH_TIMEOUT_MS } from '../wording';
+import { speakResult } from '../speakResult';
 import { getUpdateBlocker } from './blockers';
 import { verifyImage } from './image';
 import { confirmRunningImage } from './imageCommands';
@@ -22,8 +22,6 @@ import {
   UPDATE_FAILURES,
   UPDATE_REFUSALS,
 } from './updateWording';
-
-const SPEECH_KEY = 'firmwareUpdate';
 
 export interface FirmwareUpdater {
   /** Does nothing while a check or an install is running. */
@@ -64,11 +62,7 @@ export function createFirmwareUpdater({
       stores.wearable.getState().firmwareUpdate
     );
     stores.wearable.setState({ firmwareUpdate });
-    if (text)
-      void speech.enqueueUntilSpoken(
-        { text, priority: 'requested', key: SPEECH_KEY },
-        SPEECH_TIMEOUT_MS
-      );
+    if (text) speakResult(speech, 'firmwareUpdate', text);
   }
 
   function endTask(result: FirmwareUpdate): void {
@@ -114,10 +108,8 @@ export function createFirmwareUpdater({
     isCancelled: () => boolean
   ): Promise<FirmwareUpdate> {
     publishUpdate({ status: 'downloading' });
-    const image = verifyImage(
-      await service.downloadImage(release.version),
-      release
-    );
+    const bytes = await service.downloadImage(release.version);
+    const image = await verifyImage(bytes, release, devices.clock);
     if (!image) return { status: 'failed', message: UPDATE_FAILURES.damaged };
 
     const outcome = await installImage({
@@ -132,7 +124,7 @@ export function createFirmwareUpdater({
     });
     if (outcome === 'installed')
       return { status: 'installed', version: image.version };
-    if (outcome === 'cancelled') return { status: 'idle' };
+    if (outcome === 'cancelled') return { status: 'cancelled' };
     return { status: 'failed', message: UPDATE_FAILURES[outcome] };
   }
 

@@ -3,14 +3,15 @@ import type { Devices } from '../../devices';
 import type { CancelTimer } from '../../devices/clock';
 import type { BackgroundExecution } from '../../services/backgroundExecution';
 import type { Stores } from '../../stores';
+import { watchDerivedValue } from '../watchDerivedValue';
 import { watchConnected } from './connectionState';
 
-// Android needs the service to speak a drop, and does not let it start again
-// from the background, so the lease has to span the reconnection.
-const RECONNECT_GRACE_PERIOD_MS = 15 * 60_000;
+// Android needs the service to speak, and does not let it start from the
+// background, so the lease also covers the wait for the wearable to connect.
+const CONNECT_GRACE_PERIOD_MS = 60 * 60_000;
 
 interface BackgroundLeaseDependencies {
-  devices: Pick<Devices, 'clock'>;
+  devices: Pick<Devices, 'clock' | 'lifecycle'>;
   stores: Pick<Stores, 'wearable'>;
   background: BackgroundExecution;
 }
@@ -23,26 +24,31 @@ export function startBackgroundLease({
   let releaseLease: (() => void) | undefined;
   let cancelRelease: CancelTimer | undefined;
 
+  function isPaired(): boolean {
+    return stores.wearable.getState().pairing !== null;
+  }
+
   function endLease(): void {
     releaseLease?.();
     releaseLease = undefined;
   }
 
-  watchConnected(stores.wearable, isConnected => {
+  function updateLease(): void {
     cancelRelease?.();
-    if (isConnected) {
-      releaseLease ??= background.acquireLease({
-        title: 'Listening for your wearable',
-        actions: [],
-      });
-    } else {
-      cancelRelease = devices.clock.startTimeout(
-        endLease,
-        RECONNECT_GRACE_PERIOD_MS
-      );
-    }
-  });
-  stores.wearable.subscribe(({ pairing }) => {
-    if (!pairing) endLease();
-  });
+    if (!isPaired()) return endLease();
+    releaseLease ??= background.acquireLease({
+      title: 'Listening for your wearable',
+      actions: [],
+    });
+    const isConnected = stores.wearable.getState().connection === 'connected';
+    if (isConnected || devices.lifecycle.isActive()) return;
+    cancelRelease = devices.clock.startTimeout(
+      endLease,
+      CONNECT_GRACE_PERIOD_MS
+    );
+  }
+
+  watchDerivedValue([stores.wearable], isPaired, updateLease);
+  watchConnected(stores.wearable, updateLease);
+  devices.lifecycle.watchActive(updateLease);
 }

@@ -34,6 +34,8 @@ interface SessionOptions {
   devices: Pick<Devices, 'clock' | 'wearableLink'>;
   deviceId: string;
   mode: ConnectionMode;
+  /** Null waits for as long as the wearable is out of range. */
+  connectTimeoutMs: number | null;
   listeners: NotificationListeners;
   onOpen: (session: OpenSession) => void;
   /** Called once, whether or not the session opened. */
@@ -56,7 +58,7 @@ async function readIdentity({
 
 /** Returns a function that closes the session, at any stage. */
 export function startSession(options: SessionOptions): () => void {
-  const { deviceId, listeners } = options;
+  const { deviceId, connectTimeoutMs, listeners } = options;
   const { clock, wearableLink } = options.devices;
   const subscriptions: Unsubscribe[] = [];
   const firstHeartbeat = createDeferred<void>(clock);
@@ -111,6 +113,7 @@ export function startSession(options: SessionOptions): () => void {
     });
   }
 
+  if (connectTimeoutMs !== null) restartWatchdog(connectTimeoutMs);
   wearableLink
     .connectToDevice(deviceId, options.mode)
     .then(performHandshake)

@@ -11,6 +11,7 @@ import { getBluetoothState } from './bluetooth';
 import type { NotificationListeners } from './notifications';
 import { startSession, type OpenSession } from './session';
 
+const PAIRING_CONNECT_TIMEOUT_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 // Shorter than the 30 s that iOS lets a timer run in the background.
 const MAX_RETRY_DELAY_MS = 16_000;
@@ -20,8 +21,6 @@ export interface LinkSupervisor {
   getSession: () => OpenSession | null;
   /** The first session that opens makes `deviceId` the paired wearable. */
   connectToDevice: (deviceId: string) => void;
-  /** A wearable that is still paired reconnects afterwards. */
-  disconnectFromDevice: () => void;
 }
 
 interface SupervisorDependencies {
@@ -77,11 +76,13 @@ export function createLinkSupervisor({
   }
 
   function connectToDevice(deviceId: string): void {
+    const isPaired = stores.wearable.getState().pairing !== null;
     closeSession = startSession({
       devices,
       deviceId,
       listeners,
       mode: failureCount < FAST_ATTEMPT_COUNT ? 'fast' : 'lowPower',
+      connectTimeoutMs: isPaired ? null : PAIRING_CONNECT_TIMEOUT_MS,
       onOpen: opened => handleOpen(deviceId, opened),
       onClose: handleClose,
     });
@@ -102,6 +103,5 @@ export function createLinkSupervisor({
   return {
     connectToDevice,
     getSession: () => session,
-    disconnectFromDevice: () => closeSession?.(),
   };
 }
