@@ -3,7 +3,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface, type Interface } from 'node:readline';
-import { TEST_ENVIRONMENT } from './testServer';
+import { prepareTestSettings } from './testServer';
 
 const SERVER_PATH = path.join(import.meta.dirname, '../../src/server.ts');
 
@@ -29,16 +29,15 @@ export async function startServerProcess(
   databaseUrl: string,
   overrides: Record<string, string> = {}
 ): Promise<ServerProcess> {
+  const { settings, stopMailbox } = await prepareTestSettings(
+    databaseUrl,
+    overrides
+  );
   const child = spawn(process.execPath, ['--import', 'tsx', SERVER_PATH], {
-    env: {
-      ...process.env,
-      ...TEST_ENVIRONMENT,
-      DATABASE_URL: databaseUrl,
-      ...overrides,
-    },
+    env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const closed = once(child, 'close');
+  const closed = once(child, 'close').then(stopMailbox);
   const log = createInterface(child.stdout);
   return {
     url: await readServerUrl(log),

@@ -1,12 +1,11 @@
 // Publishing firmware, and the /firmware routes.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { buildSampleFirmware } from '../../dev/sampleFirmware';
 import { FirmwareService } from '../../src/services/wearables/firmware';
 import { verifyFirmwareImage } from '../../src/services/wearables/firmwareImage';
 import { createClient, getRefusal } from '../support/apiClient';
+import { withTemporaryFile } from '../support/drawnMap';
 import { runScript } from '../support/runScript';
 import { startTestApi } from '../support/testApi';
 
@@ -28,27 +27,24 @@ function publishImage(image) {
   return new FirmwareService(api.db).publishRelease(verifyFirmwareImage(image));
 }
 
-async function runPublishCommand(contents) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'noonward-firmware-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  await writeFile(path.join(directory, 'image.bin'), contents);
-  return runScript('scripts/publishFirmware.ts', ['image.bin'], {
-    DATABASE_URL: api.databaseUrl,
-    INIT_CWD: directory,
-  });
+function runPublishCommand(contents) {
+  return withTemporaryFile('image.bin', contents, filePath =>
+    runScript('scripts/publishFirmware.ts', ['image.bin'], {
+      DATABASE_URL: api.databaseUrl,
+      INIT_CWD: path.dirname(filePath),
+    })
+  );
 }
 
 test('the command offers an image at a path relative to where it was typed', async () => {
   const { exitCode } = await runPublishCommand(IMAGE);
 
   expect(exitCode).toBe(0);
-  await client
-    .get('/firmware/latest')
-    .expect(200, {
-      version: '1.3.0',
-      size: IMAGE.length,
-      sha256: IMGTOOL_SHA256,
-    });
+  await client.get('/firmware/latest').expect(200, {
+    version: '1.3.0',
+    size: IMAGE.length,
+    sha256: IMGTOOL_SHA256,
+  });
 });
 
 test('the command refuses an unsigned image in one line, and offers nothing', async () => {
