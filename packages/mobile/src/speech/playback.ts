@@ -80,10 +80,8 @@ export function startPlayback(
       .speakText(text, rate)
       .then(deferred.resolve, () => deferred.resolve('refused'));
     const result = await deferred.promise;
-    if (result === 'finished') return 'spoken';
-    if (result !== 'timeout') return result;
-    speaker.stopSpeaking();
-    return 'interrupted';
+    if (result === 'timeout') speaker.stopSpeaking();
+    return result === 'finished' ? 'spoken' : result;
   }
 
   async function recoverAnnouncement(): Promise<SpeechOutcome> {

@@ -5,6 +5,8 @@ import type { SpeechOutcome, SpeechQueue, SpeechRequest } from './types';
 
 // The speaker refuses at once during a phone call, so retries need a delay.
 const RETRY_DELAY_MS = 1000;
+// An engine that never reports back may still be audible, so repeats are limited.
+const MAX_ENGINE_TIMEOUT_COUNT = 2;
 // A list outlasts a cue or two, but does not resume after a phone call.
 const SEQUENCE_ITEM_TIMEOUT_MS = 20_000;
 
@@ -47,9 +49,12 @@ export function createSpeechQueue(
     timeoutMs: number
   ): Promise<SpeechOutcome> {
     const deadlineMs = clock.getTimeMs() + timeoutMs;
+    let engineTimeoutCount = 0;
     while (!job.isCancelled) {
       const outcome = await scheduler.enqueueSpeech(request);
       if (outcome === 'spoken' || outcome === 'cancelled') return outcome;
+      if (outcome === 'timeout') engineTimeoutCount += 1;
+      if (engineTimeoutCount === MAX_ENGINE_TIMEOUT_COUNT) return outcome;
       if (clock.getTimeMs() >= deadlineMs) return outcome;
       if (outcome === 'expired' || job.isCancelled) continue;
       job.retryDelay = createDeferred(clock);

@@ -21,9 +21,12 @@ export interface SpeechRequest {
   isInterruptible?: boolean;
 }
 
-/** Only 'spoken' means that the user heard all of it. */
+/**
+ * Only 'spoken' means that the user heard all of it. After 'timeout' that is
+ * unknown: the engine accepted the text and never reported its end.
+ */
 export type SpeechOutcome =
-  'spoken' | 'expired' | 'interrupted' | 'refused' | 'cancelled';
+  'spoken' | 'expired' | 'interrupted' | 'refused' | 'cancelled' | 'timeout';
 
 export interface SpeechScheduler {
   /** Always settles, and never rejects. */

@@ -169,7 +169,7 @@ describe('the speech engine', () => {
     await queue.advanceTime(1000);
     queue.enqueue('next', 'maneuver');
     await queue.advanceTime(3000);
-    expect(await outcome).toBe('interrupted');
+    expect(await outcome).toBe('timeout');
     expect(queue.getSpokenTexts()).toEqual(['next']);
   });
 

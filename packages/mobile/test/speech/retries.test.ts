@@ -1,4 +1,4 @@
-import { createTestQueue, FIVE_SECOND_TEXT } from './support';
+import { createTestQueue, FIVE_SECOND_TEXT, neverSettle } from './support';
 
 describe('enqueueUntilSpoken', () => {
   const WARNING = {
@@ -39,6 +39,17 @@ describe('enqueueUntilSpoken', () => {
       'Turn left',
       WARNING.text,
     ]);
+  });
+
+  test('repeats only once on an engine that never reports back', async () => {
+    const queue = createTestQueue();
+    const speakText = jest
+      .spyOn(queue.devices.speaker, 'speakText')
+      .mockImplementation(neverSettle);
+    const outcome = queue.speech.enqueueUntilSpoken(WARNING);
+    await queue.advanceTime(60_000);
+    expect(await outcome).toBe('timeout');
+    expect(speakText).toHaveBeenCalledTimes(2);
   });
 
   test('speaks once after a phone call', async () => {
