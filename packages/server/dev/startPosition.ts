@@ -49,7 +49,7 @@ async function moveOntoStreet(
 ): Promise<StartPosition> {
   const { rows } = await pool.query<{ shape: Shape }>(
     `with named as (
-       select shape from ${schema}.ways where name is not null and penalty_m = 0
+       select shape from ${schema}.ways where name is not null and not is_path
        order by bounds <-> $1::point limit ${CANDIDATE_WAY_COUNT}
      )
      select shape from named

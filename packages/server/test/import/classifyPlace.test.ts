@@ -18,6 +18,7 @@ test.each([
   [{ amenity: 'community_centre' }, 'services', 'Community centre'],
   [{ amenity: 'place_of_worship', religion: 'muslim' }, 'services', 'Mosque'],
   [{ amenity: 'place_of_worship' }, 'services', 'Place of worship'],
+  [{ amenity: 'bench' }, null, 'Bench'],
   [{ leisure: 'park' }, null, 'Park'],
   [{ building: 'yes', shop: 'no' }, null, 'Building'],
 ])('%j is in %s as %s', (tags, category, kind) => {
@@ -50,7 +51,6 @@ test('a new business in the premises of a closed one is open', () => {
 });
 
 test.each([
-  { amenity: 'bench' },
   { highway: 'crossing' },
   { public_transport: 'stop_position', bus: 'yes' },
   { public_transport: 'platform', railway: 'platform' },

@@ -4,13 +4,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { runAdminStatement } from '../../src/services/db/createDatabase';
-import {
-  importDrawing,
-  searchNames,
-  setUpMap,
-  withTemporaryFile,
-} from '../support/drawnMap';
+import { importDrawing, searchNames, setUpMap } from '../support/drawnMap';
 import { drawCafeMap, listMapSchemas } from './cafeMap';
 import { FIXTURE_DIRECTORY, VILLAGE_PBF } from './village';
 

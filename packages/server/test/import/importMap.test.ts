@@ -8,6 +8,7 @@ import {
   toMapPoint,
   toXY,
 } from '../../dev/mapDrawing';
+import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { hasMap, importMap } from '../../src/services/maps';
 import { createMapReader } from '../../src/services/maps/activeMap';
 import { geocodeText } from '../../src/services/maps/search/geocode';
@@ -17,7 +18,6 @@ import {
   searchMap,
   searchNames,
   setUpMap,
-  withTemporaryFile,
 } from '../support/drawnMap';
 import { drawCafeMap, listMapSchemas } from './cafeMap';
 import { VILLAGE_XML } from './village';

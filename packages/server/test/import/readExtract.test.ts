@@ -2,8 +2,8 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { readExtract } from '../../src/services/maps/osm/readExtract';
-import { withTemporaryFile } from '../support/drawnMap';
 import { FIXTURE_DIRECTORY, VILLAGE_PBF, VILLAGE_XML } from './village';
 
 const STREET_TAGS = '<tag k="highway" v="residential"/>';

@@ -34,6 +34,14 @@ const fixture = setUpMap([
   drawAddress('30;32', 'Mill Street', [300, 15]),
   drawAddress('40, 3rd floor', 'Mill Street', [400, 15]),
   drawAddress('Unit 7', 'Mill Street', [500, 15]),
+  drawNode(
+    {
+      'addr:housenumber': '60',
+      'addr:street': 'Mill Street',
+      'addr:postcode': 'EW1 4AB',
+    },
+    [600, 15]
+  ),
   drawAddress('120', 'Mill Street', [900, 15]),
   drawAddress('12', 'Hill Street', [15, 50]),
   drawAddress('99', 'Hill Street', [15, 90]),
@@ -57,6 +65,8 @@ test.each([
   ['32 mill street', '30, 32 Mill Street'],
   ['40 mill street', '40 Mill Street'],
   ['unit 7 mill street', 'Unit 7 Mill Street'],
+  ['60 mill street ew1 4ab', '60 Mill Street'],
+  ['ew14ab', 'Mill Street'],
   ['37-12 31st Avenue', '37-12 31st Avenue'],
   ['37 12 31 ave', '37-12 31st Avenue'],
   ['3712 31st Avenue', '37-12 31st Avenue'],

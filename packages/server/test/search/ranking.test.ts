@@ -50,6 +50,9 @@ const fixture = setUpMap([
   ),
   drawNode({ shop: 'convenience', name: 'Grocers Express' }, [200, 20]),
 
+  drawNode({ railway: 'station', name: 'Eastwick' }, [900, 900]),
+  drawNode({ amenity: 'police', name: 'Eastwick Police Station' }, [90, 90]),
+
   drawNode({ tourism: 'zoo', name: 'Distant Zoo' }, [0, 150_000]),
   drawNode({ amenity: 'cafe', name: 'Beans' }, [100, 150_000]),
 ]);
@@ -90,6 +93,13 @@ describe('order', () => {
     expect(await searchKinds('central library')).toEqual([
       'Library',
       'Bus stop',
+    ]);
+  });
+
+  test('a town and "station" is its railway station', async () => {
+    expect(await searchKinds('eastwick station')).toEqual([
+      'Railway station',
+      'Police station',
     ]);
   });
 

@@ -1,7 +1,4 @@
 // Imports drawn streets through the real importer, into a temporary database.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import {
   drawNode,
@@ -11,6 +8,7 @@ import {
   type MapFeature,
   type XY,
 } from '../../dev/mapDrawing';
+import { withTemporaryFile } from '../../dev/temporaryFiles';
 import type { Database } from '../../src/services/db/connection';
 import {
   createMapsService,
@@ -18,22 +16,6 @@ import {
   type MapsService,
 } from '../../src/services/maps';
 import { createTestDatabase } from './testDatabase';
-
-/** Calls `callback` with the path of a file that exists only during the call. */
-export async function withTemporaryFile<Result>(
-  fileName: string,
-  content: string | Buffer,
-  callback: (filePath: string) => Promise<Result>
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'noonward-'));
-  try {
-    const filePath = path.join(directory, fileName);
-    await writeFile(filePath, content);
-    return await callback(filePath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
 
 export function importDrawing(database: Database, features: MapFeature[]) {
   return withTemporaryFile('drawing.osm', toOsmXml(features), filePath =>

@@ -1,14 +1,14 @@
 // Decides from an object's tags whether it is a place, and of which kind.
 import type { Category } from '@noonward/shared';
 import type { Tags } from '../osm/types';
-import { IGNORED_TAGS, KIND_RULES, type KindRule } from './placeKinds';
+import { KIND_RULES, type KindRule } from './placeKinds';
 import { cleanText } from './tagText';
 
 export interface Classification extends KindRule {
   category: Category | null;
 }
 
-/** The first of these keys that has a rule decides. */
+/** The first of these keys that gives a category decides. */
 const KEYS_BY_PRIORITY = [
   'place_of_worship',
   'amenity',
@@ -105,9 +105,10 @@ function normalizeTags(tags: Tags): Tags {
   if (tags.public_transport === 'platform') return normalizePlatform(tags);
   if (tags.amenity === 'place_of_worship')
     return { ...tags, place_of_worship: tags.religion };
-  if (tags.station && tags.railway !== 'station')
-    return { ...tags, station: undefined };
-  return tags;
+  if (tags.railway !== 'station')
+    return tags.station ? { ...tags, station: undefined } : tags;
+  const isMetroOnly = tags.subway === 'yes' && tags.train !== 'yes';
+  return isMetroOnly ? { ...tags, station: 'subway' } : tags;
 }
 
 /** Turns `* shop` and `mobile_phone` into "Mobile phone shop". */
@@ -119,27 +120,32 @@ function fillKindTemplate(template: string, value: string): string {
 
 function classifyTag(key: string, values: string): Classification | undefined {
   const value = cleanText(values.split(';')[0]) ?? 'no';
-  const tag = `${key}=${value}`;
-  if (value === 'no' || IGNORED_TAGS.has(tag)) return undefined;
+  if (value === 'no') return undefined;
   const rule =
-    CLASSIFICATIONS_BY_TAG.get(tag) ?? CLASSIFICATIONS_BY_TAG.get(`${key}=*`);
+    CLASSIFICATIONS_BY_TAG.get(`${key}=${value}`) ??
+    CLASSIFICATIONS_BY_TAG.get(`${key}=*`);
   return rule?.kind.includes('*')
     ? { ...rule, kind: fillKindTemplate(rule.kind, value) }
     : rule;
 }
 
+function findClassification(tags: Tags): Classification | undefined {
+  let uncategorized: Classification | undefined;
+  for (const key of KEYS_BY_PRIORITY) {
+    const values = tags[key];
+    const classification = values ? classifyTag(key, values) : undefined;
+    if (classification?.category) return classification;
+    uncategorized ??= classification;
+  }
+  return uncategorized;
+}
+
 /** Returns null for anything that is not a place, or that has closed down. */
 export function classifyPlace(tags: Tags): Classification | null {
-  const normalizedTags = normalizeTags(tags);
-  for (const key of KEYS_BY_PRIORITY) {
-    const values = normalizedTags[key];
-    const classification = values && classifyTag(key, values);
-    if (!classification) continue;
-    if (isClosedDown(tags, classification.kind)) return null;
-    // Its members and staff can still search for a private place by name.
-    return isPrivate(tags)
-      ? { ...classification, category: null, isListedUnnamed: false }
-      : classification;
-  }
-  return null;
+  const classification = findClassification(normalizeTags(tags));
+  if (!classification || isClosedDown(tags, classification.kind)) return null;
+  // Its members and staff can still search for a private place by name.
+  return isPrivate(tags)
+    ? { ...classification, category: null, isListedUnnamed: false }
+    : classification;
 }

@@ -55,6 +55,18 @@ function listKindTerms({ kind, synonyms }: Classification): string[] {
   return isGenericKind(kind) ? [] : [kind, pluralizeKind(kind), ...synonyms];
 }
 
+/** A station is mapped as "Newport", but is asked for as "Newport station". */
+function listNameTerms({
+  names,
+  classification,
+  object,
+}: MappedPlace): string[] {
+  const { railway } = object.tags;
+  if (railway !== 'station' && railway !== 'halt') return names;
+  const kinds = [classification.kind, ...classification.synonyms];
+  return names.flatMap(name => [name, ...kinds.map(kind => `${name} ${kind}`)]);
+}
+
 function listContext(tags: Tags, locality: Locality): string[] {
   const taggedTexts = [
     tags['addr:city'],
@@ -72,7 +84,9 @@ function appendLocality(
   name: string,
   localityName: string | undefined
 ): string {
-  return localityName ? `${name}, ${localityName}` : name;
+  return localityName && localityName !== name
+    ? `${name}, ${localityName}`
+    : name;
 }
 
 function createBaseEntry(
@@ -100,24 +114,23 @@ export function createPlaceEntry(
   place: MappedPlace,
   sources: EntrySources
 ): SearchEntry {
-  const { object, names, classification, address } = place;
+  const { object, classification, address } = place;
   const entry = createBaseEntry(place, sources);
   const locality = sources.findLocality(object.position);
+  const streetName =
+    address?.street ?? findFrontingStreet(sources.network, object)?.names[0];
   // A town or a neighbourhood is not on any one street.
-  const streetName = object.tags.place
+  const inferredAddress = object.tags.place
     ? undefined
-    : (address?.street ??
-      findFrontingStreet(sources.network, object)?.names[0]);
+    : (streetName ?? locality.spokenName);
   const context = listContext(object.tags, locality);
   return {
     ...entry,
-    address: address
-      ? formatAddress(address)
-      : (streetName ?? locality.spokenName ?? ''),
+    address: address ? formatAddress(address) : (inferredAddress ?? ''),
     terms: {
       scopes: getNameScopes(entry.bounds),
-      names,
-      kinds: listKindTerms(classification),
+      names: listNameTerms(place),
+      labels: listKindTerms(classification),
       context: streetName ? [streetName, ...context] : context,
     },
   };
@@ -147,7 +160,7 @@ export function createAddressEntry(
     terms: {
       scopes: getHouseNumberScopes(houseNumber),
       names: [...new Set(streetNames)],
-      kinds: [],
+      labels: [],
       // The "Unit" of "Unit 5".
       context: startsWithDigit(houseNumber)
         ? context
@@ -161,8 +174,10 @@ function getStreetKind({ ways }: Street): string {
   return ways.some(way => isRoad(way.tags)) ? 'Street' : 'Path';
 }
 
+/** A street is also found by the postcodes of its `addresses`. */
 export function createStreetEntry(
   street: Street,
+  addresses: MappedPlace[],
   { findLocality }: EntrySources
 ): SearchEntry {
   const { id, names, ways } = street;
@@ -170,6 +185,9 @@ export function createStreetEntry(
   const position = getShapeCenter(shape);
   const bounds = getShapeBounds(shape);
   const locality = findLocality(position);
+  const postcodes = new Set(
+    addresses.flatMap(({ object }) => object.tags['addr:postcode'] ?? [])
+  );
   return {
     providerId: `street/${ways[0].id}`,
     name: names[0],
@@ -183,7 +201,10 @@ export function createStreetEntry(
     terms: {
       scopes: getNameScopes(bounds),
       names,
-      kinds: [],
+      labels: [...postcodes].flatMap(postcode => [
+        postcode,
+        postcode.replaceAll(' ', ''),
+      ]),
       context: locality.searchNames,
     },
   };

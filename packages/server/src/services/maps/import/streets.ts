@@ -44,8 +44,13 @@ export function isMotorway({ highway = '' }: Tags): boolean {
   return highway.startsWith('motorway');
 }
 
-export function isUnderground({ tunnel, location }: Tags): boolean {
-  return tunnel === 'yes' || location === 'underground';
+/** A walker is not on the tunnel below them, or on the motorway beside them. */
+export function isAtStreetLevel(tags: Tags): boolean {
+  return (
+    tags.tunnel !== 'yes' &&
+    tags.location !== 'underground' &&
+    !isMotorway(tags)
+  );
 }
 
 export function isHighway(tags: Tags): boolean {
@@ -140,10 +145,7 @@ export function findFrontingStreet(
   { position }: MapObject
 ): Street | null {
   const isFrontage = ({ street, tags }: Highway): boolean =>
-    street !== null &&
-    isRoad(tags) &&
-    !isMotorway(tags) &&
-    !isUnderground(tags);
+    street !== null && isRoad(tags) && isAtStreetLevel(tags);
   return (
     highwayIndex.findNearest(position, MAX_FRONTAGE_DISTANCE_M, isFrontage)
       ?.street ?? null

@@ -1,6 +1,7 @@
 // Turns a place's texts into its tsvector, and collects the vocabulary for typo correction.
 import { LRUCache } from 'lru-cache';
 import { isCorrectable } from '../search/spelling';
+import { listKeys } from '../search/synonyms';
 import {
   formatContextToken,
   formatKeyToken,
@@ -14,12 +15,14 @@ const CACHED_TEXT_COUNT = 50_000;
 export interface SearchTerms {
   scopes: string[];
   names: string[];
-  kinds: string[];
+  /** Find the place by themselves, as its kind does, but are not its names. */
+  labels: string[];
+  /** Only narrow another match, as the street and the town do. */
   context: string[];
 }
 
 interface AnalyzedText {
-  key: string;
+  keys: string[];
   words: string[];
 }
 
@@ -36,11 +39,11 @@ export class Tokenizer {
     memoMethod: text => this.analyzeText(text),
   });
 
-  formatTsvector({ scopes, names, kinds, context }: SearchTerms): string {
+  formatTsvector({ scopes, names, labels, context }: SearchTerms): string {
     const contextWords = context.flatMap(text => this.cache.memo(text).words);
     return [
       ...names.flatMap(name => this.listScopedTokens(name, scopes, 'A')),
-      ...kinds.flatMap(kind => this.listScopedTokens(kind, scopes, 'B')),
+      ...labels.flatMap(label => this.listScopedTokens(label, scopes, 'B')),
       ...contextWords.map(formatContextToken),
     ].join(' ');
   }
@@ -50,9 +53,9 @@ export class Tokenizer {
     scopes: string[],
     weight: 'A' | 'B'
   ): string[] {
-    const { key, words } = this.cache.memo(text);
+    const { keys, words } = this.cache.memo(text);
     return scopes.flatMap(scope => [
-      formatKeyToken(scope, key),
+      ...keys.map(key => formatKeyToken(scope, key)),
       ...words.map(word => `${formatWordToken(scope, word)}:1${weight}`),
     ]);
   }
@@ -67,7 +70,7 @@ export class Tokenizer {
       this.vocabulary.add(word);
     const suffixes = words.filter(isUnspacedWord).flatMap(listSuffixes);
     return {
-      key: joinWords(words),
+      keys: [...new Set(listKeys(words))],
       words: [...words, ...compounds, ...suffixes],
     };
   }

@@ -64,9 +64,16 @@ function* listEntries(
   for (const place of clusterByPosition(places))
     yield createPlaceEntry(place, sources);
   for (const address of addresses) yield createAddressEntry(address, sources);
+  const addressesByStreet = groupByKey(addresses, address =>
+    sources.streetsByAddress.get(address)
+  );
   for (const street of sources.network.streets) {
     if (street.ways.some(way => !isMotorway(way.tags)))
-      yield createStreetEntry(street, sources);
+      yield createStreetEntry(
+        street,
+        addressesByStreet.get(street) ?? [],
+        sources
+      );
   }
 }
 

@@ -3,40 +3,30 @@ import { toPoint, type Point } from '@noonward/shared';
 import type pg from 'pg';
 import { copyRows, type CopyRow } from '../copyRows';
 import { formatSqlBox, formatSqlPoint } from '../mercator';
-import type { OsmExtract, Tags } from '../osm/types';
+import type { OsmExtract } from '../osm/types';
 import { listSidewalks } from '../routing';
 import { getShapeBounds, type Shape } from '../shapes';
 import { findJunctions } from './junctions';
 import type { EntrySources } from './searchEntries';
 import {
   findStreetByName,
-  isMotorway,
+  isAtStreetLevel,
   isRoad,
-  isUnderground,
   type Street,
   type StreetNetwork,
 } from './streets';
 
-/** Added to a way's distance from the walker, to rank the ways that they could be on. */
-const UNLIKELY_WAY_PENALTY_M = 100;
-const PATH_PENALTY_M = 5;
-
 const MAX_SIDEWALK_OFFSET_M = 50;
-
-function getWayPenaltyM(tags: Tags): number {
-  if (isUnderground(tags) || isMotorway(tags)) return UNLIKELY_WAY_PENALTY_M;
-  return isRoad(tags) ? 0 : PATH_PENALTY_M;
-}
 
 function createWayRow(
   street: Street | null,
   shape: Shape,
-  penaltyM: number
+  isPath: boolean
 ): CopyRow {
   return [
     street?.id ?? null,
     street?.names[0] ?? null,
-    penaltyM,
+    isPath,
     formatSqlBox(getShapeBounds(shape)),
     JSON.stringify(shape),
   ];
@@ -47,7 +37,11 @@ function* listWayRows(
   network: StreetNetwork
 ): Generator<CopyRow> {
   for (const { street, shape, tags } of network.highways) {
-    yield createWayRow(street, shape, getWayPenaltyM(tags));
+    yield createWayRow(
+      isAtStreetLevel(tags) ? street : null,
+      shape,
+      !isRoad(tags)
+    );
   }
   // On the sidewalk of a wide road, a side street's centreline can be nearer than the road's own.
   for (const { name, points } of listSidewalks(extract)) {
@@ -58,7 +52,7 @@ function* listWayRows(
       MAX_SIDEWALK_OFFSET_M
     );
     if (street)
-      yield createWayRow(street, { lines: [points], isArea: false }, 0);
+      yield createWayRow(street, { lines: [points], isArea: false }, false);
   }
 }
 
@@ -106,7 +100,7 @@ export async function writeStreetTables(
     create table ${schema}.ways (
       street_id integer,
       name text,
-      penalty_m smallint not null,
+      is_path boolean not null,
       bounds box not null,
       shape json not null
     );

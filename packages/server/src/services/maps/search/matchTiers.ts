@@ -23,18 +23,20 @@ export const Tier = {
   exact: 0,
   /** "tesco": Tesco Express. */
   nameWords: 1,
-  /** "pharmacy mill street": a pharmacy on Mill Street. "12 mill st": 12A Mill Street. */
+  /** "pharmacy mill street": a pharmacy on Mill Street. */
   contextWords: 2,
+  /** "12 mill st": 12A Mill Street, or 10-14 Mill Street. */
+  relatedNumber: 3,
   /** "999 mill street": Mill Street. */
-  streetOnly: 3,
+  streetOnly: 4,
   /** "central lib": Central Library. */
-  keyPrefix: 4,
+  keyPrefix: 5,
   /** "cent lib": Central Library. */
-  wordPrefixes: 5,
+  wordPrefixes: 6,
   /** "centrl library": Central Library. */
-  correctedKey: 6,
+  correctedKey: 7,
   /** "centrl librery": Newport Central Library. */
-  correctedWords: 7,
+  correctedWords: 8,
 } as const;
 
 interface Phrases {
@@ -104,9 +106,10 @@ export function buildTierQueries(
   const expressionsByTier = {
     [Tier.exact]: [verbatim, ...direct].map(matchKey),
     [Tier.nameWords]: direct.map(matchNameWords),
-    [Tier.contextWords]: [
-      ...[...direct, ...relatedNumbers].map(matchWords),
+    [Tier.contextWords]: direct.map(matchWords),
+    [Tier.relatedNumber]: [
       ...relatedNumbers.map(matchKey),
+      ...relatedNumbers.map(matchWords),
     ],
     [Tier.streetOnly]: streets.map(matchKey),
     [Tier.keyPrefix]: direct.map(matchKeyPrefix),

@@ -5,9 +5,10 @@ import { Tier } from './matchTiers';
 
 const MAX_RESULT_COUNT = 20;
 
-/** Stops and car parks take the name of the place beside them, which should come first. */
-const TRANSPORT_PENALTY_M = 200;
-const BORROWED_NAME_KINDS = /(stop|entrance|car park|bicycle hire|taxi rank)$/i;
+/** Stops, car parks and the like take the name of the place beside them, which should come first. */
+const ANCILLARY_PENALTY_M = 200;
+const ANCILLARY_KIND_PATTERN =
+  /(stop|entrance|shelter|car park|parking|bicycle hire|taxi rank|post box|cash machine)$/i;
 
 const LEADING_EXACT_MATCH_COUNT = 3;
 const SHORT_WALK_M = 2000;
@@ -15,7 +16,7 @@ const SHORT_WALK_M = 2000;
 function getRankingDistanceM({ place, distanceM }: Match): number {
   return (
     distanceM +
-    (BORROWED_NAME_KINDS.test(place.kind ?? '') ? TRANSPORT_PENALTY_M : 0)
+    (ANCILLARY_KIND_PATTERN.test(place.kind ?? '') ? ANCILLARY_PENALTY_M : 0)
   );
 }
 

@@ -15,18 +15,27 @@ const ON_STREET_RADIUS_M = 50;
 /** Beyond this distance from a street, a walker who is on an unnamed way is not on that street. */
 const STREET_CORRIDOR_M = 30;
 const ON_UNNAMED_WAY_RADIUS_M = 10;
+/** A road is wider than a path, so it wins when their centrelines are about equally near. */
+const PATH_PENALTY_M = 5;
 const ADDRESS_RADIUS_M = 60;
 const CROSS_STREET_RADIUS_M = 500;
 /** A position with no street or path in this radius is outside the map. */
 const MAP_EDGE_RADIUS_M = 500;
+const MAX_WAY_COUNT = 100;
 
-interface NearbyWay {
+interface WayRow {
   streetId: number | null;
   name: string | null;
-  distanceM: number;
+  isPath: boolean;
+  shape: Shape;
 }
 
-type WayRow = Omit<NearbyWay, 'distanceM'> & { shape: Shape; penaltyM: number };
+type NearbyWay = WayRow & { distanceM: number };
+type NamedPoint = Point & { name: string };
+
+function getRankingDistanceM({ distanceM, isPath }: NearbyWay): number {
+  return distanceM + (isPath ? PATH_PENALTY_M : 0);
+}
 
 /** Returns the ways within `radiusM`, the most likely one for a walker first. */
 async function findWays(
@@ -35,15 +44,17 @@ async function findWays(
   radiusM: number
 ): Promise<NearbyWay[]> {
   const { rows } = await pool.query<WayRow>(
-    `select street_id as "streetId", name, shape, penalty_m as "penaltyM" from ${schema}.ways where bounds && $1::box`,
-    [formatSqlBoxAround(point, radiusM)]
+    `select street_id as "streetId", name, is_path as "isPath", shape
+     from ${schema}.ways where bounds && $1::box
+     order by name is null, bounds <-> $2::point limit ${MAX_WAY_COUNT}`,
+    [formatSqlBoxAround(point, radiusM), formatSqlPoint(point)]
   );
   return rows
     .map(row => ({ ...row, distanceM: getDistanceToShapeM(row.shape, point) }))
     .filter(way => way.distanceM <= radiusM)
     .sort(
       (first, second) =>
-        first.distanceM + first.penaltyM - (second.distanceM + second.penaltyM)
+        getRankingDistanceM(first) - getRankingDistanceM(second)
     );
 }
 
@@ -54,9 +65,10 @@ async function findNearestOnStreet(
   streetId: number,
   point: Point,
   radiusM: number
-): Promise<(Point & { name: string }) | undefined> {
-  const { rows } = await pool.query<Point & { name: string }>(
-    `select name, lat, lon from ${schema}.${table} where street_id = $1 order by position <-> $2::point, name limit 1`,
+): Promise<NamedPoint | undefined> {
+  const { rows } = await pool.query<NamedPoint>(
+    `select name, lat, lon from ${schema}.${table}
+     where street_id = $1 order by position <-> $2::point, name limit 1`,
     [streetId, formatSqlPoint(point)]
   );
   return rows.find(row => getDistanceM(point, row) <= radiusM);

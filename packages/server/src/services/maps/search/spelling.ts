@@ -2,11 +2,9 @@
 // words always share a deletion variant, which the `words` table indexes.
 import type { ActiveMap } from '../activeMap';
 
-const MIN_CORRECTABLE_LENGTH = 3;
-
-/** A different digit is a different address, never a typo. */
+/** Needs three letters in a row: in "12a" or "31st", another character is another address. */
 export function isCorrectable(word: string): boolean {
-  return word.length >= MIN_CORRECTABLE_LENGTH && !/\p{Nd}/u.test(word);
+  return /[\p{L}\p{M}]{3}/u.test(word);
 }
 
 /** Returns `word`, and `word` without each of its characters in turn. */

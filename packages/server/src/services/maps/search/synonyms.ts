@@ -6,27 +6,27 @@ import { joinWords, splitWords } from './words';
 const SYNONYM_GROUPS = [
   ['st', 'street'],
   ['st', 'saint'],
-  ['rd', 'road'],
-  ['ave', 'avenue', 'av'],
-  ['blvd', 'boulevard'],
-  ['cl', 'close'],
-  ['cres', 'crescent'],
-  ['ct', 'court'],
-  ['dr', 'drive'],
-  ['dr', 'doctor'],
-  ['gdns', 'gardens'],
-  ['hwy', 'highway'],
-  ['ln', 'lane'],
-  ['mt', 'mount'],
-  ['pkwy', 'parkway'],
-  ['pl', 'place'],
-  ['sq', 'square'],
-  ['stn', 'station'],
-  ['ter', 'terrace'],
-  ['n', 'north'],
-  ['e', 'east'],
-  ['s', 'south'],
-  ['w', 'west'],
+  ['road', 'rd'],
+  ['avenue', 'ave', 'av'],
+  ['boulevard', 'blvd'],
+  ['close', 'cl'],
+  ['crescent', 'cres'],
+  ['court', 'ct'],
+  ['drive', 'dr'],
+  ['doctor', 'dr'],
+  ['gardens', 'gdns'],
+  ['highway', 'hwy'],
+  ['lane', 'ln'],
+  ['mount', 'mt'],
+  ['parkway', 'pkwy'],
+  ['place', 'pl'],
+  ['square', 'sq'],
+  ['station', 'stn'],
+  ['terrace', 'ter'],
+  ['north', 'n'],
+  ['east', 'e'],
+  ['south', 's'],
+  ['west', 'w'],
   ['centre', 'center'],
   ['shop', 'store'],
   ['theatre', 'theater'],
@@ -82,7 +82,7 @@ function getNumberSynonyms(word: string): string[] | undefined {
 /** German abbreviates inside a compound: "Friedrichstr." for "Friedrichstraße". */
 function getCompoundSynonyms(word: string): string[] | undefined {
   const stem = /^(.*)str(asse)?$/.exec(word)?.[1];
-  return stem === undefined ? undefined : [`${stem}str`, `${stem}strasse`];
+  return stem === undefined ? undefined : [`${stem}strasse`, `${stem}str`];
 }
 
 /** Returns `word` and its synonyms, the canonical form first. */
@@ -94,7 +94,15 @@ export function getSynonyms(word: string): string[] {
   );
 }
 
+/** Returns the key of `words` as they are spelled, then with each in its canonical form. */
+export function listKeys(
+  words: string[]
+): [literal: string, canonical: string] {
+  return [joinWords(words), joinWords(words.map(word => getSynonyms(word)[0]))];
+}
+
 /** Returns a key that is equal for "St. Mary's Rd" and "Saint Marys Road". */
 export function getCanonicalKey(name: string): string {
-  return joinWords(splitWords(name).map(word => getSynonyms(word)[0])) || name;
+  const [, canonicalKey] = listKeys(splitWords(name));
+  return canonicalKey || name;
 }

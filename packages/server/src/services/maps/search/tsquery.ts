@@ -1,10 +1,9 @@
 // Builds tsquery expressions that match a phrase against the index's tokens.
-import { getSynonyms } from './synonyms';
+import { getSynonyms, listKeys } from './synonyms';
 import { formatContextToken, formatKeyToken, formatWordToken } from './tokens';
-import { isUnspacedWord, joinWords } from './words';
+import { isUnspacedWord } from './words';
 
 /** These limits bound a query's size whatever the text is. */
-const MAX_SPELLING_COUNT = 48;
 const MAX_CORRECTED_KEY_COUNT = 150;
 const MAX_MATCHED_WORD_COUNT = 10;
 
@@ -34,17 +33,6 @@ function matchEachWord(
   return `(${words.map(word => matchAny(listAlternatives(word))).join('&')})`;
 }
 
-/** Returns `words` as they are, then with each combination of synonyms. */
-function listSpellings(words: string[]): string[][] {
-  return words.reduce<string[][]>(
-    (prefixes, word) =>
-      [...new Set([word, ...getSynonyms(word)])]
-        .flatMap(synonym => prefixes.map(prefix => [...prefix, synonym]))
-        .slice(0, MAX_SPELLING_COUNT),
-    [[]]
-  );
-}
-
 /** "1" is not the start of "12", and one letter would match too much. */
 function canBePrefix(text: string): boolean {
   return (
@@ -65,15 +53,12 @@ function listWordTokens(scopes: string[], words: string[]): string[] {
 
 /** The phrase is a whole name or kind. */
 export function matchKey({ words, scopes }: Phrase): string {
-  return matchAny(listKeyTokens(scopes, listSpellings(words).map(joinWords)));
+  return matchAny(listKeyTokens(scopes, listKeys(words)));
 }
 
 /** The phrase is the start of a name or kind. */
 export function matchKeyPrefix({ words, scopes }: Phrase): string {
-  const lastWord = words[words.length - 1];
-  const keys = listSpellings(words.slice(0, -1))
-    .map(spelling => joinWords([...spelling, lastWord]))
-    .filter(canBePrefix);
+  const keys = listKeys(words).filter(canBePrefix);
   return matchAny(listKeyTokens(scopes, keys).map(token => `${token}:*`));
 }
 
@@ -89,16 +74,7 @@ export function matchCorrectedKey(
       )
     )
     .slice(0, MAX_CORRECTED_KEY_COUNT);
-  const spellings = [
-    ...correctedPhrases,
-    ...correctedPhrases.flatMap(listSpellings),
-  ];
-  return matchAny(
-    listKeyTokens(
-      scopes,
-      spellings.slice(0, MAX_CORRECTED_KEY_COUNT).map(joinWords)
-    )
-  );
+  return matchAny(listKeyTokens(scopes, correctedPhrases.flatMap(listKeys)));
 }
 
 /** Every word is a whole word of a name. */
