@@ -2,7 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { expect, test, vi } from 'vitest';
-import { purgeExpiredRows } from '../src/jobs/purgeExpiredRows';
+import {
+  PURGE_BATCH_SIZE,
+  purgeExpiredRows,
+} from '../src/jobs/purgeExpiredRows';
 import { repeatJob } from '../src/jobs/repeatJob';
 import { signUp } from './support/apiClient';
 import { startTestApi } from './support/testApi';
@@ -37,6 +40,16 @@ test.each([
     expect(await countRowsAfterPurge(table, purgedDays)).toBe(0);
   }
 );
+
+test('a backlog is purged in batches', async () => {
+  await api.database.pool.query(
+    "insert into rate_limits select 'key ' || index, 1, 0 from generate_series(0, $1) as index",
+    [PURGE_BATCH_SIZE]
+  );
+
+  expect(await purgeExpiredRows(api.db, new Date())).toBe(true);
+  expect(await countRowsAfterPurge('rateLimits', 1)).toBe(0);
+});
 
 test('a failing job keeps running, and logs once for consecutive failures', async () => {
   const controller = new AbortController();
