@@ -29,6 +29,12 @@ test('sign-in matches the email whatever its case or outer spaces', async () => 
   await createClient(api.url, body.token).get('/profile').expect(200, profile);
 });
 
+test('sign-in ignores the invisible marks in a pasted email', async () => {
+  const { client, email } = await signUp(api.url);
+
+  await signIn(client, `\u202a${email}\u202c`).expect(200);
+});
+
 test('a password matches whether its accents are composed or decomposed', async () => {
   const client = createClient(api.url);
   const email = createEmail();

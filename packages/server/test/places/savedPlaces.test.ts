@@ -46,6 +46,7 @@ test('a label is trimmed and otherwise stored as typed', async () => {
 
 test.each([
   ['blank', '   ', 'Enter a name for this place.'],
+  ['invisible', '\u200b', 'Enter a name for this place.'],
   ['too long', 'a'.repeat(61), 'The name can have at most 60 characters.'],
 ])('a label that is %s is refused', async (_name, label, message) => {
   const { client } = await signUp(api.url);

@@ -9,6 +9,8 @@ const PASSWORD_MESSAGE = 'Enter a password.';
 
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
+  // Pasted text can carry invisible direction marks and zero-width spaces.
+  .overwrite(email => email.replace(/\p{Cf}/gu, ''))
   .trim()
   .toLowerCase()
   .max(254, EMAIL_MESSAGE)
@@ -44,7 +46,7 @@ export const resetConfirmationSchema = credentialsSchema.extend({
   // Dictation and paste insert spaces or hyphens between the digits.
   code: z
     .string()
-    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .overwrite(code => code.replace(/[\s\p{Cf}-]/gu, ''))
     .regex(/^\d{8}$/, 'Enter the eight-digit code from the email.'),
 });
 export type ResetConfirmation = z.infer<typeof resetConfirmationSchema>;

@@ -19,7 +19,8 @@ const timestampSchema = z.iso
 
 export const labelSchema = textSchema
   .trim()
-  .min(1, 'Enter a name for this place.')
+  // A screen reader would say nothing for a label of invisible characters.
+  .regex(/[^\s\p{Cc}\p{Cf}]/u, 'Enter a name for this place.')
   .max(
     MAX_LABEL_LENGTH,
     `The name can have at most ${MAX_LABEL_LENGTH} characters.`
