@@ -1,7 +1,6 @@
-// The extensions behind the map indexes. Neither needs a superuser.
+// The extension behind the map indexes. It needs no superuser.
 import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`create extension if not exists btree_gist`.execute(db);
-  await sql`create extension if not exists pg_trgm`.execute(db);
 }
