@@ -6,10 +6,15 @@ import { TEST_ENVIRONMENT } from './testServer';
 
 export const PASSWORD = 'correct horse battery';
 
+export function createAddress() {
+  return `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}`;
+}
+
 /** Each client has its own forwarded address, so tests share no rate limit. */
 export function createClient(serverUrl, token?) {
-  const address = `10.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}`;
-  const client = request.agent(serverUrl).set('X-Forwarded-For', address);
+  const client = request
+    .agent(serverUrl)
+    .set('X-Forwarded-For', createAddress());
   return token ? client.set('Authorization', `Bearer ${token}`) : client;
 }
 
