@@ -54,21 +54,24 @@ describe('location', () => {
     ]);
   });
 
-  test.each([
-    ['android', 0],
-    ['ios', -1],
-  ])('on %s, treats %d as unknown', (platform, value) => {
-    const { emitPosition, fixes } = startWatch(platform);
-    emitPosition({ accuracy: value, speed: value, heading: value });
+  test('treats negative values as unknown', () => {
+    const { emitPosition, fixes } = startWatch('ios');
+    emitPosition({ accuracy: -1, speed: -1, heading: -1 });
     expect(fixes).toMatchObject([
       { accuracyM: null, speedMps: null, courseDeg: null },
     ]);
   });
 
-  test('keeps a course of due north on iOS', () => {
-    const { emitPosition, fixes } = startWatch('ios');
-    emitPosition({ heading: 0 });
-    expect(fixes[0].courseDeg).toBe(0);
+  test('treats a zero accuracy as unknown', () => {
+    const { emitPosition, fixes } = startWatch('android');
+    emitPosition({ accuracy: 0 });
+    expect(fixes[0].accuracyM).toBeNull();
+  });
+
+  test('keeps a zero speed and a course of due north', () => {
+    const { emitPosition, fixes } = startWatch('android');
+    emitPosition({ speed: 0, heading: 0 });
+    expect(fixes).toMatchObject([{ speedMps: 0, courseDeg: 0 }]);
   });
 
   test('stops the receiver when unsubscribed', () => {

@@ -20,10 +20,9 @@ const WATCH_OPTIONS: GeoWatchOptions = {
   showsBackgroundLocationIndicator: true,
 };
 
-/** An unknown value is negative on iOS and zero on Android. */
+/** An unknown value is negative. On Android that relies on the library's patch. */
 function toKnownValue(value: number | null): number | null {
-  if (value === null || value < 0) return null;
-  return value === 0 && Platform.OS === 'android' ? null : value;
+  return value === null || value < 0 ? null : value;
 }
 
 function toFix({ coords, timestamp }: GeoPosition): Fix {
