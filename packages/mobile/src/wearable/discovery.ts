@@ -2,13 +2,13 @@
 import type { Devices } from '../devices';
 import type { Advertisement } from '../devices/wearableLink';
 import type { PermissionsManager } from '../permissions/permissionsManager';
+import { speakResult } from '../speech/speakResult';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
 import type { Discovery, WearableState } from '../stores/wearable';
 import { getBluetoothState } from './link/bluetooth';
 import type { LinkSupervisor } from './link/supervisor';
 import { NOONWARD_SERVICE_UUID } from './protocol/characteristics';
-import { speakResult } from './speakResult';
 import { watchDerivedValue } from './watchDerivedValue';
 import {
   BLUETOOTH_PROBLEMS,

@@ -6,10 +6,10 @@ import {
 import { z } from 'zod';
 import type { Devices } from '../devices';
 import { createStoredValue } from '../services/storedValue';
+import { speakResult } from '../speech/speakResult';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
 import { REGISTRATION_STATUSES } from '../stores/wearable';
-import { speakResult } from './speakResult';
 
 const storedWearableSchema = z.object({
   pairing: z

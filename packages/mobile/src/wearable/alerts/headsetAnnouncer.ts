@@ -1,7 +1,7 @@
 // Speaks the headset's state as its pairing mode starts and ends.
+import { speakResult } from '../../speech/speakResult';
 import type { SpeechQueue } from '../../speech/types';
 import type { Stores } from '../../stores';
-import { speakResult } from '../speakResult';
 import { HEADSET_DESCRIPTIONS } from '../wording';
 
 interface HeadsetDependencies {

@@ -1,5 +1,5 @@
-// Speaks the result of an action on the Device tab.
-import type { SpeechQueue } from '../speech/types';
+// Speaks the result of something that the user did.
+import type { SpeechQueue } from './types';
 
 // The result also stays on the screen, so it need not outlast a phone call.
 const SPEECH_TIMEOUT_MS = 10_000;
