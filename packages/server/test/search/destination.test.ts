@@ -1,6 +1,12 @@
 // The entrances that a route to a place can end at.
 import { describe, expect, test } from 'vitest';
-import { drawArea, drawNode, toMapPoint, toXY } from '../../dev/mapDrawing';
+import {
+  drawArea,
+  drawNode,
+  drawRectangle,
+  toMapPoint,
+  toXY,
+} from '../../dev/mapDrawing';
 import { createMapReader } from '../../src/services/maps/activeMap';
 import { findDestination } from '../../src/services/maps/search/findDestination';
 import { drawStreet, searchMap, setUpMap } from '../support/drawnMap';
@@ -67,6 +73,19 @@ const fixture = setUpMap([
     600
   ),
   drawNode({ entrance: 'home' }, [610, 10]),
+
+  drawOutline({ building: 'yes', shop: 'mall', name: 'Arcade' }, 700, 100),
+  drawNode({ shop: 'music', name: 'Inner Shop' }, [720, 70]),
+  drawNode({ entrance: 'main' }, [710, 10]),
+  drawNode({ entrance: 'shop' }, [720, 110]),
+
+  drawRectangle(
+    { amenity: 'school', name: 'Hill School' },
+    [790, 5],
+    [900, 90]
+  ),
+  drawOutline({ building: 'school' }, 800),
+  drawNode({ entrance: 'main' }, [810, 10]),
 ]);
 
 function resolveDestination(to) {
@@ -101,6 +120,12 @@ describe('a place with an outline', () => {
     ]);
   });
 
+  test('has the one main entrance in its grounds', async () => {
+    expect(await listEntrances('hill school')).toEqual([
+      ['mainEntrance', 810, 10],
+    ]);
+  });
+
   test('has its front door if it is a house', async () => {
     expect(await listEntrances('7 mill street')).toEqual([
       ['entrance', 610, 10],
@@ -125,6 +150,10 @@ describe('a node in a building', () => {
 
   test('has no entrance when the only door is at the far side of the block', async () => {
     expect(await listEntrances('front shop')).toEqual([]);
+  });
+
+  test('has the entrance of the mall that it is deep inside', async () => {
+    expect(await listEntrances('inner shop')).toEqual([['entrance', 710, 10]]);
   });
 
   test('is its own entrance when it is tagged as one', async () => {

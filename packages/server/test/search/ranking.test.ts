@@ -50,6 +50,9 @@ const fixture = setUpMap([
   ),
   drawNode({ shop: 'convenience', name: 'Grocers Express' }, [200, 20]),
 
+  drawNode({ shop: 'bakery', name: 'Loaves' }, [800, 8]),
+  drawNode({ shop: 'bakery', name: 'Loaves' }, [800, -8]),
+
   drawNode({ railway: 'station', name: 'Eastwick' }, [900, 900]),
   drawNode({ amenity: 'police', name: 'Eastwick Police Station' }, [90, 90]),
 
@@ -120,6 +123,10 @@ describe('duplicates', () => {
 
   test('a business and its named building are listed once, as the business', async () => {
     expect(await searchKinds('anchor')).toEqual(['Pub']);
+  });
+
+  test('two branches that face each other across a road are both listed', async () => {
+    expect(await searchKinds('loaves')).toEqual(['Bakery', 'Bakery']);
   });
 
   test('a school and a street of one name are both listed, each with its kind', async () => {

@@ -1,6 +1,7 @@
 // Decides from an object's tags whether it is a place, and of which kind.
 import type { Category } from '@noonward/shared';
 import type { Tags } from '../osm/types';
+import { isGenericKind } from '../spokenKinds';
 import { KIND_RULES, type KindRule } from './placeKinds';
 import { cleanText } from './tagText';
 
@@ -32,15 +33,6 @@ const KEYS_BY_PRIORITY = [
   'landuse',
 ];
 
-const GENERIC_KINDS = ['Area', 'Building'];
-const STOP_KINDS = [
-  'Bus stop',
-  'Metro entrance',
-  'Public transport stop',
-  'Station entrance',
-  'Tram stop',
-];
-
 const CLOSED_KEY_PATTERN =
   /^(abandoned|closed|demolished|disused|razed|removed|was):(amenity|healthcare|leisure|office|shop|tourism)$/;
 const CLOSED_NAME_PATTERN =
@@ -61,15 +53,6 @@ const CLASSIFICATIONS_BY_TAG = new Map(
     );
   })
 );
-
-/** A generic kind says nothing about what the place is for. */
-export function isGenericKind(kind: string): boolean {
-  return GENERIC_KINDS.includes(kind);
-}
-
-export function isStopKind(kind: string): boolean {
-  return STOP_KINDS.includes(kind);
-}
 
 export function isPrivate(tags: Tags): boolean {
   const access = tags.foot ?? tags.access;

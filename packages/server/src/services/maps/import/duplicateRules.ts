@@ -1,6 +1,6 @@
 // Decides whether two nearby places of one name are the same place.
 import { findNearestPoint, getShapeBounds, separatesPoints } from '../shapes';
-import { isGenericKind, isStopKind } from './classifyPlace';
+import { isGenericKind, isStopKind } from '../spokenKinds';
 import type { MapObject } from './mapObjects';
 import type { MappedPlace } from './mappedPlace';
 import { MAX_DUPLICATE_GAP_M } from './mergeDuplicates';
@@ -121,5 +121,8 @@ export function isSamePlace(
     );
   }
   const maxGapM = candidate.names.length > 0 ? SAME_SITE_GAP_M : ADJACENT_GAP_M;
-  return gapM <= maxGapM && haveCompatibleKinds(original, candidate);
+  if (gapM > maxGapM || !haveCompatibleKinds(original, candidate)) return false;
+  return (
+    gapM === 0 || !hasRoadBetween(network, original.object, candidate.object)
+  );
 }

@@ -3,7 +3,8 @@ import type pg from 'pg';
 import { groupByKey } from '../multimap';
 import type { OsmExtract } from '../osm/types';
 import { collectAddresses, collectPlaces } from './collectPlaces';
-import { findEntrances, listBuildingsWithEntrances } from './entrances';
+import { listBuildingsWithEntrances } from './entranceNodes';
+import { findEntrances } from './entrances';
 import { createLocalityFinder } from './localities';
 import type { MappedPlace } from './mappedPlace';
 import {

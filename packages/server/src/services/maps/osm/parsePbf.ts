@@ -1,4 +1,5 @@
 // Decodes a stream of OpenStreetMap PBF bytes into elements.
+import assert from 'node:assert';
 import type { TransformCallback } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
@@ -21,12 +22,17 @@ function createDecodingError(cause: unknown): Error {
 
 /** OSMTransform throws from its stream callbacks, which would crash the process. */
 class PbfDecoder extends OSMTransform {
+  private hasHeader = false;
+
   override _transform(
     chunk: Buffer,
     encoding: BufferEncoding,
     callback: TransformCallback
   ): void {
     try {
+      // Without this check, OSMTransform buffers the whole of a file that is not PBF.
+      this.hasHeader ||= chunk.includes('OSMHeader');
+      assert(this.hasHeader);
       super._transform(chunk, encoding, callback);
     } catch (cause) {
       callback(createDecodingError(cause));

@@ -1,22 +1,20 @@
 // Orders matches for a walker who hears them one at a time.
 import type { Place } from '@noonward/shared';
+import { isAncillaryKind } from '../spokenKinds';
 import type { Match } from './findMatches';
 import { Tier } from './matchTiers';
 
 const MAX_RESULT_COUNT = 20;
 
-/** Stops, car parks and the like take the name of the place beside them, which should come first. */
+/** Puts a place before the bus stop or car park that is named after it. */
 const ANCILLARY_PENALTY_M = 200;
-const ANCILLARY_KIND_PATTERN =
-  /(stop|entrance|shelter|car park|parking|bicycle hire|taxi rank|post box|cash machine)$/i;
 
 const LEADING_EXACT_MATCH_COUNT = 3;
 const SHORT_WALK_M = 2000;
 
 function getRankingDistanceM({ place, distanceM }: Match): number {
   return (
-    distanceM +
-    (ANCILLARY_KIND_PATTERN.test(place.kind ?? '') ? ANCILLARY_PENALTY_M : 0)
+    distanceM + (isAncillaryKind(place.kind ?? '') ? ANCILLARY_PENALTY_M : 0)
   );
 }
 
