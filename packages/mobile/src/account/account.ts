@@ -1,7 +1,9 @@
 // Assembles the account feature, and publishes its data to the stores.
-import type { Settings } from '@noonward/shared';
+import type { Place, Settings } from '@noonward/shared';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Devices } from '../devices';
+import { LocationError } from '../position/locateWalker';
+import { describeError } from '../services/apiError';
 import { createAuthService } from '../services/auth';
 import type { SpeechQueue } from '../speech/types';
 import { deriveAccountView } from './accountView';
@@ -60,6 +62,17 @@ export function createAccount(dependencies: AccountDependencies): {
     }
   }
 
+  async function getCurrentPlace(): Promise<Place | null> {
+    try {
+      return await captureCurrentPlace(dependencies);
+    } catch (error) {
+      const reason =
+        error instanceof LocationError ? error.message : describeError(error);
+      announcer.announceResult(`Not saved. ${reason}`);
+      return null;
+    }
+  }
+
   return {
     account: {
       ...createAuthActions({
@@ -80,7 +93,7 @@ export function createAccount(dependencies: AccountDependencies): {
       stores,
       local,
       enqueueWrite: sync.enqueueWrite,
-      getCurrentPlace: () => captureCurrentPlace(dependencies, announcer),
+      getCurrentPlace,
     }),
   };
 }

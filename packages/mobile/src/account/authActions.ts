@@ -1,5 +1,5 @@
 // Sign up, sign in, reset, sign out and delete.
-import type { Session, Settings } from '@noonward/shared';
+import type { Credentials, Session, Settings } from '@noonward/shared';
 import { ApiError } from '../services/apiError';
 import type { AuthService } from '../services/auth';
 import type { Stores } from '../stores';
@@ -32,6 +32,8 @@ export function createAuthActions({
   // Incremented by each sign-in and sign-out, so that a late response can tell it is stale.
   let sessionVersion = 0;
   let isDeleting = false;
+  // Requests that got no answer, and so may have succeeded.
+  let unconfirmedSignUpEmail: string | null = null;
   let unconfirmedDeletionToken: string | null = null;
 
   function revokeToken(token: string): void {
@@ -74,6 +76,23 @@ export function createAuthActions({
     );
   }
 
+  async function requestSignUp(credentials: Credentials): Promise<Session> {
+    try {
+      return await auth.signUp(credentials);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (
+        error.code === 'email_taken' &&
+        credentials.email === unconfirmedSignUpEmail
+      ) {
+        return auth.signIn(credentials).catch(() => Promise.reject(error));
+      }
+      if (error.kind === 'unavailable')
+        unconfirmedSignUpEmail = credentials.email;
+      throw error;
+    }
+  }
+
   async function requestDeletion(token: string): Promise<void> {
     isDeleting = true;
     try {
@@ -91,7 +110,7 @@ export function createAuthActions({
 
   return {
     signUp: async credentials => {
-      await startSession(() => auth.signUp(credentials), applySignUp);
+      await startSession(() => requestSignUp(credentials), applySignUp);
       announceResult('Account created.');
     },
     signIn: async credentials => {

@@ -2,21 +2,20 @@
 import { describeDistance, type Place } from '@noonward/shared';
 import type { Devices } from '../devices';
 import type { Fix } from '../devices/sensors';
-import type { PermissionsManager } from '../permissions/permissionsManager';
-import type { PositionTracker } from '../position/types';
+import {
+  locateWalker,
+  type LocatorDependencies,
+} from '../position/locateWalker';
 import type { MapsService } from '../services/maps';
 import type { Stores } from '../stores';
-import type { AccountAnnouncer } from './announcer';
 
 // A fix worse than this can be outside the neighbouring building.
 const DOOR_ACCURACY_M = 20;
 
-export interface CurrentPlaceDependencies {
+export interface CurrentPlaceDependencies extends LocatorDependencies {
   devices: Pick<Devices, 'dialogs' | 'random'>;
   stores: Pick<Stores, 'settings'>;
   maps: Pick<MapsService, 'reverse'>;
-  permissions: Pick<PermissionsManager, 'ensurePermission'>;
-  position: Pick<PositionTracker, 'waitForFix'>;
 }
 
 async function confirmAccuracy(
@@ -38,25 +37,12 @@ async function confirmAccuracy(
   });
 }
 
-/** Resolves null when there is no position, which it announces, or the user cancels. */
+/** Resolves null if the user cancels. Rejects with a LocationError. */
 export async function captureCurrentPlace(
-  dependencies: CurrentPlaceDependencies,
-  { announceResult }: AccountAnnouncer
+  dependencies: CurrentPlaceDependencies
 ): Promise<Place | null> {
-  const { devices, maps, permissions, position } = dependencies;
-  if (!(await permissions.ensurePermission('location'))) {
-    announceResult(
-      'Saving where you are needs precise location. Allow it in the phone’s settings.'
-    );
-    return null;
-  }
-  const fix = await position.waitForFix();
-  if (!fix) {
-    announceResult(
-      'Your location was not found, so nothing was saved. Try again under open sky.'
-    );
-    return null;
-  }
+  const { devices, maps } = dependencies;
+  const fix = await locateWalker(dependencies);
   if (!(await confirmAccuracy(fix, dependencies))) return null;
 
   const { lat, lon } = fix;
@@ -66,7 +52,7 @@ export async function captureCurrentPlace(
   return {
     id,
     providerId: id,
-    name: nearby ? `Near ${nearby.address}` : 'Saved spot',
+    name: nearby ? `Spot near ${nearby.address}` : 'Unnamed spot',
     address: nearby?.address ?? '',
     category: null,
     lat,

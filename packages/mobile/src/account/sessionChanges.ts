@@ -1,5 +1,9 @@
 // How signing in changes the account data on the phone. Pure.
-import type { Session, Settings } from '@noonward/shared';
+import {
+  DEFAULT_SETTINGS,
+  type Session,
+  type Settings,
+} from '@noonward/shared';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { LocalState } from './localStore';
 import type { AccountCache, QueuedWrite } from './storedState';
@@ -39,11 +43,12 @@ export function applySignUp(
   phoneSettings: Settings
 ): SignedInState {
   const { cache, ...rest } = applySignIn(state, session, phoneSettings);
-  const queue: QueuedWrite[] = shallow(
-    cache.guestSettings,
-    session.profile.settings
-  )
-    ? []
-    : [{ type: 'updateSettings', changes: cache.guestSettings }];
+  // A retried sign-up can reach an older account, whose own settings must stay.
+  const hasSettingsToCarry =
+    shallow(session.profile.settings, DEFAULT_SETTINGS) &&
+    !shallow(cache.guestSettings, DEFAULT_SETTINGS);
+  const queue: QueuedWrite[] = hasSettingsToCarry
+    ? [...cache.queue, { type: 'updateSettings', changes: cache.guestSettings }]
+    : cache.queue;
   return { ...rest, cache: { ...cache, queue, hasFetchedLists: true } };
 }

@@ -74,6 +74,11 @@ export function createSyncController(
     });
   }
 
+  function qualifyConfirmation(confirmation: string): string {
+    const canSync = worker !== null && connectivity.isOnline();
+    return canSync ? confirmation : `${confirmation} This will sync later.`;
+  }
+
   async function commitWrite(
     write: QueuedWrite,
     confirmation?: string
@@ -82,7 +87,9 @@ export function createSyncController(
       queue: appendWrite(queue, write),
     }));
     if (confirmation)
-      announceResult(isStored ? confirmation : STORAGE_FAILURE_MESSAGE);
+      announceResult(
+        isStored ? qualifyConfirmation(confirmation) : STORAGE_FAILURE_MESSAGE
+      );
     await worker?.flushQueue();
   }
 

@@ -149,7 +149,7 @@ describe("a guest's Save", () => {
 
   test('is dropped when the guest leaves during a slow sign-in', async () => {
     const app = await pressSaveAsGuest();
-    app.backend.setDelay(7000);
+    app.backend.setDelay(3000);
     await app.submitForm('Sign In', FIELDS);
 
     await app.pressButton('Back');

@@ -28,7 +28,7 @@ test('the exact position is saved, named after the nearest address', async () =>
 
   expect(app.record.savedPlaces).toMatchObject([
     {
-      label: 'Near 14 Mill Street',
+      label: 'Spot near 14 Mill Street',
       place: { ...DOOR, address: '14 Mill Street' },
     },
   ]);
@@ -41,7 +41,7 @@ test('the position is saved while offline, without an address', async () => {
   await savePosition(app, 5);
 
   expect(app.getPlacesState().savedPlaces).toMatchObject([
-    { label: 'Saved spot', place: DOOR },
+    { label: 'Unnamed spot', place: DOOR },
   ]);
 });
 
@@ -88,9 +88,9 @@ test('the position is not saved in an account that signed in meanwhile', async (
 });
 
 test.each([
-  ['no fix arrives', 'granted', 'location was not found'],
-  ['location is denied', 'denied', 'needs precise location'],
-  ['location is approximate', 'approximate', 'needs precise location'],
+  ['no fix arrives', 'granted', 'Not saved. No GPS signal'],
+  ['location is denied', 'denied', 'needs your precise location'],
+  ['location is approximate', 'approximate', 'needs your precise location'],
 ])(
   'when %s, the app says why nothing was saved',
   async (_name, location, expectedText) => {

@@ -116,7 +116,7 @@ test('"Save where I am" adds a row for the current position', async () => {
   await app.pressButton('Save where I am');
 
   expect(
-    screen.getByRole('button', { name: /^Near 14 Mill Street/ })
+    screen.getByRole('button', { name: /^Spot near 14 Mill Street/ })
   ).toBeOnTheScreen();
 });
 
@@ -213,5 +213,5 @@ test('a list that could not be fetched is not called empty', async () => {
 
   await app.openTab('My Places');
 
-  expect(screen.getByText('Your places have not loaded yet')).toBeOnTheScreen();
+  expect(screen.getByText('Not loaded yet')).toBeOnTheScreen();
 });

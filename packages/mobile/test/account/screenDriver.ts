@@ -1,22 +1,9 @@
 // Drives the rendered app's account and My Places screens by their accessible names.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
+import { openApp } from '../support/screenActions';
 
-// Long enough for a focus move and a spoken sentence.
-const SETTLE_DURATION_MS = 4000;
-
-export async function renderGuestApp(options) {
-  const app = await renderApp(options);
-  const focusedViews = [];
-  app.phone.focusMoves.subscribe(view => focusedViews.push(view));
-
-  async function pressControl(role, name) {
-    await app.applyChange(() =>
-      fireEvent.press(screen.getByRole(role, { name }))
-    );
-    await app.advanceTime(SETTLE_DURATION_MS);
-  }
-  const pressButton = name => pressControl('button', name);
+export async function renderGuestApp(options?) {
+  const app = await openApp(options);
 
   function fillFields(textsByLabel) {
     return app.applyChange(() => {
@@ -31,18 +18,14 @@ export async function renderGuestApp(options) {
 
   return {
     ...app,
-    pressButton,
     fillFields,
-    openTab: name => pressControl('tab', name),
     submitForm: async (buttonName, textsByLabel) => {
       await fillFields(textsByLabel);
-      await pressButton(buttonName);
+      await app.pressButton(buttonName);
     },
-    getFocusedLabel: () => focusedViews.at(-1).props.accessibilityLabel,
     getDialog: () => app.phone.store.getState().dialog,
     getStatus: () => app.runtime.stores.account.getState().status,
-    setOnline: isOnline =>
-      app.applyChange(() => app.phone.store.setState({ isOnline })),
+    setOnline: isOnline => app.setPhoneState({ isOnline }),
   };
 }
 

@@ -6,13 +6,12 @@ import {
   SYNC_DURATION_MS,
 } from './appProcess';
 
+const CREDENTIALS = { email: 'new@example.com', password: 'long enough' };
+
 async function createAccount(app) {
-  await app.account.signUp({
-    email: 'new@example.com',
-    password: 'long enough',
-  });
+  await app.account.signUp(CREDENTIALS);
   await app.clock.advanceTime(0);
-  return app.backend.getAccount('new@example.com');
+  return app.backend.getAccount(CREDENTIALS.email);
 }
 
 test('settings follow the account to a second phone', async () => {
@@ -33,6 +32,34 @@ test("a guest's settings carry into a new account", async () => {
 
   expect(record.settings.speechRate).toBe(1.8);
   expect(app.getSettings().speechRate).toBe(1.8);
+});
+
+test('a sign-up retried after a lost response signs in and carries the settings', async () => {
+  const app = await startAppProcess();
+  app.settings.updateSettings({ speechRate: 1.8 });
+  app.backend.setFailureMode('lostResponse');
+  await expect(createAccount(app)).rejects.toThrow('not responding');
+  app.backend.setFailureMode('none');
+
+  const record = await createAccount(app);
+
+  expect(record.settings.speechRate).toBe(1.8);
+});
+
+test("a retried sign-up keeps an older account's own settings", async () => {
+  const app = await startAppProcess();
+  app.backend.seedAccount(CREDENTIALS).settings = {
+    ...DEFAULT_SETTINGS,
+    speechRate: 2,
+  };
+  app.settings.updateSettings({ speechRate: 1.8 });
+  app.backend.setFailureMode('unreachable');
+  await expect(createAccount(app)).rejects.toThrow('not responding');
+  app.backend.setFailureMode('none');
+
+  const record = await createAccount(app);
+
+  expect(record.settings.speechRate).toBe(2);
 });
 
 test("a guest's settings do not overwrite those of an existing account", async () => {

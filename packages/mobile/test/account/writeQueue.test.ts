@@ -96,7 +96,7 @@ test('a duplicate label gets its suffix while offline, and is spoken with it', a
 
   expect(app.getLabels()).toEqual(['Central Library', 'Central Library 2']);
   expect(app.getSpokenTexts()).toContain(
-    'Saved Central Library 2 in My Places.'
+    'Saved Central Library 2 in My Places. This will sync later.'
   );
 });
 

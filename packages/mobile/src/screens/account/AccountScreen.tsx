@@ -67,7 +67,26 @@ export function AccountScreen({
 
   const isSynced = pendingWriteCount === 0;
   return (
-    <ScreenFrame title="Account" hasBack>
+    <ScreenFrame
+      title="Account"
+      hasBack
+      footer={
+        <>
+          <RequestButton
+            label="Sign Out"
+            hint="Asks first, then removes your account from this phone"
+            variant="secondary"
+            sendRequest={confirmSignOut}
+          />
+          <RequestButton
+            label="Delete Account"
+            hint="Asks first, then permanently deletes your account"
+            variant="danger"
+            sendRequest={confirmDeletion}
+          />
+        </>
+      }
+    >
       <SignInBanner />
       {profile && (
         <Card>
@@ -88,18 +107,6 @@ export function AccountScreen({
           />
         </Card>
       )}
-      <RequestButton
-        label="Sign Out"
-        hint="Asks first, then removes your account from this phone"
-        variant="secondary"
-        sendRequest={confirmSignOut}
-      />
-      <RequestButton
-        label="Delete Account"
-        hint="Asks first, then permanently deletes your account"
-        variant="danger"
-        sendRequest={confirmDeletion}
-      />
     </ScreenFrame>
   );
 }

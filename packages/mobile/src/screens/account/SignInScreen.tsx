@@ -39,7 +39,7 @@ export function SignInScreen({
       <AppText color="secondaryText">
         {placeToSave
           ? `Sign in to save ${placeToSave.name} in My Places.`
-          : 'Your places, history and settings follow your account to any phone.'}
+          : 'Use your places and settings on any phone.'}
       </AppText>
       <FormField
         {...EMAIL_FIELD}

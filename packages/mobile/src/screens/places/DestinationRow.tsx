@@ -1,5 +1,5 @@
 // What saved places and history entries share: Go, Delete and the pending mark.
-import type { Place } from '@noonward/shared';
+import { joinClauses, type Place } from '@noonward/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
@@ -11,7 +11,7 @@ import { useConfirmedDeletion } from './useConfirmedDeletion';
 interface DestinationRowProps {
   id: string;
   place: Place;
-  detail: string;
+  detailLines: string[];
   icon: LucideIcon;
   /** Completes "will be removed from ...". */
   listName: string;
@@ -24,6 +24,7 @@ interface DestinationRowProps {
 export function DestinationRow({
   id,
   place,
+  detailLines,
   listName,
   extraActions = [],
   onDelete,
@@ -52,12 +53,15 @@ export function DestinationRow({
     isDestructive: true,
     onPress: confirmDeletion,
   };
+  const pendingMark = isPending ? 'Waiting to sync' : undefined;
 
   return (
     <Row
       {...rowProps}
       title={place.name}
-      emphasis={isPending ? 'Waiting to sync' : undefined}
+      detail={detailLines.filter(Boolean).join('\n')}
+      emphasis={pendingMark}
+      spokenLabel={joinClauses(place.name, ...detailLines, pendingMark)}
       hint={goAction.hint}
       onPress={goAction.onPress}
       actions={[goAction, ...extraActions, deleteAction]}

@@ -54,8 +54,8 @@ export function EmptyList({
   return (
     <EmptyState
       icon={CloudOff}
-      title="Your places have not loaded yet"
-      message="They will appear once this phone can sync."
+      title="Not loaded yet"
+      message="Your places will appear once this phone can sync."
       action={isSignedIn ? retryAction : undefined}
     />
   );

@@ -1,21 +1,21 @@
 // A past destination, with Go and Delete.
-import { describeDate, joinClauses, type HistoryEntry } from '@noonward/shared';
+import { describeDate, type HistoryEntry } from '@noonward/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { DestinationRow } from './DestinationRow';
 
 interface HistoryRowProps {
   entry: HistoryEntry;
   hasAutoFocus: boolean;
-  onDeleted: () => void;
+  onBeforeDelete: (id: string) => void;
 }
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
   entry,
   hasAutoFocus,
-  onDeleted,
+  onBeforeDelete,
 }: HistoryRowProps): ReactElement {
   const { places } = useRuntime();
   const { id, place, completed, visitedAt } = entry;
@@ -23,17 +23,17 @@ export function HistoryRow({
     <DestinationRow
       id={id}
       place={place}
-      detail={joinClauses(
+      detailLines={[
         place.address,
-        `${completed ? 'arrived' : 'searched'} ${describeDate(visitedAt)}`
-      )}
+        `${completed ? 'Arrived' : 'Searched'} ${describeDate(visitedAt)}`,
+      ]}
       icon={completed ? Flag : History}
       listName="your history"
       hasAutoFocus={hasAutoFocus}
       onDelete={() => {
+        onBeforeDelete(id);
         places.deleteHistoryEntry(entry);
-        onDeleted();
       }}
     />
   );
-}
+});

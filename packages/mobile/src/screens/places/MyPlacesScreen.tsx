@@ -34,7 +34,7 @@ export function MyPlacesScreen({
     >
       <EmptyState
         icon={Star}
-        title="Keep the places you go"
+        title="Keep your favourite places"
         message="Sign in to save places and see your history on any phone. An account is free."
       />
     </ScreenFrame>

@@ -26,7 +26,7 @@ function getItemKey(item: ListItem): string {
 }
 
 export function PlaceLists(): ReactElement {
-  const { account } = useRuntime();
+  const { account, stores } = useRuntime();
   const [listName, setListName] = useState<ListName>('savedPlaces');
   // Where screen-reader focus goes once the focused row has been deleted.
   const [focusKey, setFocusKey] = useState<string>();
@@ -43,13 +43,22 @@ export function PlaceLists(): ReactElement {
     setFocusKey(undefined);
   }
 
-  function renderItem(item: ListItem, index: number): ReactElement {
-    const neighbour: ListItem | undefined =
-      items[index + 1] ?? items[index - 1];
+  // Its identity is stable, so an edit renders only the row that changed.
+  const focusNeighbour = useCallback(
+    (id: string) => {
+      const list = stores.places.getState()[listName];
+      const index = list.findIndex(item => item.id === id);
+      const neighbour: ListItem | undefined =
+        list[index + 1] ?? list[index - 1];
+      setFocusKey(neighbour ? getItemKey(neighbour) : EMPTY_LIST_KEY);
+    },
+    [listName, stores]
+  );
+
+  function renderItem(item: ListItem): ReactElement {
     const rowProps = {
       hasAutoFocus: getItemKey(item) === focusKey,
-      onDeleted: () =>
-        setFocusKey(neighbour ? getItemKey(neighbour) : EMPTY_LIST_KEY),
+      onBeforeDelete: focusNeighbour,
     };
     return 'label' in item ? (
       <SavedPlaceRow {...rowProps} savedPlace={item} />

@@ -1,7 +1,7 @@
 // A saved place, with Go, Rename and Delete.
 import type { SavedPlace } from '@noonward/shared';
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { DestinationRow } from './DestinationRow';
@@ -9,13 +9,13 @@ import { DestinationRow } from './DestinationRow';
 interface SavedPlaceRowProps {
   savedPlace: SavedPlace;
   hasAutoFocus: boolean;
-  onDeleted: () => void;
+  onBeforeDelete: (id: string) => void;
 }
 
-export function SavedPlaceRow({
+export const SavedPlaceRow = memo(function SavedPlaceRow({
   savedPlace,
   hasAutoFocus,
-  onDeleted,
+  onBeforeDelete,
 }: SavedPlaceRowProps): ReactElement {
   const { places } = useRuntime();
   const navigation = useScreenNavigation();
@@ -25,7 +25,7 @@ export function SavedPlaceRow({
       id={id}
       // The route and the arrival use the user's own name for the place.
       place={{ ...place, name: label }}
-      detail={place.address}
+      detailLines={label.includes(place.address) ? [] : [place.address]}
       icon={Star}
       listName="My Places"
       extraActions={[
@@ -37,9 +37,9 @@ export function SavedPlaceRow({
       ]}
       hasAutoFocus={hasAutoFocus}
       onDelete={() => {
+        onBeforeDelete(id);
         places.deletePlace(savedPlace);
-        onDeleted();
       }}
     />
   );
-}
+});
