@@ -1,5 +1,5 @@
 // Assembles the account feature, and publishes its data to the stores.
-import type { Place, Settings } from '@noonward/shared';
+import type { Place } from '@noonward/shared';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Devices } from '../devices';
 import { LocationError } from '../position/locateWalker';
@@ -8,7 +8,7 @@ import { createAuthService } from '../services/auth';
 import type { SpeechQueue } from '../speech/types';
 import { deriveAccountView } from './accountView';
 import { createAccountAnnouncer } from './announcer';
-import { createAuthActions } from './authActions';
+import { createAuthActions, type AccountCallbacks } from './authActions';
 import {
   captureCurrentPlace,
   type CurrentPlaceDependencies,
@@ -22,11 +22,11 @@ import { createPlacesRepository } from './placesRepository';
 import { createSyncController, type SyncDependencies } from './syncController';
 import type { AccountSession, PlacesRepository } from './types';
 
-type AccountDependencies = SyncDependencies &
+type AccountDependencies = AccountCallbacks &
+  SyncDependencies &
   CurrentPlaceDependencies & {
     devices: Pick<Devices, 'keychain' | 'storage'>;
     speech: SpeechQueue;
-    onSettingsReceived: (settings: Settings) => void;
   };
 
 export function createAccount(dependencies: AccountDependencies): {
@@ -76,11 +76,10 @@ export function createAccount(dependencies: AccountDependencies): {
   return {
     account: {
       ...createAuthActions({
+        ...dependencies,
         auth: createAuthService(api),
         local,
         announcer,
-        stores,
-        onSettingsReceived,
       }),
       restoreState,
       getToken: () => local.getState().token ?? undefined,

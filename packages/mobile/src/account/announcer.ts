@@ -1,8 +1,7 @@
 // Speaks the results of account and list actions.
+import { speakResult } from '../speech/speakResult';
 import type { SpeechQueue } from '../speech/types';
 
-const RESULT_KEY = 'account.result';
-const RESULT_TIMEOUT_MS = 10_000;
 const PROBLEM_TIMEOUT_MS = 60_000;
 
 export interface AccountAnnouncer {
@@ -15,11 +14,7 @@ export interface AccountAnnouncer {
 // Both use the 'requested' priority, so they never delay a guidance status.
 export function createAccountAnnouncer(speech: SpeechQueue): AccountAnnouncer {
   return {
-    announceResult: text =>
-      void speech.enqueueUntilSpoken(
-        { text, priority: 'requested', key: RESULT_KEY },
-        RESULT_TIMEOUT_MS
-      ),
+    announceResult: text => speakResult(speech, 'account', text),
     announceProblem: (text, isCurrent) =>
       void speech.enqueueUntilSpoken(
         { text: () => (isCurrent() ? text : null), priority: 'requested' },

@@ -14,12 +14,16 @@ const UNREADABLE_STORAGE_MESSAGE =
 const INCOMPLETE_REMOVAL_MESSAGE =
   'Some of your data could not be removed from this phone yet. Keep Noonward open while it tries again.';
 
-interface AuthDependencies {
+export interface AccountCallbacks {
+  onSettingsReceived: (settings: Settings) => void;
+  onAccountDeleted: (uid: string) => void;
+}
+
+interface AuthDependencies extends AccountCallbacks {
   auth: AuthService;
   local: LocalStore;
   announcer: AccountAnnouncer;
   stores: Pick<Stores, 'account' | 'settings'>;
-  onSettingsReceived: (settings: Settings) => void;
 }
 
 export function createAuthActions({
@@ -28,6 +32,7 @@ export function createAuthActions({
   announcer: { announceResult, announceProblem },
   stores,
   onSettingsReceived,
+  onAccountDeleted,
 }: AuthDependencies): AuthActions {
   // Incremented by each sign-in and sign-out, so that a late response can tell it is stale.
   let sessionVersion = 0;
@@ -131,11 +136,12 @@ export function createAuthActions({
       return removeAccount('Signed out.');
     },
     deleteAccount: async () => {
-      const { token } = local.getState();
-      if (!token)
+      const { cache, token } = local.getState();
+      if (!cache || !token)
         throw new ApiError('refused', 'Sign in again to delete your account.');
       const version = sessionVersion;
       await requestDeletion(token);
+      onAccountDeleted(cache.snapshot.profile.uid);
       if (version === sessionVersion)
         await removeAccount('Your account was deleted.');
     },

@@ -10,9 +10,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, describeError } from '../services/apiError';
+import { speakResult } from '../speech/speakResult';
 import { useRuntime } from './useRuntime';
-
-const SPEECH_TIMEOUT_MS = 10_000;
 
 interface SpokenFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
@@ -48,10 +47,7 @@ export function useSpokenForm<Values extends FieldValues>({
     const text = (name ? form.getFieldState(name).error : errors.root)?.message;
     // A screen reader reads the error itself when focus reaches it.
     if (text && devices.screenReader.getKind() === 'none') {
-      void speech.enqueueUntilSpoken(
-        { text, priority: 'requested', key: 'form.error' },
-        SPEECH_TIMEOUT_MS
-      );
+      speakResult(speech, 'formError', text);
     }
   });
   useEffect(() => reportFirstError(), [submitCount]);
