@@ -80,7 +80,7 @@ export function createSpeechScheduler({
       pendingRequests.cancelRequest(key);
       if (playback?.request.key === key) playback.stopPlayback('cancelled');
     },
-    recognizeSpeech: async () => {
+    recognizeSpeech: () => {
       if (playback && !isEssential(playback.request.priority))
         playback.stopPlayback('cancelled');
       scheduleDispatch();
