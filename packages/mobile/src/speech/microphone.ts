@@ -23,6 +23,17 @@ export function createMicrophone(
   let requested: Deferred<RecognitionResult> | null = null;
   let running: Deferred<RecognitionResult> | null = null;
 
+  function createRequest(): Deferred<RecognitionResult> {
+    const request = createDeferred<RecognitionResult>(clock);
+    // Attached first, so that the microphone is closed when a caller gets the result.
+    void request.promise.then(() => {
+      if (running !== request) return;
+      running = null;
+      onClose();
+    });
+    return request;
+  }
+
   function abortRunning(status: 'cancelled' | 'failed'): void {
     if (!running) return;
     running.resolveAfter(RELEASE_TIMEOUT_MS, { status });
@@ -34,7 +45,7 @@ export function createMicrophone(
     isOpen: () => running !== null,
     requestRecognition: () => {
       if (running) return running.promise;
-      requested ??= createDeferred(clock);
+      requested ??= createRequest();
       return requested.promise;
     },
     startRecognition: () => {
@@ -49,11 +60,7 @@ export function createMicrophone(
       listener
         .recognizeSpeech()
         .then(resolve, () => resolve({ status: 'failed' }));
-      void promise.then(() => {
-        cancelTimeout();
-        running = null;
-        onClose();
-      });
+      void promise.then(cancelTimeout);
     },
     cancelRecognition: () => {
       requested?.resolve({ status: 'cancelled' });
