@@ -1,6 +1,7 @@
 // Text in one of the theme's sizes and colours. The OS scales it.
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePalette } from '../hooks/usePalette';
 import { TYPE_SCALE, type ColorName, type TextVariant } from '../theme/tokens';
 
@@ -14,6 +15,14 @@ interface AppTextProps {
   ref?: Ref<Text>;
 }
 
+// As in the system's own type ramps, display sizes grow less than body text.
+const VERY_LARGE_TEXT_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
+  figure: 'smallFigure',
+  title: 'heading',
+  headline: 'subheading',
+  heading: 'subheading',
+};
+
 export function AppText({
   children,
   variant = 'body',
@@ -24,13 +33,16 @@ export function AppText({
   ref,
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const isVeryLarge = useIsLargeText('veryLarge');
+  const shownVariant =
+    (isVeryLarge && VERY_LARGE_TEXT_VARIANTS[variant]) || variant;
   return (
     <Text
       ref={ref}
       accessibilityRole={isHeading ? 'header' : undefined}
       style={[
         styles.text,
-        styles[variant],
+        styles[shownVariant],
         { color: palette[color] },
         isCentered && styles.centered,
         style,

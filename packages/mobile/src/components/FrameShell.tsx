@@ -26,6 +26,7 @@ export interface FrameProps {
 
 interface FrameShellProps extends Omit<FrameProps, 'children'> {
   prefersInlineFooter?: boolean;
+  hasFooterDivider?: boolean;
   renderBody: (inlineHeader: ReactNode, inlineFooter: ReactNode) => ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function FrameShell({
   hasBack,
   footer,
   prefersInlineFooter,
+  hasFooterDivider,
   renderBody,
 }: FrameShellProps): ReactElement {
   const palette = usePalette();
@@ -48,7 +50,7 @@ export function FrameShell({
     <ScreenHeader title={title} hasBack={hasBack} titleRef={titleRef} />
   );
   const safeArea = {
-    paddingTop: insets.top + SPACING.s,
+    paddingTop: Math.max(insets.top, SPACING.l) + SPACING.s,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -63,7 +65,18 @@ export function FrameShell({
           {!isLargeText && <View style={styles.header}>{header}</View>}
           {renderBody(isLargeText && header, isFooterInline && footer)}
           {!isFooterInline && Boolean(footer) && (
-            <View style={styles.footer}>{footer}</View>
+            <View
+              style={[
+                styles.footer,
+                {
+                  borderColor: hasFooterDivider
+                    ? palette.divider
+                    : palette.ground,
+                },
+              ]}
+            >
+              {footer}
+            </View>
           )}
         </KeyboardAvoidingView>
       </View>
@@ -74,5 +87,10 @@ export function FrameShell({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.m },
-  footer: { gap: SPACING.m, padding: SPACING.l, paddingTop: SPACING.s },
+  footer: {
+    gap: SPACING.m,
+    padding: SPACING.l,
+    paddingTop: SPACING.m,
+    borderTopWidth: 1,
+  },
 });

@@ -27,6 +27,7 @@ export function ListFrame<Item>({
       {...frameProps}
       // A screen reader would reach a fixed footer only after every row.
       prefersInlineFooter={screenReader.getKind() !== 'none'}
+      hasFooterDivider={!isEmpty}
       renderBody={(inlineHeader, inlineFooter) => (
         <FlatList
           focusable

@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { RequestResult } from '../hooks/useRequest';
 import { useVoiceFallback } from '../hooks/useVoiceFallback';
-import { LocationError } from '../search/locateWalker';
+import { LocationError } from '../position/locateWalker';
 import { ApiError, describeError } from '../services/apiError';
 import { LocationBanner } from './LocationBanner';
 import { EmptyState, LoadingState } from './StateViews';

@@ -12,6 +12,17 @@ export function getExploreAccess({
   return profile?.entitled ? 'active' : 'expired';
 }
 
+/** True once the profile's access period is over, so the server should be asked again. */
+export function hasAccessEndPassed(
+  { profile }: AccountState,
+  timeMs: number
+): boolean {
+  return (
+    profile !== null &&
+    (!profile.entitled || timeMs >= Date.parse(profile.accessEndsAt))
+  );
+}
+
 export function isEntitlementRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_entitled';
 }

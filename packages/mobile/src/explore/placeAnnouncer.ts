@@ -9,6 +9,7 @@ import type { MapsService } from '../services/maps';
 import type { Stores } from '../stores';
 import {
   getExploreAccess,
+  hasAccessEndPassed,
   isEntitlementRefusal,
   type ExploreAccess,
 } from './access';
@@ -20,6 +21,7 @@ import {
 } from './passingSpeaker';
 
 const STATUS_KEY = 'autoAnnounceStatus';
+const EXPIRY_CHECK_INTERVAL_MS = 30_000;
 const ACCESS_LOSS_MESSAGES: Record<Exclude<ExploreAccess, 'active'>, string> = {
   guest: 'Points of Interest is off.',
   signInRequired: 'Points of Interest is off until you sign in again.',
@@ -93,11 +95,20 @@ export function createPlaceAnnouncer(
     };
   }
 
+  // A walker who stays inside the cached area makes no request that could be refused.
+  function checkExpiry(): void {
+    if (
+      hasAccessEndPassed(stores.account.getState(), devices.clock.getTimeMs())
+    )
+      void dependencies.refreshProfile();
+  }
+
   function startAnnouncing(): void {
     if (endSession || getExploreAccess(stores.account.getState()) !== 'active')
       return;
     const cleanups = [
       watchPassingPlaces(),
+      devices.clock.startInterval(checkExpiry, EXPIRY_CHECK_INTERVAL_MS),
       position.acquireSensors('background'),
       background.acquireLease({
         title: 'Announcing places as you pass',

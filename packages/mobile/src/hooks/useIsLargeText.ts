@@ -1,13 +1,14 @@
 // Reports whether the system text size calls for stacked layouts.
 import { useSyncExternalStore } from 'react';
+import { FONT_SCALES } from '../theme/tokens';
 import { useRuntime } from './useRuntime';
 
-const LARGE_FONT_SCALE = 1.2;
-
-export function useIsLargeText(): boolean {
+export function useIsLargeText(
+  threshold: keyof typeof FONT_SCALES = 'large'
+): boolean {
   const { display } = useRuntime().devices;
   return useSyncExternalStore(
     display.watchFontScale,
-    () => display.getFontScale() >= LARGE_FONT_SCALE
+    () => display.getFontScale() >= FONT_SCALES[threshold]
   );
 }

@@ -56,28 +56,50 @@ const TABS: Record<keyof TabParams, TabDescription> = {
   },
 };
 
-function Tab({ icon, isSelected, ...action }: TabProps): ReactElement {
+function IconTab({ icon, isSelected, ...action }: TabProps): ReactElement {
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
-  const selectedFill = isSelected && { backgroundColor: palette.action };
-  const selectedLabelColor = isLargeText ? 'onAction' : 'action';
   return (
     <Control
       {...action}
       role="tab"
       state={{ selected: isSelected }}
-      style={[styles.tab, isLargeText && [styles.textPill, selectedFill]]}
+      style={styles.tab}
     >
-      {!isLargeText && (
-        <View style={[styles.iconPill, selectedFill]}>
-          <Icon icon={icon} color={isSelected ? 'onAction' : 'secondaryText'} />
-        </View>
-      )}
+      <View
+        style={[
+          styles.iconPill,
+          isSelected && { backgroundColor: palette.action },
+        ]}
+      >
+        <Icon icon={icon} color={isSelected ? 'onAction' : 'secondaryText'} />
+      </View>
       <AppText
         variant={isSelected ? 'tabStrong' : 'tab'}
-        color={isSelected ? selectedLabelColor : 'secondaryText'}
+        color={isSelected ? 'action' : 'secondaryText'}
       >
         {action.label}
+      </AppText>
+    </Control>
+  );
+}
+
+function TextTab({ isSelected, label, hint, onPress }: TabProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Control
+      label={label}
+      role="tab"
+      hint={hint}
+      onPress={onPress}
+      state={{ selected: isSelected }}
+      style={[
+        styles.tab,
+        styles.textPill,
+        { backgroundColor: isSelected ? palette.action : palette.fill },
+      ]}
+    >
+      <AppText variant="tabPill" color={isSelected ? 'onAction' : 'text'}>
+        {label}
       </AppText>
     </Control>
   );
@@ -89,6 +111,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
+  const Tab = useIsLargeText() ? TextTab : IconTab;
   return (
     <TabList
       style={[
@@ -141,5 +164,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.l,
   },
-  textPill: { borderRadius: RADII.m },
+  textPill: { margin: 2, paddingHorizontal: SPACING.xs, borderRadius: RADII.m },
 });

@@ -7,7 +7,7 @@ import {
   locateWalker,
   LocationError,
   type LocatorDependencies,
-} from './locateWalker';
+} from '../position/locateWalker';
 import { describeLocation } from './locationWording';
 
 const SPEECH_KEY = 'myLocation';

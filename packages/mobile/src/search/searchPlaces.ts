@@ -3,7 +3,7 @@ import type { Place } from '@noonward/shared';
 import type { Devices } from '../devices';
 import { waitForDelay } from '../devices/clock';
 import type { MapsService } from '../services/maps';
-import type { LocatorDependencies } from './locateWalker';
+import type { LocatorDependencies } from '../position/locateWalker';
 
 // Indoors a fix may never come, and search works without one.
 const FIX_WAIT_MS = 3000;

@@ -5,8 +5,12 @@ export const RADII = { s: 8, m: 12, l: 16, xl: 22, round: 999 } as const;
 export const ICON_SIZES = { s: 20, m: 24, l: 52, xl: 140 } as const;
 export const MIN_TOUCH_SIZE = 48;
 
+/** The system font scales from which layouts stack, and display text steps down. */
+export const FONT_SCALES = { large: 1.2, veryLarge: 1.5 } as const;
+
 export const TYPE_SCALE = {
   figure: { fontSize: 72, lineHeight: 88, fontWeight: '800' },
+  smallFigure: { fontSize: 48, lineHeight: 56, fontWeight: '800' },
   title: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   headline: { fontSize: 28, lineHeight: 35, fontWeight: '700' },
   heading: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
@@ -17,6 +21,7 @@ export const TYPE_SCALE = {
   detail: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   tabStrong: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   tab: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  tabPill: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
 } as const;
 export type TextVariant = keyof typeof TYPE_SCALE;
 

@@ -2,7 +2,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Segments } from '../../components/Segments';
-import { getExploreAccess } from '../../explore/access';
+import { getExploreAccess, hasAccessEndPassed } from '../../explore/access';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AutoAnnouncePanel } from './AutoAnnouncePanel';
@@ -28,13 +28,20 @@ const SEGMENTS = [
 ] as const;
 
 export function ExploreScreen(): ReactElement {
-  const { account } = useRuntime();
+  const { account, devices, stores } = useRuntime();
   const access = useAppStore('account', getExploreAccess);
   const [segment, setSegment] =
     useState<(typeof SEGMENTS)[number]['value']>('around');
   const isActive = access === 'active';
   // The cached entitlement may have ended, or been extended from another phone.
-  useFocusEffect(useCallback(() => void account.refreshProfile(), [account]));
+  useFocusEffect(
+    useCallback(() => {
+      if (
+        hasAccessEndPassed(stores.account.getState(), devices.clock.getTimeMs())
+      )
+        void account.refreshProfile();
+    }, [account, devices, stores])
+  );
 
   return (
     <NearbyListFrame

@@ -9,7 +9,7 @@ import {
 import { useRequest, type RequestResult } from '../../hooks/useRequest';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSettings } from '../../hooks/useSettings';
-import { locateWalker } from '../../search/locateWalker';
+import { locateWalker } from '../../position/locateWalker';
 
 /** A null `scope` makes no request. */
 export function useNearbyList(

@@ -1,4 +1,5 @@
 // The home screen: search, My Location and the last three destinations.
+import { getAddressDetail } from '@noonward/shared';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -40,7 +41,7 @@ export function NavigateScreen({
               key={place.providerId}
               icon={History}
               title={place.name}
-              detail={place.address}
+              detail={getAddressDetail(place)}
               hint="Opens the route preview"
               onPress={() => navigation.navigate('RoutePreview', { place })}
             />

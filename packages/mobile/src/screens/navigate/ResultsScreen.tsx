@@ -1,6 +1,7 @@
 // The places that match a search, best first.
 import {
   describeCount,
+  getAddressDetail,
   joinClauses,
   joinSentences,
   type Place,
@@ -28,10 +29,7 @@ import type { Stores } from '../../stores';
 const NO_MATCH_MESSAGE = 'No places found, try another name';
 
 function getPlaceDetail(place: Place): string {
-  return joinClauses(
-    getDistinctKind(place),
-    place.address !== place.name && place.address
-  );
+  return joinClauses(getDistinctKind(place), getAddressDetail(place));
 }
 
 function summarizeMatches(places: Place[], stores: Stores): string {

@@ -13,7 +13,7 @@ import { useRequest, type RequestResult } from '../../hooks/useRequest';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
-import { locateWalker } from '../../search/locateWalker';
+import { locateWalker } from '../../position/locateWalker';
 import { RouteOverview } from './RouteOverview';
 import { StepRow } from './StepRow';
 

@@ -1,10 +1,9 @@
 // The Arrow view: one large arrow, the distance to the next turn and its instruction.
-import { joinSentences } from '@noonward/shared';
+import { capitalizeFirst, joinSentences } from '@noonward/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../theme/tokens';
 import { GuidanceSymbol } from './GuidanceSymbol';
 import { TripSummary } from './TripSummary';
@@ -12,7 +11,6 @@ import { useInstructionDisplay } from './useInstructionDisplay';
 
 export function ArrowView(): ReactElement | null {
   const display = useInstructionDisplay();
-  const isLargeText = useIsLargeText();
   if (!display) return null;
   const { symbol, angleDeg, distance, distanceLabel, instruction, note } =
     display;
@@ -22,7 +20,7 @@ export function ArrowView(): ReactElement | null {
         <GuidanceSymbol symbol={symbol} angleDeg={angleDeg} />
         {distanceLabel !== null && (
           <AccessibleGroup label={distanceLabel}>
-            <AppText variant={isLargeText ? 'title' : 'figure'} isCentered>
+            <AppText variant="figure" isCentered>
               {distance}
             </AppText>
           </AccessibleGroup>
@@ -31,12 +29,12 @@ export function ArrowView(): ReactElement | null {
           label={joinSentences(instruction, note)}
           style={styles.instruction}
         >
-          <AppText variant={isLargeText ? 'subheading' : 'headline'} isCentered>
-            {instruction}
+          <AppText variant="headline" isCentered>
+            {capitalizeFirst(instruction)}
           </AppText>
-          {note !== null && (
+          {note !== '' && (
             <AppText color="secondaryText" isCentered>
-              {note}
+              {capitalizeFirst(note)}
             </AppText>
           )}
         </AccessibleGroup>

@@ -65,6 +65,16 @@ function WalkButtons(): ReactElement {
   );
 }
 
+function OfflineBanner(): ReactElement | null {
+  const isOnline = useAppStore('system', state => state.isOnline);
+  if (isOnline) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner icon={WifiOff} text="No connection. Rerouting is unavailable." />
+    </View>
+  );
+}
+
 function useLeaveAnnouncement(): void {
   const { speech, stores } = useRuntime();
   const navigation = useScreenNavigation();
@@ -87,7 +97,8 @@ export function GuidanceScreen({
   const navigation = useScreenNavigation();
   const insets = useSafeAreaInsets();
   const focusScope = useFocusScope();
-  const isOnline = useAppStore('system', state => state.isOnline);
+  // With large text the banner goes last, or it would push the instruction off screen.
+  const isLargeText = useIsLargeText();
   const [view, setView] = useState(useSettings().defaultView);
   useLeaveAnnouncement();
 
@@ -99,37 +110,31 @@ export function GuidanceScreen({
           style={[
             styles.screen,
             {
-              paddingTop: insets.top,
+              paddingTop: Math.max(insets.top, SPACING.l),
               paddingLeft: insets.left,
               paddingRight: insets.right,
             },
           ]}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.header}>
-              <View style={styles.viewBar}>
-                <IconButton
-                  icon={ChevronLeft}
-                  label="Back"
-                  hint="Shows the tabs. Guidance continues"
-                  onPress={() => navigation.goBack()}
-                />
-                <View style={styles.segments}>
-                  <Segments segments={VIEWS} value={view} onChange={setView} />
-                </View>
+            <View style={styles.viewBar}>
+              <IconButton
+                icon={ChevronLeft}
+                label="Back"
+                hint="Shows the tabs. Guidance continues"
+                onPress={() => navigation.goBack()}
+              />
+              <View style={styles.segments}>
+                <Segments segments={VIEWS} value={view} onChange={setView} />
               </View>
-              {!isOnline && (
-                <Banner
-                  icon={WifiOff}
-                  text="No connection. Rerouting is unavailable."
-                />
-              )}
             </View>
+            {!isLargeText && <OfflineBanner />}
             {view === 'arrow' ? (
               <ArrowView />
             ) : (
               <SimplifiedMapView RouteMap={RouteMap} />
             )}
+            {isLargeText && <OfflineBanner />}
           </ScrollView>
           <View
             style={[
@@ -149,16 +154,14 @@ export function GuidanceScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: PALETTES.guidance.ground },
   content: { flexGrow: 1 },
-  header: {
-    gap: SPACING.m,
-    paddingHorizontal: SPACING.l,
-    paddingVertical: SPACING.s,
-  },
   viewBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: -SPACING.m,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.l,
+    paddingVertical: SPACING.s,
   },
+  banner: { paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
   segments: { flex: 1 },
   footer: { paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
   panelFooter: { backgroundColor: PALETTES.guidance.card },

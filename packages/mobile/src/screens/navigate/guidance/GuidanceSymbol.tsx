@@ -2,35 +2,36 @@
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DirectionDial } from '../../../components/DirectionDial';
 import { Icon } from '../../../components/Icon';
 import { ICON_SIZES } from '../../../theme/tokens';
 import type { InstructionDisplay } from './guidanceDisplay';
 import { TurnArrow } from './TurnArrow';
 
+type GuidanceSymbolProps = Pick<InstructionDisplay, 'symbol' | 'angleDeg'>;
+
 const SYMBOL_ICONS = {
   arrival: Flag,
+  kerb: TriangleAlert,
   offRoute: RouteOff,
   uncertain: LocateOff,
 };
 
-export function GuidanceSymbol({
-  symbol,
-  angleDeg,
-}: Pick<InstructionDisplay, 'symbol' | 'angleDeg'>): ReactElement {
-  const isPointer = symbol === 'pointer';
+function renderSymbol({ symbol, angleDeg }: GuidanceSymbolProps): ReactElement {
+  if (symbol === 'arrow') return <TurnArrow bendDeg={angleDeg} />;
+  if (symbol === 'routeDirection')
+    return <DirectionDial angleDeg={angleDeg} size={ICON_SIZES.xl} />;
+  return <Icon icon={SYMBOL_ICONS[symbol]} color="route" size="xl" />;
+}
+
+export function GuidanceSymbol(props: GuidanceSymbolProps): ReactElement {
   return (
     <View aria-hidden style={styles.space}>
       <View style={[StyleSheet.absoluteFill, styles.symbol]}>
-        {symbol === 'arrow' || isPointer ? (
-          <TurnArrow
-            bendDeg={isPointer ? 0 : angleDeg}
-            rotationDeg={isPointer ? angleDeg : 0}
-          />
-        ) : (
-          <Icon icon={SYMBOL_ICONS[symbol]} color="route" size="xl" />
-        )}
+        {renderSymbol(props)}
       </View>
     </View>
   );

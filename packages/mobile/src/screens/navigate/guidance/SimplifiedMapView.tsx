@@ -1,12 +1,12 @@
 // The Simplified Map view: the route, the walker and the destination, above a
 // panel with the next instruction.
+import { capitalizeFirst } from '@noonward/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessibleGroup } from '../../../components/AccessibleGroup';
 import { AppText } from '../../../components/AppText';
 import type { RouteMapComponent } from '../../../devices/routeMap';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePalette } from '../../../hooks/usePalette';
 import { RADII, SPACING } from '../../../theme/tokens';
 import type { InstructionDisplay } from './guidanceDisplay';
@@ -17,8 +17,16 @@ export interface SimplifiedMapViewProps {
   RouteMap: RouteMapComponent;
 }
 
-function getPanelText({ distance, instruction }: InstructionDisplay): string {
-  return distance === null ? instruction : `${distance} · ${instruction}`;
+function getPanelText({
+  symbol,
+  distance,
+  instruction,
+}: InstructionDisplay): string {
+  if (distance === null) return instruction;
+  const isOffRoute = symbol === 'routeDirection' || symbol === 'offRoute';
+  return isOffRoute
+    ? `${instruction} by ${distance}`
+    : `In ${distance}, ${instruction}`;
 }
 
 function LiveMap({ RouteMap }: SimplifiedMapViewProps): ReactElement | null {
@@ -37,14 +45,11 @@ function LiveMap({ RouteMap }: SimplifiedMapViewProps): ReactElement | null {
 function InstructionPanel(): ReactElement | null {
   const palette = usePalette();
   const display = useInstructionDisplay();
-  const isLargeText = useIsLargeText();
   return (
     display && (
       <View style={[styles.panel, { backgroundColor: palette.card }]}>
-        <AccessibleGroup label={display.instruction}>
-          <AppText variant={isLargeText ? 'subheading' : 'heading'}>
-            {getPanelText(display)}
-          </AppText>
+        <AccessibleGroup label={capitalizeFirst(display.instruction)}>
+          <AppText variant="heading">{getPanelText(display)}</AppText>
         </AccessibleGroup>
         <TripSummary />
       </View>

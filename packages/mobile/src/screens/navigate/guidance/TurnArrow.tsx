@@ -6,7 +6,6 @@ import { usePalette } from '../../../hooks/usePalette';
 interface TurnArrowProps {
   /** From -180 to 180; positive bends right. */
   bendDeg: number;
-  rotationDeg: number;
 }
 
 const VIEW_SIZE = 200;
@@ -52,7 +51,6 @@ function layOutArrow(angleRad: number): {
 
 export const TurnArrow = memo(function TurnArrow({
   bendDeg,
-  rotationDeg,
 }: TurnArrowProps): ReactElement {
   const palette = usePalette();
   const { shaft, head, centering } = layOutArrow(
@@ -64,9 +62,7 @@ export const TurnArrow = memo(function TurnArrow({
       height="100%"
       viewBox={`${-VIEW_SIZE / 2} ${-VIEW_SIZE / 2} ${VIEW_SIZE} ${VIEW_SIZE}`}
     >
-      <G
-        transform={`rotate(${rotationDeg}) scale(${bendDeg < 0 ? -1 : 1} 1) ${centering}`}
-      >
+      <G transform={`scale(${bendDeg < 0 ? -1 : 1} 1) ${centering}`}>
         <Path
           d={shaft}
           fill="none"

@@ -3,18 +3,16 @@
 import {
   abbreviateDistance,
   abbreviateDuration,
-  capitalizeFirst,
-  describeCrossing,
   describeDirection,
   describeDistance,
   describeDuration,
   describeManeuver,
-  describeStairs,
-  describeTurn,
+  describeStepFacts,
   getCrossingName,
   getStairsName,
   getTurnAngle,
   joinClauses,
+  roundToMultiple,
   type RouteStep,
   type Settings,
   type WordingOptions,
@@ -24,16 +22,18 @@ import type { GuidanceSession } from '../../../stores/guidance';
 // A screen reader re-reads a focused label whenever it changes, so labels are coarse.
 const NEXT_STEP_LABEL_INTERVAL_M = 50;
 const TRIP_LABEL_INTERVAL_M = 100;
-const MIN_SHOWN_DISTANCE_M = 5;
+const DISTANCE_RESOLUTION_M = 5;
+const ARRIVAL_SYMBOL_DISTANCE_M = 50;
 
 export interface InstructionDisplay {
-  /** 'pointer' is a straight arrow towards the route; 'arrow' bends with the turn. */
-  symbol: 'arrow' | 'pointer' | 'arrival' | 'offRoute' | 'uncertain';
+  symbol:
+    'arrow' | 'routeDirection' | 'kerb' | 'arrival' | 'offRoute' | 'uncertain';
   angleDeg: number;
   distance: string | null;
   distanceLabel: string | null;
+  /** Phrases, which the views capitalise. The note can be empty. */
   instruction: string;
-  note: string | null;
+  note: string;
 }
 
 export interface TripDisplay {
@@ -68,35 +68,67 @@ function getDistanceDisplay(
   const limitM = roundUpToMultiple(distanceM, NEXT_STEP_LABEL_INTERVAL_M);
   return {
     distance:
-      distanceM < MIN_SHOWN_DISTANCE_M
-        ? `< ${abbreviateDistance(MIN_SHOWN_DISTANCE_M, units)}`
-        : abbreviateDistance(distanceM, units),
+      distanceM < DISTANCE_RESOLUTION_M
+        ? `< ${abbreviateDistance(DISTANCE_RESOLUTION_M, units)}`
+        : abbreviateDistance(
+            roundToMultiple(distanceM, DISTANCE_RESOLUTION_M),
+            units
+          ),
     distanceLabel: `Within ${describeDistance(limitM, units)}`,
   };
 }
 
-/** Crossings and stairs are described, never commanded, as in the spoken cues. */
-function describeNextStep(step: RouteStep, options: WordingOptions): string {
-  if (step.crossing)
-    return `crossing: ${describeCrossing(step.crossing, options)}`;
-  if (step.stairs) return describeStairs(step.stairs, options);
-  return describeManeuver(step, options);
+function describeFollowingStep(
+  step: RouteStep,
+  options: WordingOptions
+): string {
+  if (step.crossing) return `a crossing: ${getCrossingName(step.crossing)}`;
+  return step.stairs
+    ? getStairsName(step.stairs)
+    : describeManeuver(step, options);
 }
 
-function describeFollowUp(
+/** Crossings and stairs are described, never commanded, as in the spoken cues. */
+function getStepWording(
   step: RouteStep,
   followingStep: RouteStep | undefined,
   options: WordingOptions
-): string | null {
-  const turn = describeTurn(step, options);
-  if (turn && (step.crossing || step.stairs))
-    return `To face ${step.crossing ? 'it' : 'them'}, ${turn}`;
-  if (!followingStep) return null;
-  if (followingStep.crossing)
-    return `Then a crossing: ${getCrossingName(followingStep.crossing)}`;
-  if (followingStep.stairs)
-    return `Then ${getStairsName(followingStep.stairs)}`;
-  return `Then ${describeManeuver(followingStep, options)}`;
+): Pick<InstructionDisplay, 'instruction' | 'note'> {
+  const hazard = step.crossing
+    ? `crossing: ${getCrossingName(step.crossing)}`
+    : step.stairs && getStairsName(step.stairs);
+  if (!hazard) {
+    return {
+      instruction: describeManeuver(step, options),
+      note: followingStep
+        ? `then ${describeFollowingStep(followingStep, options)}`
+        : '',
+    };
+  }
+  const direction = describeDirection(
+    step.bearingAfter,
+    step.bearingBefore,
+    options.directionStyle
+  );
+  return {
+    instruction: hazard,
+    note: joinClauses(
+      step.turn && `to your ${step.turn}, ${direction}`,
+      describeStepFacts(step, options)
+    ),
+  };
+}
+
+// At a kerb, an arrow into the road would look like a signal to cross.
+function getStepSymbol(
+  step: RouteStep,
+  distanceM: number
+): InstructionDisplay['symbol'] {
+  if (step.crossing && distanceM < DISTANCE_RESOLUTION_M) return 'kerb';
+  return step.maneuverType === 'arrive' &&
+    distanceM <= ARRIVAL_SYMBOL_DISTANCE_M
+    ? 'arrival'
+    : 'arrow';
 }
 
 function getOffRouteDisplay(
@@ -106,7 +138,7 @@ function getOffRouteDisplay(
 ): InstructionDisplay {
   return {
     ...getDistanceDisplay(distanceM, options),
-    symbol: headingDeg === null ? 'offRoute' : 'pointer',
+    symbol: headingDeg === null ? 'offRoute' : 'routeDirection',
     angleDeg: Math.round(getTurnAngle(headingDeg ?? bearingDeg, bearingDeg)),
     instruction: 'Off route',
     note: `Direction of the route: ${describeDirection(bearingDeg, headingDeg, options.directionStyle)}. Roads in between are unknown.`,
@@ -127,12 +159,11 @@ export function getInstructionDisplay(
   const step = steps[index];
   return {
     ...getDistanceDisplay(session.distanceToNextStepM, options),
-    symbol: step.maneuverType === 'arrive' ? 'arrival' : 'arrow',
+    symbol: getStepSymbol(step, session.distanceToNextStepM),
     angleDeg: step.turn
       ? getTurnAngle(step.bearingBefore ?? step.bearingAfter, step.bearingAfter)
       : 0,
-    instruction: capitalizeFirst(describeNextStep(step, options)),
-    note: describeFollowUp(step, steps[index + 1], options),
+    ...getStepWording(step, steps[index + 1], options),
   };
 }
 

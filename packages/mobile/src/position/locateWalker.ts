@@ -1,7 +1,7 @@
 // Gets a current fix for something that the user asked for, or says why it cannot.
 import type { Fix } from '../devices/sensors';
 import type { PermissionsManager } from '../permissions/permissionsManager';
-import type { PositionTracker } from '../position/types';
+import type { PositionTracker } from './types';
 
 const MESSAGES = {
   permission:
