@@ -9,9 +9,11 @@ test('the phone region is 390 by 844', async ({ app }) => {
 });
 
 test('the text size control scales the text in the app', async ({ app }) => {
-  const title = app.phone.getByRole('heading', { name: 'Where to?' });
+  const bodyText = app.phone.getByText('guide dog');
   const getFontSize = () =>
-    title.evaluate(element => parseFloat(getComputedStyle(element).fontSize));
+    bodyText.evaluate(element =>
+      parseFloat(getComputedStyle(element).fontSize)
+    );
   const defaultSize = await getFontSize();
 
   await app.simulator.getByLabel('Text size').selectOption('200%');

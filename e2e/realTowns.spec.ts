@@ -1,13 +1,14 @@
 // The main job, end to end, on real OpenStreetMap extracts.
-import path from 'node:path';
+import {
+  getTownPath,
+  HAS_REAL_DATA,
+} from '../packages/server/test/support/realTowns';
 import { expect, test } from './support/fixtures';
 
-const { REAL_DATA_DIR = '' } = process.env;
-
-test.skip(!REAL_DATA_DIR, 'REAL_DATA_DIR is not set');
+test.skip(!HAS_REAL_DATA, 'REAL_DATA_DIR is not set');
 
 for (const town of ['newport', 'helsinki']) {
-  const mapPath = path.resolve(REAL_DATA_DIR, 'maps', `${town}.osm.pbf`);
+  const mapPath = getTownPath(town);
   const townTest = test.extend({
     mapPath: [mapPath, { scope: 'worker', option: true }],
   });

@@ -68,3 +68,11 @@ export async function expectAccessibleScreen(
   await saveScreenshot(phone, `${stateName}-large`);
   await setDisplay('100%', false);
 }
+
+/** Audits the screen once `text` is visible on it. */
+export async function auditWhenShown(app, text, stateName) {
+  await expect(
+    app.phone.getByText(text).filter({ visible: true }).first()
+  ).toBeVisible();
+  await expectAccessibleScreen(app, stateName);
+}

@@ -10,16 +10,6 @@ export function getScriptArguments(scriptPath, ...rest) {
   return ['--import', 'tsx', scriptPath, ...rest];
 }
 
-export function getViteArguments(command, ...rest) {
-  return [
-    'node_modules/vite/bin/vite.js',
-    command,
-    '--config=packages/mobile/dev/vite.config.mts',
-    '--configLoader=runner',
-    ...rest,
-  ];
-}
-
 export function startNodeProcess(nodeArguments, environment) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,

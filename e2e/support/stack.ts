@@ -1,10 +1,11 @@
 // The dev server, its mailbox and the preview, on a temporary database.
 import { expect } from '@playwright/test';
+import { preview } from 'vite';
+import { createViteConfig } from '../../packages/mobile/dev/vite/config.mts';
 import { createTestDatabase } from '../../packages/server/test/support/testDatabase';
 import {
   findFreePorts,
   getScriptArguments,
-  getViteArguments,
   startNodeProcess,
 } from './processes';
 
@@ -41,14 +42,10 @@ export async function startStack(mapPath) {
     getScriptArguments('packages/server/dev/main.ts'),
     environment
   );
-  const preview = startNodeProcess(
-    getViteArguments(
-      'preview',
-      '--outDir',
-      process.env.PREVIEW_BUILD_DIRECTORY
-    ),
-    environment
-  );
+  const previewServer = await preview({
+    ...createViteConfig(environment, 'production'),
+    build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
+  });
   const apiUrl = `http://127.0.0.1:${PORT}`;
   const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`;
   return {
@@ -57,13 +54,9 @@ export async function startStack(mapPath) {
     database: testDatabase.database,
     /** Includes every mail that the dev mailbox received. */
     getServerOutput: server.getOutput,
-    waitUntilReady: () =>
-      Promise.all([
-        waitForResponse(`${apiUrl}/health`, server),
-        waitForResponse(previewUrl, preview),
-      ]),
+    waitUntilReady: () => waitForResponse(`${apiUrl}/health`, server),
     stop: async () => {
-      await Promise.all([server.stop(), preview.stop()]);
+      await Promise.all([server.stop(), previewServer.close()]);
       await testDatabase.drop();
     },
   };

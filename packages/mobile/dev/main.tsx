@@ -1,5 +1,6 @@
 // The browser entry point: the real app on simulated devices and real HTTP.
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { createHttpTransport } from '../src/services/http';
 import { speakInBrowser } from './preview/browserVoice';
 import { moveBrowserFocus } from './preview/browserFocus';
@@ -19,6 +20,9 @@ function getWearableSerial(): string {
   localStorage.setItem(SERIAL_KEY, serial);
   return serial;
 }
+
+// On by default on a phone. Without it, an inactive tab stays focusable.
+enableScreens();
 
 const start = await waitForStartPose();
 const { clock, paceStore } = startRealTimeClock();

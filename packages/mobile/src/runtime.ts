@@ -113,6 +113,7 @@ export function buildRuntime({
   const { account, places } = createAccount({
     ...core,
     onSettingsReceived: settings.replaceSettings,
+    onAccountDeleted: uid => wearable.handleAccountDeleted(uid),
   });
   const locationAnnouncer = createLocationAnnouncer(core);
   const guidance = createGuidanceRunner({

@@ -14,7 +14,8 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family:
+    -apple-system, Inter, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 #root {
   display: flex;
@@ -39,6 +40,10 @@ body {
   overflow: hidden;
   border-radius: 22px;
   box-shadow: 0 0 0 8px light-dark(#111111, #48484c);
+}
+/* The nearest match to a phone's system font that the computer has. */
+.phone * {
+  font-family: inherit !important;
 }
 .phone[data-small='true'] {
   width: 320px;

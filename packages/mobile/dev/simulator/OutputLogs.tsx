@@ -76,10 +76,10 @@ export function OutputLogs({
       text: pattern,
       note: 'phone',
     })),
-    ...wearableHaptics.map(({ timeMs, pattern }) => ({
+    ...wearableHaptics.map(({ timeMs, pattern, level }) => ({
       timeMs,
       text: pattern,
-      note: 'wearable',
+      note: `wearable, level ${level}`,
     })),
   ].sort((first, second) => first.timeMs - second.timeMs);
 

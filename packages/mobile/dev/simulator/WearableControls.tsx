@@ -72,9 +72,7 @@ export function WearableControls({
         value={distanceM}
         onChange={setDistanceM}
       />
-      <button
-        onClick={() => wearable.reportObstacle({ bearingDeg, distanceM })}
-      >
+      <button onClick={() => wearable.placeObstacle({ bearingDeg, distanceM })}>
         Send obstacle
       </button>
     </fieldset>

@@ -89,7 +89,7 @@
 }
 .simulator .logs {
   display: grid;
-  grid-template-columns: 5fr 2fr;
+  grid-template-columns: 2fr 1fr;
   gap: 12px;
 }
 .simulator [role='log'] {

@@ -8,7 +8,7 @@ export type HapticPattern =
   | 'arrival'
   /** The body now faces the new leg. */
   | 'aligned'
-  /** The microphone has opened. */
+  /** The microphone is about to open. */
   | 'listening';
 
 export interface Haptics {

@@ -34,7 +34,10 @@ export interface ServiceNotification {
   actions: NotificationAction[];
 }
 
-/** Android's location foreground service. On iOS these calls do nothing. */
+/**
+ * Android's foreground service. A start from the background waits until the app
+ * is active. On iOS these calls do nothing.
+ */
 export interface ForegroundService {
   /** Starts the service, or updates the notification of a running one. */
   startService: (notification: ServiceNotification) => void;

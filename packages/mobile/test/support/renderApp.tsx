@@ -7,6 +7,8 @@ import { startTestRuntime } from './testRuntime';
 const RENDER_INTERVAL_MS = 1000;
 
 export async function renderApp(options) {
+  // FlatList and React Navigation use global timers, not the Clock.
+  jest.useFakeTimers();
   const app = await startTestRuntime(options);
 
   /** Renders after each simulated second, so that effects can start their timers. */
@@ -14,7 +16,10 @@ export async function renderApp(options) {
     let remainingMs = durationMs;
     do {
       const stepMs = Math.min(remainingMs, RENDER_INTERVAL_MS);
-      await act(() => app.clock.advanceTime(stepMs));
+      await act(async () => {
+        await app.clock.advanceTime(stepMs);
+        jest.advanceTimersByTime(stepMs);
+      });
       remainingMs -= stepMs;
     } while (remainingMs > 0);
   }

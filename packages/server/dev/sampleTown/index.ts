@@ -1,10 +1,8 @@
 // Lennford, a made-up town. It goes through the real importer as OpenStreetMap XML.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import type { Database } from '../../src/services/db/connection';
 import { importMap } from '../../src/services/maps';
 import { toMapPoint, toOsmXml } from '../mapDrawing';
+import { withTemporaryFile } from '../temporaryFiles';
 import { connectWays } from './drawing';
 import { FOOTWAYS } from './footways';
 import { HOUSES } from './houses';
@@ -17,12 +15,7 @@ export const SAMPLE_TOWN_START_ADDRESS = '14 Mill Street';
 
 export async function importSampleTown(database: Database): Promise<void> {
   const features = connectWays([...ROADS, ...FOOTWAYS, ...PLACES, ...HOUSES]);
-  const directory = await mkdtemp(path.join(tmpdir(), 'noonward-'));
-  try {
-    const filePath = path.join(directory, 'lennford.osm');
-    await writeFile(filePath, toOsmXml(features));
-    await importMap(database, filePath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  await withTemporaryFile('lennford.osm', toOsmXml(features), filePath =>
+    importMap(database, filePath)
+  );
 }

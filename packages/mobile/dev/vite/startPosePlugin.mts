@@ -6,7 +6,6 @@ import {
   closeDatabase,
   openDatabase,
 } from '../../../server/src/services/db/connection';
-import { START_POSE_PATH } from './startPose';
 
 async function sendStartPose(
   databaseUrl: string,
@@ -27,7 +26,7 @@ export function createStartPosePlugin(databaseUrl: string): Plugin {
     middlewares,
   }: Pick<ViteDevServer, 'middlewares'>): void {
     middlewares.use(
-      START_POSE_PATH,
+      '/start-pose',
       (_request, response) => void sendStartPose(databaseUrl, response)
     );
   }
