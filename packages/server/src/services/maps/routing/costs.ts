@@ -12,24 +12,31 @@ import {
 export const TURN_COST_M = 10;
 export const MIN_TURN_ANGLE_DEG = 40;
 const STAIRS_COST_M = 80;
+/** Paid on each way that leads into or out of a lift. */
+export const LIFT_DOOR_COST_M = 30;
 /** Added to each flight when the request avoids stairs. */
-export const AVOIDED_STAIRS_COST_M = 5000;
+const AVOIDED_STAIRS_COST_M = 5000;
+/** A longer trip is worth a longer detour to signals: this share of its straight distance. */
+const SIGNALS_DETOUR_SHARE = 0.15;
+const MAX_SIGNALS_DETOUR_M = 300;
+/** For each link: of two equal routes, the one that keeps to the left is always chosen. */
+export const RIGHT_SIDE_COST_M = 0.05;
 
 type CrossingGrade = 'sound' | 'signals' | 'marked' | 'untyped' | 'none';
 
 const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 10,
-  signals: 60,
-  marked: 400,
-  untyped: 440,
-  none: 700,
+  signals: 45,
+  marked: 150,
+  untyped: 170,
+  none: 260,
 };
 const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 3,
-  signals: 12,
-  marked: 22,
-  untyped: 27,
-  none: 40,
+  signals: 9,
+  marked: 15,
+  untyped: 20,
+  none: 30,
 };
 const SERVICE_ROAD_CROSSING_COST_M = 5;
 const TRAMWAY_CROSSING_COST_M = 10;
@@ -45,7 +52,8 @@ export const MID_BLOCK_CROSSING_FACTOR = 3;
 
 const MAIN_ROAD_FACTORS: Record<Sidewalk, number> = {
   yes: 1,
-  unknown: 1.6,
+  unknown: 1.25,
+  path: 1.6,
   no: 10,
   median: 10,
   separate: 20,
@@ -53,21 +61,49 @@ const MAIN_ROAD_FACTORS: Record<Sidewalk, number> = {
 const SIDE_ROAD_FACTORS: Record<Sidewalk, number> = {
   yes: 1,
   unknown: 1,
+  path: 1.4,
   no: 1.3,
   median: 4,
   separate: 20,
 };
 /** For the side of a road that may have no sidewalk when the other side has one. */
 const OPPOSITE_SIDEWALK_FACTOR = 4;
+/** An open square has no edge for a cane to follow, and indoors there is no GPS. */
 const WAY_KIND_FACTORS: Partial<Record<WayFacts['kind'], number>> = {
   cyclePath: 1.1,
   serviceRoad: 1.15,
-  square: 1.15,
+  square: 1.8,
   corridor: 2,
 };
 /** GPS does not work underground. */
-const UNDERGROUND_FACTOR = 1.3;
+const UNDERGROUND_FACTOR = 1.6;
 const LIMITED_ACCESS_FACTOR = 3;
+
+/** The costs that depend on the request, and so are not stored in the tiles. */
+export interface Surcharges {
+  stairsM: number;
+  unsignalledMainRoadM: number;
+}
+
+export function getSurcharges(
+  tripDistanceM: number,
+  avoidsStairs: boolean
+): Surcharges {
+  return {
+    stairsM: avoidsStairs ? AVOIDED_STAIRS_COST_M : 0,
+    unsignalledMainRoadM: Math.min(
+      tripDistanceM * SIGNALS_DETOUR_SHARE,
+      MAX_SIGNALS_DETOUR_M
+    ),
+  };
+}
+
+export function isUnsignalledMainRoad({
+  isMainRoad,
+  control,
+}: CrossingFacts): boolean {
+  return isMainRoad && control !== 'signals';
+}
 
 function getRoadFactor(
   { roadClass, sidewalks }: RoadFacts,

@@ -11,9 +11,10 @@ import type {
 
 /**
  * 'separate': the sidewalk on this side is mapped as its own way.
+ * 'path': a path that is not tagged as a sidewalk runs along this side.
  * 'median': this side faces a central reservation or a roundabout's island.
  */
-export type Sidewalk = Mapped | 'separate' | 'median';
+export type Sidewalk = Mapped | 'separate' | 'path' | 'median';
 
 export type RoadClass = 'motorway' | 'main' | 'side' | 'service';
 
@@ -88,10 +89,7 @@ export function isObstacle(way: WayFacts): boolean {
 }
 
 export function allowsDirection(way: WayFacts, isReversed: boolean): boolean {
-  return (
-    way.access !== 'none' &&
-    way.onlyDirection !== (isReversed ? 'forward' : 'backward')
-  );
+  return way.onlyDirection !== (isReversed ? 'forward' : 'backward');
 }
 
 const TRACK_WIDTH_M = 4;

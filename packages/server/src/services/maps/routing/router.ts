@@ -13,6 +13,7 @@ import {
 } from '@noonward/shared';
 import type pg from 'pg';
 import { getBounds } from '../geometry';
+import { getSurcharges } from './costs';
 import { createTooFarError } from './refusals';
 import { findEndpoints } from './search/endpoints';
 import { findPath } from './search/findPath';
@@ -94,7 +95,11 @@ export async function planRoute(
       accuracyM: 0,
     }))
   );
-  const path = await findPath(loadTiles, endpoints, avoidStairs);
+  const path = await findPath(
+    loadTiles,
+    endpoints,
+    getSurcharges(distanceM, avoidStairs)
+  );
   return createRoute(path, request, place?.name ?? null);
 }
 

@@ -18,6 +18,9 @@ import {
   type SegmentIndex,
 } from './segments';
 
+/** Apart from a park, a larger area is a district, which does not locate a path. */
+const MAX_PERIMETER_M = 2000;
+
 interface NamedArea {
   name: string;
   rings: LonLat[][];
@@ -51,12 +54,10 @@ function indexNamedAreas({
     const rings = outerRings
       .filter(isClosedRing)
       .map(ring => getLonLats(nodes, ring));
-    if (rings.length > 0)
-      areas.push({
-        name: tags.name,
-        rings,
-        perimeterM: measureLengthM(rings[0]),
-      });
+    if (rings.length === 0) return;
+    const perimeterM = measureLengthM(rings[0]);
+    if (tags.leisure || perimeterM <= MAX_PERIMETER_M)
+      areas.push({ name: tags.name, rings, perimeterM });
   }
   for (const { tags, nodeIndexes } of ways) addArea(tags, [nodeIndexes]);
   for (const { tags, outerRings } of multipolygons)

@@ -4,11 +4,11 @@ import type { Side } from '@noonward/shared';
 import {
   getCrossingCostM,
   getWalkCostM,
+  LIFT_DOOR_COST_M,
   MIN_TURN_ANGLE_DEG,
   TURN_COST_M,
 } from '../costs';
 import {
-  allowsDirection,
   getOppositeSide,
   isCarriageway,
   SIDES,
@@ -21,6 +21,7 @@ import {
   measureLengthM,
   reverseBearing,
 } from '../../geometry';
+import { parseVertexFeature } from '../tags/nodes';
 import { describeArmCrossing } from './crossings';
 import {
   getFarArm,
@@ -65,20 +66,26 @@ function countTurns({ points }: Line): number {
 
 function listWalkLinks(network: Network, arm: Arm): Link[] {
   const { edge, isReversed } = arm;
-  if (!allowsDirection(edge.facts, isReversed)) return [];
+  if (edge.facts.access === 'none') return [];
   const farArm = getFarArm(network, arm);
   const hasTwoSides =
     isCarriageway(edge.facts) ||
     [arm, farArm].some(end => end.leftCorner !== end.rightCorner);
   const lengthM = measureLengthM(edge.points);
-  const turnsCostM = countTurns(edge) * TURN_COST_M;
+  const hasLift =
+    edge.facts.kind === 'lift' ||
+    [arm, farArm].some(
+      ({ junction }) => parseVertexFeature(junction.tags) === 'lift'
+    );
+  const extraCostM =
+    countTurns(edge) * TURN_COST_M + (hasLift ? LIFT_DOOR_COST_M : 0);
   return SIDES.slice(0, hasTwoSides ? 2 : 1).map(armSide => {
     const side = isReversed ? getOppositeSide(armSide) : armSide;
     return {
       fromCorner: getCorner(arm, armSide),
       toJunction: farArm.junction,
       toCorner: getCorner(farArm, getOppositeSide(armSide)),
-      costM: getWalkCostM(edge.facts, side, lengthM) + turnsCostM,
+      costM: getWalkCostM(edge.facts, side, lengthM) + extraCostM,
       lengthM,
       startBearingDeg: arm.bearingDeg,
       endBearingDeg: reverseBearing(farArm.bearingDeg),

@@ -1,12 +1,20 @@
 // Groups the graph by tile and packs each tile into columns.
 import Flatbush from 'flatbush';
 import { appendToMultimap, groupByKey } from '../../multimap';
-import { VERTEX_FEATURES, type CrossingFacts, type WayFacts } from '../facts';
+import { isUnsignalledMainRoad } from '../costs';
+import {
+  allowsDirection,
+  VERTEX_FEATURES,
+  type CrossingFacts,
+  type WayFacts,
+} from '../facts';
 import { getBounds, roundBearing, sampleSegment } from '../../geometry';
 import { parseVertexFeature } from '../tags/nodes';
 import {
+  ANCHOR_COUNT,
   LINK_FLAGS,
   toStoredUnits,
+  type CornerTable,
   type EdgeEndTable,
   type EdgeTable,
   type LinkTable,
@@ -64,11 +72,21 @@ function listTouchedTiles(edge: Line): Iterable<number> {
 }
 
 function getLinkFlags({ action }: Link): number {
-  if ('crossing' in action) return LINK_FLAGS.crossing;
+  if ('crossing' in action) {
+    return (
+      LINK_FLAGS.crossing |
+      (isUnsignalledMainRoad(action.crossing)
+        ? LINK_FLAGS.unsignalledMainRoad
+        : 0)
+    );
+  }
   return (
     (action.isReversed ? LINK_FLAGS.reversed : 0) |
     (action.side === 'right' ? LINK_FLAGS.rightSide : 0) |
-    (action.edge.facts.stairs ? LINK_FLAGS.stairs : 0)
+    (action.edge.facts.stairs ? LINK_FLAGS.stairs : 0) |
+    (allowsDirection(action.edge.facts, action.isReversed)
+      ? 0
+      : LINK_FLAGS.wrongWay)
   );
 }
 
@@ -81,12 +99,6 @@ function packLinks(
   return {
     toTileKeys: new Int32Array(links.map(link => link.toJunction.tileKey)),
     toCorners: new Int32Array(links.map(link => link.toCorner)),
-    toLons: new Int32Array(
-      links.map(link => toStoredUnits(link.toJunction.point[0]))
-    ),
-    toLats: new Int32Array(
-      links.map(link => toStoredUnits(link.toJunction.point[1]))
-    ),
     costsM: new Float32Array(links.map(link => link.costM)),
     lengthsM: new Float32Array(links.map(link => link.lengthM)),
     startBearingsDeg: new Int16Array(
@@ -106,14 +118,25 @@ function packLinks(
   };
 }
 
-function packFirstLinks(links: Link[], junctions: Junction[]): Int32Array {
+function packCorners(junctions: Junction[], links: Link[]): CornerTable {
   const cornerCount = junctions.reduce(
     (total, junction) => total + junction.cornerCount,
     0
   );
+  const lons = new Int32Array(cornerCount);
+  const lats = new Int32Array(cornerCount);
+  for (const { point, firstCorner, cornerCount: count } of junctions) {
+    lons.fill(toStoredUnits(point[0]), firstCorner, firstCorner + count);
+    lats.fill(toStoredUnits(point[1]), firstCorner, firstCorner + count);
+  }
   const linkCounts = new Int32Array(cornerCount);
   for (const link of links) linkCounts[link.fromCorner]++;
-  return accumulateOffsets(linkCounts);
+  return {
+    firstLinks: accumulateOffsets(linkCounts),
+    lons,
+    lats,
+    anchorCostsM: new Float32Array(cornerCount * ANCHOR_COUNT),
+  };
 }
 
 /** An obstacle has no arms. An arm at an edge's last node looks backwards, which swaps its sides. */
@@ -183,7 +206,7 @@ function packTile(
   const ways = createValueTable<WayFacts>();
   const crossings = createValueTable<CrossingFacts>();
   return {
-    firstLinks: packFirstLinks(links, junctions),
+    corners: packCorners(junctions, links),
     links: packLinks(links, edges, crossings),
     edges: packEdges(graph, edgeIds, ways),
     vertices: packVertices(graph, edges),
@@ -193,10 +216,8 @@ function packTile(
   };
 }
 
-/** Packs lazily, so that only one tile's links are in memory at a time. */
-export function* packTiles(
-  graph: Graph
-): Generator<[key: number, data: TileData]> {
+/** Returns the tiles by key. Their anchor costs are still zero. */
+export function packTiles(graph: Graph): Map<number, TileData> {
   const junctionsByTile = groupByKey(
     graph.junctions,
     junction => junction.tileKey
@@ -206,7 +227,10 @@ export function* packTiles(
     for (const key of listTouchedTiles(edge))
       appendToMultimap(edgeIdsByTile, key, id);
   });
-  for (const [key, edgeIds] of edgeIdsByTile) {
-    yield [key, packTile(graph, junctionsByTile.get(key) ?? [], edgeIds)];
-  }
+  return new Map(
+    [...edgeIdsByTile].map(([key, edgeIds]) => [
+      key,
+      packTile(graph, junctionsByTile.get(key) ?? [], edgeIds),
+    ])
+  );
 }

@@ -11,6 +11,7 @@ import {
   sampleSegment,
 } from '../../geometry';
 import { isRoundabout } from '../tags/roads';
+import { isTaggedSidewalk } from '../tags/ways';
 import type { Line } from './lines';
 import { isSameStorey, SAMPLE_SPACING_M, SIDEWALK_RADIUS_M } from './sidewalks';
 import {
@@ -145,7 +146,13 @@ function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
 
 /** Replaces the facts of the affected `edges`. */
 export function markRoadSides(edges: Line[], roads: SegmentIndex): void {
-  const sidewalks = indexSegments(edges.filter(({ facts }) => facts.roadSide));
+  const roadsideEdges = edges.filter(({ facts }) => facts.roadSide);
+  const sidewalks = indexSegments(
+    roadsideEdges.filter(({ tags }) => isTaggedSidewalk(tags))
+  );
+  const paths = indexSegments(
+    roadsideEdges.filter(({ tags }) => !isTaggedSidewalk(tags))
+  );
   const roadEdges = edges.filter(
     ({ facts }) => isCarriageway(facts) && facts.access !== 'none'
   );
@@ -154,6 +161,8 @@ export function markRoadSides(edges: Line[], roads: SegmentIndex): void {
       setUnknownSidewalk(edge, side, 'median');
     for (const side of findSidewalkSides(edge, sidewalks))
       setSidewalk(edge, side, 'separate');
+    for (const side of findSidewalkSides(edge, paths))
+      setUnknownSidewalk(edge, side, 'path');
   }
   markJunctionStubs(roadEdges);
 }

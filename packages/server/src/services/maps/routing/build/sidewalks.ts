@@ -23,6 +23,8 @@ export const SAMPLE_SPACING_M = 10;
 const MIN_MATCHED_SHARE = 0.6;
 /** A shorter run, such as the curve round a corner, joins the run beside it. */
 const MIN_RUN_LENGTH_M = 15;
+/** A shorter untagged path may be a ramp or a link that is parallel to a road by chance. */
+const MIN_UNTAGGED_SIDEWALK_M = 20;
 const SIDEWALK_KINDS: WayFacts['kind'][] = ['sidewalk', 'path', 'cyclePath'];
 
 interface RoadMatch {
@@ -35,6 +37,8 @@ interface Run {
   firstIndex: number;
   lastIndex: number;
   lengthM: number;
+  /** The part of `lengthM` for which `match` holds. */
+  matchedM: number;
 }
 
 function isSameMatch(
@@ -75,6 +79,7 @@ function matchSegment(
     matchSample(roads, line, point, headingDeg)
   );
   const found = matches.filter(match => match !== null);
+  const lengthM = measureDistanceM(start, end);
   return {
     match:
       found.length >= matches.length * MIN_MATCHED_SHARE
@@ -82,7 +87,8 @@ function matchSegment(
         : null,
     firstIndex: vertexIndex,
     lastIndex: vertexIndex + 1,
-    lengthM: measureDistanceM(start, end),
+    lengthM,
+    matchedM: lengthM,
   };
 }
 
@@ -95,7 +101,12 @@ function mergeRuns(
   for (const run of runs) {
     const previous = merged.at(-1);
     if (previous && shouldMerge(previous, run)) {
-      if (run.lengthM > previous.lengthM) previous.match = run.match;
+      if (isSameMatch(previous.match, run.match))
+        previous.matchedM += run.matchedM;
+      else if (run.matchedM > previous.matchedM) {
+        previous.match = run.match;
+        previous.matchedM = run.matchedM;
+      }
       previous.lastIndex = run.lastIndex;
       previous.lengthM += run.lengthM;
     } else merged.push({ ...run });
@@ -116,6 +127,13 @@ function splitIntoRuns(roads: SegmentIndex, line: Line): Run[] {
   );
 }
 
+function isConvincing({ matchedM, lengthM }: Run, { kind }: WayFacts): boolean {
+  return (
+    kind === 'sidewalk' ||
+    matchedM >= Math.max(MIN_UNTAGGED_SIDEWALK_M, lengthM * MIN_MATCHED_SHARE)
+  );
+}
+
 export function indexRoads(lines: Line[]): SegmentIndex {
   return indexSegments(
     lines.filter(
@@ -131,19 +149,18 @@ export function nameSidewalks(lines: Line[], roads: SegmentIndex): Line[] {
     const { facts } = line;
     if (facts.access === 'none' || !SIDEWALK_KINDS.includes(facts.kind))
       return line;
-    return splitIntoRuns(roads, line).map(
-      ({ match, firstIndex, lastIndex }) => {
-        const part = sliceLine(line, firstIndex, lastIndex);
-        if (match)
-          part.facts = {
-            ...facts,
-            kind: 'sidewalk',
-            name: facts.name ?? match.name,
-            roadSide: match.side,
-          };
-        return part;
-      }
-    );
+    return splitIntoRuns(roads, line).map(run => {
+      const { match, firstIndex, lastIndex } = run;
+      const part = sliceLine(line, firstIndex, lastIndex);
+      if (match && isConvincing(run, facts))
+        part.facts = {
+          ...facts,
+          kind: 'sidewalk',
+          name: facts.name ?? match.name,
+          roadSide: match.side,
+        };
+      return part;
+    });
   });
 }
 

@@ -68,8 +68,16 @@ function trimEnds([{ point: from }, { point: to }]: WaypointPair): [
   ];
 }
 
+/** Stairs count too: a line over or along them would hide them from the walker. */
+function blocksSquare(way: WayFacts, square: WayFacts): boolean {
+  return (
+    way.kind === 'stairs' || (square.level === 'ground' && isObstacle(way))
+  );
+}
+
 function isClearOfObstacles(
   pair: WaypointPair,
+  square: WayFacts,
   segments: SegmentIndex
 ): boolean {
   const [from, to] = trimEnds(pair);
@@ -80,7 +88,7 @@ function isClearOfObstacles(
       ruler.pointToSegmentDistance(middle, start, end) < OBSTACLE_CLEARANCE_M
   );
   return ![...grazed, ...findIntersectedSegments(segments, from, to)].some(
-    ({ line }) => isObstacle(line.facts)
+    ({ line }) => blocksSquare(line.facts, square)
   );
 }
 
@@ -159,10 +167,7 @@ export function buildSquareLines(
 ): Line[] {
   return selectSquares(extract).flatMap(square =>
     [...listOutlineSides(square), ...listChords(square, segments)]
-      .filter(
-        pair =>
-          square.facts.level !== 'ground' || isClearOfObstacles(pair, segments)
-      )
+      .filter(pair => isClearOfObstacles(pair, square.facts, segments))
       .map(pair => ({
         tags: square.tags,
         facts: square.facts,

@@ -2,12 +2,19 @@
 import pg from 'pg';
 import { copyRows, type CopyRow } from '../../copyRows';
 import type { OsmExtract } from '../../osm/types';
-import { encodeTile, TILE_TABLE } from '../tiles/format';
-import { buildGraph, type Graph } from './graph';
+import { encodeTile, TILE_TABLE, type TileData } from '../tiles/format';
+import { addAnchorCosts } from './anchors';
+import { buildGraph } from './graph';
 import { packTiles } from './packTiles';
 
-function* listTileRows(graph: Graph): Generator<CopyRow> {
-  for (const [key, data] of packTiles(graph)) yield [key, encodeTile(data)];
+export function buildTiles(extract: OsmExtract): Map<number, TileData> {
+  const tiles = packTiles(buildGraph(extract));
+  addAnchorCosts(tiles);
+  return tiles;
+}
+
+function* listTileRows(tiles: Map<number, TileData>): Generator<CopyRow> {
+  for (const [key, data] of tiles) yield [key, encodeTile(data)];
 }
 
 /** Runs in the caller's transaction. */
@@ -21,5 +28,5 @@ export async function writeRoutingTables(
   await client.query(`
     create table ${table} (key integer primary key, data bytea not null);
     alter table ${table} alter data set storage external`);
-  await copyRows(client, table, listTileRows(buildGraph(extract)));
+  await copyRows(client, table, listTileRows(buildTiles(extract)));
 }

@@ -1,16 +1,20 @@
 // A* over the corner graph. A state is the link just taken, so that turns can
 // be priced. It pauses when it needs a tile, and never waits itself.
-import { createRuler, MAX_ROUTE_LENGTH_M } from '@noonward/shared';
+import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
 import FlatQueue from 'flatqueue';
 import { groupByKey } from '../../multimap';
-import { AVOIDED_STAIRS_COST_M, getTurnCostM, TURN_COST_M } from '../costs';
-import { getBounds } from '../../geometry';
 import {
-  LINK_FLAGS,
-  toStoredUnits,
-  UNITS_PER_DEGREE,
-  type Tile,
-} from '../tiles/format';
+  getTurnCostM,
+  RIGHT_SIDE_COST_M,
+  TURN_COST_M,
+  type Surcharges,
+} from '../costs';
+import { LINK_FLAGS, type Tile } from '../tiles/format';
+import {
+  estimateCostM,
+  estimateDistanceM,
+  type GoalBounds,
+} from './goalBounds';
 import { readLinkMove, type Move, type Path } from './moves';
 import type { Terminal, Terminals } from './terminals';
 
@@ -37,20 +41,22 @@ interface TileState {
 export type SearchStatus =
   { type: 'done' | 'paused' } | { type: 'needsTile'; tileKey: number };
 
-/** Returns a lower bound on the distance from a stored position to the nearest goal. */
-function createDistanceEstimate({
-  sinks,
-}: Terminals): (lon: number, lat: number) => number {
-  const bounds = getBounds(sinks.map(({ snap }) => snap.point));
-  const [west, south, east, north] = bounds.map(toStoredUnits);
-  const ruler = createRuler(bounds[1]);
-  const lonUnitM = ruler.distance([0, 0], [1, 0]) / UNITS_PER_DEGREE;
-  const latUnitM = ruler.distance([0, 0], [0, 1]) / UNITS_PER_DEGREE;
-  return (lon, lat) => {
-    const eastM = Math.max(west - lon, 0, lon - east) * lonUnitM;
-    const northM = Math.max(south - lat, 0, lat - north) * latUnitM;
-    return Math.sqrt(eastM * eastM + northM * northM);
-  };
+function getSurchargeM(flags: number, surcharges: Surcharges): number {
+  if (flags & LINK_FLAGS.wrongWay) return Infinity;
+  if (flags & LINK_FLAGS.stairs) return surcharges.stairsM;
+  if (flags & LINK_FLAGS.unsignalledMainRoad)
+    return surcharges.unsignalledMainRoadM;
+  return flags & LINK_FLAGS.keepsRight ? RIGHT_SIDE_COST_M : 0;
+}
+
+/** Returns false when a cheaper label could turn at this corner and still cost less. */
+function claimCorner(
+  { cornerCostsM }: TileState,
+  corner: number,
+  costM: number
+): boolean {
+  if (costM < cornerCostsM[corner]) cornerCostsM[corner] = costM;
+  return costM < cornerCostsM[corner] + TURN_COST_M;
 }
 
 export class AStarSearch {
@@ -60,15 +66,19 @@ export class AStarSearch {
   private readonly queue = new FlatQueue<Label>();
   private readonly statesByTileKey = new Map<number, TileState>();
   private readonly terminals: Terminals;
-  private readonly stairsCostM: number;
-  private readonly estimateDistanceM: (lon: number, lat: number) => number;
+  private readonly surcharges: Surcharges;
+  private readonly bounds: GoalBounds;
   private bestCostM: number;
   private best: { label: Label; sink: Terminal } | null = null;
 
-  constructor(terminals: Terminals, avoidsStairs: boolean) {
+  constructor(
+    terminals: Terminals,
+    bounds: GoalBounds,
+    surcharges: Surcharges
+  ) {
     this.terminals = terminals;
-    this.stairsCostM = avoidsStairs ? AVOIDED_STAIRS_COST_M : 0;
-    this.estimateDistanceM = createDistanceEstimate(terminals);
+    this.surcharges = surcharges;
+    this.bounds = bounds;
     this.bestCostM = terminals.direct?.costM ?? Infinity;
     terminals.sources.forEach(({ tileKey, corner, costM, bearingDeg }, via) => {
       this.queue.push(
@@ -85,7 +95,7 @@ export class AStarSearch {
     this.statesByTileKey.set(tile.key, {
       tile,
       linkCostsM: new Float32Array(tile.links.flags.length).fill(Infinity),
-      cornerCostsM: new Float32Array(tile.firstLinks.length).fill(Infinity),
+      cornerCostsM: new Float32Array(tile.corners.lons.length).fill(Infinity),
       sinksByCorner:
         sinks.length > 0 ? groupByKey(sinks, ({ corner }) => corner) : null,
     });
@@ -96,8 +106,8 @@ export class AStarSearch {
     const { queue } = this;
     for (let count = 0; count < labelCount; count++) {
       const label = queue.peek();
-      if (!label || (queue.peekValue() ?? 0) >= this.bestCostM)
-        return { type: 'done' };
+      const priorityM = queue.peekValue() ?? Infinity;
+      if (!label || priorityM >= this.bestCostM) return { type: 'done' };
       const state = this.statesByTileKey.get(label.tileKey);
       if (!state) return { type: 'needsTile', tileKey: label.tileKey };
       queue.pop();
@@ -105,7 +115,7 @@ export class AStarSearch {
       state.sinksByCorner
         ?.get(label.corner)
         ?.forEach(sink => this.finishAt(label, sink));
-      this.expand(label, state);
+      this.expand(label, state, priorityM);
     }
     return { type: 'paused' };
   }
@@ -141,59 +151,45 @@ export class AStarSearch {
     this.best = { label, sink };
   }
 
-  private expand(label: Label, state: TileState): void {
-    const { firstLinks, links } = state.tile;
-    for (
-      let link = firstLinks[label.corner];
-      link < firstLinks[label.corner + 1];
-      link++
+  private expand(label: Label, state: TileState, priorityM: number): void {
+    const { corners, links } = state.tile;
+    if (
+      label.lengthM + estimateDistanceM(this.bounds, corners, label.corner) >
+      MAX_ROUTE_LENGTH_M
     ) {
+      this.hasReachedLengthLimit = true;
+      return;
+    }
+    const endLink = corners.firstLinks[label.corner + 1];
+    for (let link = corners.firstLinks[label.corner]; link < endLink; link++) {
       const costM = Math.fround(
         label.costM +
           getTurnCostM(label.bearingDeg, links.startBearingsDeg[link]) +
           links.costsM[link] +
-          (links.flags[link] & LINK_FLAGS.stairs ? this.stairsCostM : 0)
+          getSurchargeM(links.flags[link], this.surcharges)
       );
       if (costM >= state.linkCostsM[link]) continue;
       state.linkCostsM[link] = costM;
 
       const tileKey = links.toTileKeys[link];
       const corner = links.toCorners[link];
-      if (tileKey === label.tileKey && !claimCorner(state, corner, costM))
-        continue;
-
-      const lengthM = label.lengthM + links.lengthsM[link];
-      const remainingM = this.estimateDistanceM(
-        links.toLons[link],
-        links.toLats[link]
-      );
-      if (lengthM + remainingM > MAX_ROUTE_LENGTH_M) {
-        this.hasReachedLengthLimit = true;
-        continue;
-      }
-      const bearingDeg = links.endBearingsDeg[link];
+      const staysInTile = tileKey === label.tileKey;
+      if (staysInTile && !claimCorner(state, corner, costM)) continue;
       this.queue.push(
         {
           tileKey,
           corner,
           costM,
-          lengthM,
-          bearingDeg,
+          lengthM: label.lengthM + links.lengthsM[link],
+          bearingDeg: links.endBearingsDeg[link],
           parent: label,
           via: link,
         },
-        costM + remainingM
+        // Another tile's corner cannot be estimated yet; the parent's priority is a valid bound.
+        staysInTile
+          ? costM + estimateCostM(this.bounds, corners, corner)
+          : priorityM
       );
     }
   }
-}
-
-/** Returns false when a cheaper label could turn at this corner and still cost less. */
-function claimCorner(
-  { cornerCostsM }: TileState,
-  corner: number,
-  costM: number
-): boolean {
-  if (costM < cornerCostsM[corner]) cornerCostsM[corner] = costM;
-  return costM < cornerCostsM[corner] + TURN_COST_M;
 }

@@ -1,7 +1,8 @@
 // A path through the graph, as a list of walks and crossings.
 import type { LonLat, Side } from '@noonward/shared';
 import {
-  AVOIDED_STAIRS_COST_M,
+  isUnsignalledMainRoad,
+  type Surcharges,
   getCrossingCostM,
   getWalkCostM,
   MID_BLOCK_CROSSING_FACTOR,
@@ -59,7 +60,7 @@ export function createWalkMove(
 }
 
 function isFork(
-  { firstLinks, links }: Tile,
+  { corners: { firstLinks }, links }: Tile,
   corner: number,
   link: number
 ): boolean {
@@ -103,16 +104,26 @@ export function readLinkMove(tile: Tile, corner: number, link: number): Move {
   return move;
 }
 
-/** Prices the moves within a route's first or last edge, which have no stored cost. */
-export function getPartialCostM(moves: Move[], avoidsStairs: boolean): number {
-  let costM = 0;
-  for (const move of moves) {
-    if (move.type === 'cross')
-      costM += getCrossingCostM(move.crossing) * MID_BLOCK_CROSSING_FACTOR;
-    else {
-      costM += getWalkCostM(move.way, move.side, measureLengthM(move.points));
-      if (avoidsStairs && move.way.stairs) costM += AVOIDED_STAIRS_COST_M;
-    }
+function getMoveCostM(move: Move, surcharges: Surcharges): number {
+  if (move.type === 'walk') {
+    const { way, side, points } = move;
+    return (
+      getWalkCostM(way, side, measureLengthM(points)) +
+      (way.stairs ? surcharges.stairsM : 0)
+    );
   }
-  return costM;
+  const surchargeM = isUnsignalledMainRoad(move.crossing)
+    ? surcharges.unsignalledMainRoadM
+    : 0;
+  return (
+    getCrossingCostM(move.crossing) * MID_BLOCK_CROSSING_FACTOR + surchargeM
+  );
+}
+
+/** Prices the moves within a route's first or last edge, which have no stored cost. */
+export function getPartialCostM(moves: Move[], surcharges: Surcharges): number {
+  return moves.reduce(
+    (costM, move) => costM + getMoveCostM(move, surcharges),
+    0
+  );
 }

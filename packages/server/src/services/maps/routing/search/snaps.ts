@@ -19,6 +19,7 @@ import {
   intersectsLine,
   measureBearingDeg,
 } from '../../geometry';
+import { isOneOf } from '../tags/values';
 import { getEdgeBearingDeg, type EdgeProjection } from './projections';
 
 /** Nearer than this, a point is on the way and has no side. */
@@ -91,8 +92,8 @@ function getPenaltyM(
   { edge: { way }, distanceM }: EdgeProjection,
   sides: readonly Side[]
 ): number {
-  const isBesideSidewalk = sides.some(
-    side => way.road?.sidewalks[side] === 'separate'
+  const isBesideSidewalk = sides.some(side =>
+    isOneOf(way.road?.sidewalks[side], ['separate', 'path'])
   );
   return (
     (KIND_PENALTIES_M[way.kind] ?? 0) +

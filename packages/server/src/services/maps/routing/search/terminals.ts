@@ -1,5 +1,6 @@
 // Connects a route's ends, which lie part-way along edges, to the graph's corners.
 import type { Side } from '@noonward/shared';
+import type { Surcharges } from '../costs';
 import { allowsDirection, createUnmappedCrossing, SIDES } from '../facts';
 import {
   getSideBearing,
@@ -157,7 +158,7 @@ function listDirectPaths(start: Snap, goal: Snap): Path[] {
 
 export function createTerminals(
   { starts, goals }: Endpoints,
-  avoidsStairs: boolean
+  surcharges: Surcharges
 ): Terminals {
   const mainEntrances = goals.filter(({ end }) => end.kind === 'mainEntrance');
   const sideEntrances =
@@ -165,7 +166,7 @@ export function createTerminals(
       ? goals.filter(goal => !mainEntrances.includes(goal))
       : [];
   const usableGoals = goals.filter(
-    goal => avoidsStairs || !sideEntrances.includes(goal)
+    goal => surcharges.stairsM > 0 || !sideEntrances.includes(goal)
   );
 
   function getSnapCostM(snap: Snap): number {
@@ -181,7 +182,7 @@ export function createTerminals(
     ]).filter(terminal => terminal !== null);
     for (const terminal of terminals)
       terminal.costM =
-        getSnapCostM(snap) + getPartialCostM(terminal.moves, avoidsStairs);
+        getSnapCostM(snap) + getPartialCostM(terminal.moves, surcharges);
     return terminals;
   }
 
@@ -191,7 +192,7 @@ export function createTerminals(
       ...path,
       costM:
         getSnapCostM(path.start) +
-        getPartialCostM(path.moves, avoidsStairs) +
+        getPartialCostM(path.moves, surcharges) +
         getSnapCostM(path.goal),
     }));
   return {

@@ -13,7 +13,10 @@ import {
 import type { Trace } from './trace';
 
 const MAX_ISLAND_WIDTH_M = 20;
-const MAX_TRACK_GAP_M = 7;
+/** For tracks and slip lanes, which have no name to show that they belong to a road. */
+const MAX_ADJACENT_GAP_M = 7;
+/** A carriageway farther than this from the near kerb is announced as a crossing of its own. */
+const MAX_STAGE_DISTANCE_M = 29;
 const MAX_STAGE_ANGLE_DEG = 50;
 /** Worst first: a crossing in stages is only as good as its worst stage. */
 const CONTROL_ORDER: Crossing['control'][] = [
@@ -24,13 +27,11 @@ const CONTROL_ORDER: Crossing['control'][] = [
 ];
 
 function isRoadStage({ crossing }: Stage): boolean {
-  return crossing.over === 'road';
+  return crossing.over === 'road' || crossing.over === 'serviceRoad';
 }
 
-function areOneRoad(first: CrossingFacts, second: CrossingFacts): boolean {
-  if (first.name === null || second.name === null)
-    return first.isOneWay && second.isOneWay;
-  return first.name === second.name;
+function isSlipLane({ name, over, isOneWay }: CrossingFacts): boolean {
+  return name === null && (isOneWay || over === 'serviceRoad');
 }
 
 function continuesCrossing(
@@ -39,22 +40,27 @@ function continuesCrossing(
   group: Stage[]
 ): boolean {
   if (
-    getAngleBetween(previous.bearingDeg, next.bearingDeg) > MAX_STAGE_ANGLE_DEG
-  )
+    getAngleBetween(previous.bearingDeg, next.bearingDeg) >
+      MAX_STAGE_ANGLE_DEG ||
+    next.centreM - group[0].startM > MAX_STAGE_DISTANCE_M ||
+    (previous.crossing.over === 'railway') !==
+      (next.crossing.over === 'railway')
+  ) {
     return false;
-  const gapM = next.startM - previous.endM;
-  const previousRoad = group.findLast(isRoadStage);
-  if (previousRoad && isRoadStage(next)) {
-    return (
-      gapM <= MAX_ISLAND_WIDTH_M &&
-      areOneRoad(previousRoad.crossing, next.crossing)
-    );
   }
-  const kinds = [previous.crossing.over, next.crossing.over];
+  const gapM = next.startM - previous.endM;
+  const road = group.findLast(isRoadStage)?.crossing;
+  if (
+    !road ||
+    !isRoadStage(next) ||
+    isSlipLane(road) ||
+    isSlipLane(next.crossing)
+  )
+    return gapM <= MAX_ADJACENT_GAP_M;
   return (
-    gapM <= MAX_TRACK_GAP_M &&
-    (kinds[0] === kinds[1] ||
-      (kinds.includes('tramway') && kinds.includes('road')))
+    road.name !== null &&
+    road.name === next.crossing.name &&
+    gapM <= MAX_ISLAND_WIDTH_M
   );
 }
 
@@ -72,7 +78,7 @@ function combineStages(stages: Stage[]): Crossing {
     roads.length > 0 &&
     (roads.length < stages.length || parts.some(part => part.hasTramTracks));
   return {
-    over: worst.over,
+    over: parts.some(part => part.over === 'road') ? 'road' : worst.over,
     name: parts.find(part => part.name)?.name ?? null,
     isMainRoad: parts.some(part => part.isMainRoad),
     control: worst.control,

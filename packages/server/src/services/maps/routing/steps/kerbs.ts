@@ -17,6 +17,7 @@ const MIN_KERB_DISTANCE_M = 1;
 /** The crossing of one carriageway or track, from kerb to kerb. */
 export interface Stage extends Interval {
   crossing: CrossingFacts;
+  centreM: number;
   bearingDeg: number;
 }
 
@@ -106,6 +107,7 @@ export function listStages(trace: Trace): Stage[] {
     return {
       startM: offsetM - near.distanceM,
       endM: offsetM + far.distanceM,
+      centreM: offsetM,
       crossing: move.crossing,
       bearingDeg: near.bearingDeg ?? far.bearingDeg ?? move.bearingDeg,
     };

@@ -25,6 +25,7 @@ const SPOKEN_SIDEWALKS: Record<Sidewalk, Mapped> = {
   separate: 'yes',
   no: 'no',
   unknown: 'unknown',
+  path: 'unknown',
   median: 'unknown',
 };
 

@@ -72,6 +72,14 @@ function parseHighwayAccess(
   return isWalkableByDefault ? (parseAccess(tags.access) ?? 'public') : 'none';
 }
 
+function getPathRole(tags: Tags): string | undefined {
+  return tags.footway ?? tags.path ?? tags.cycleway;
+}
+
+export function isTaggedSidewalk(tags: Tags): boolean {
+  return getPathRole(tags) === 'sidewalk';
+}
+
 function parseHighwayKind(
   tags: Tags,
   road: RoadFacts | undefined
@@ -80,10 +88,13 @@ function parseHighwayKind(
   if (tags.highway === 'steps') return 'stairs';
   if (tags.highway === 'elevator') return 'lift';
   if (tags.highway === 'corridor' || isSet(tags.indoor)) return 'corridor';
-  const role = tags.footway ?? tags.path ?? tags.cycleway;
-  if (isOneOf(role, ['crossing', 'traffic_island']) || isSet(tags.crossing))
+
+  if (
+    isOneOf(getPathRole(tags), ['crossing', 'traffic_island']) ||
+    isSet(tags.crossing)
+  )
     return 'crossing';
-  if (role === 'sidewalk') return 'sidewalk';
+  if (isTaggedSidewalk(tags)) return 'sidewalk';
   return tags.highway === 'cycleway' ? 'cyclePath' : 'path';
 }
 

@@ -15,14 +15,27 @@ export const LINK_FLAGS = {
   reversed: 2,
   rightSide: 4,
   stairs: 8,
+  unsignalledMainRoad: 16,
+  /** Against a one-way escalator or path. Stored so that link costs are symmetric. */
+  wrongWay: 32,
 } as const;
+
+export const ANCHOR_COUNT = 8;
+
+export interface CornerTable {
+  /** The index of each corner's first link. Has one more entry than there are corners. */
+  firstLinks: Int32Array;
+  lons: Int32Array;
+  lats: Int32Array;
+  /** ANCHOR_COUNT entries for each corner: its cost from each anchor. */
+  anchorCostsM: Float32Array;
+}
 
 /** Directed moves between corners, ordered by the corner that they leave. */
 export interface LinkTable {
   toTileKeys: Int32Array;
   toCorners: Int32Array;
-  toLons: Int32Array;
-  toLats: Int32Array;
+
   costsM: Float32Array;
   lengthsM: Float32Array;
   startBearingsDeg: Int16Array;
@@ -53,8 +66,7 @@ export interface EdgeTable {
 }
 
 export interface TileData {
-  /** The index of each corner's first link. Has one more entry than there are corners. */
-  firstLinks: Int32Array;
+  corners: CornerTable;
   links: LinkTable;
   edges: EdgeTable;
   vertices: { lons: Int32Array; lats: Int32Array; features: Uint8Array };
