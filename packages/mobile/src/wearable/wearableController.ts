@@ -31,6 +31,7 @@ import {
   encodeSettings,
 } from './protocol/codec';
 import type { WearablePattern } from './protocol/packetFormat';
+import { deleteAccountRegistrations } from './registration/records';
 import {
   startRegistrationSync,
   type RegistrationDependencies,
@@ -46,6 +47,8 @@ export interface WearableController extends WearableDiscovery, FirmwareUpdater {
   /** Does nothing while the wearable is disconnected. */
   playPattern: (pattern: WearablePattern) => void;
   startHeadsetPairing: () => void;
+  /** Removes a deleted account's records from the phone. The pairing stays. */
+  handleAccountDeleted: (uid: string) => void;
 }
 
 interface WearableDependencies extends RegistrationDependencies {
@@ -121,6 +124,7 @@ export function createWearableController(
       if (store.getState().pairing) void monitorRadio();
     },
     unpairDevice: () => store.setState({ pairing: null }),
+    handleAccountDeleted: uid => deleteAccountRegistrations(store, uid),
     updateSettings: changes => {
       const { pairing } = store.getState();
       if (!pairing) return;

@@ -9,6 +9,7 @@ import {
   getWearableState,
   SETTLE_MS,
   startPairedRuntime,
+  startWalk,
 } from './support';
 
 const DROP_TEXT = 'Wearable disconnected. Object alerts are off.';
@@ -53,6 +54,15 @@ describe('a drop', () => {
     const app = await startTestRuntime({ storedItems });
     await app.clock.advanceTime(SETTLE_MS);
     expect(app.getSpokenTexts()).toEqual([]);
+  });
+
+  it('that happened before launch is spoken when a walk starts', async () => {
+    const { storedItems } = await startPairedRuntime();
+    const app = await startTestRuntime({ storedItems });
+    await startWalk(app);
+    expect(app.getSpokenTexts()).toContainEqual(
+      expect.stringContaining('Object alerts are off')
+    );
   });
 });
 

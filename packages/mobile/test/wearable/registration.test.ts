@@ -173,6 +173,12 @@ describe('another account', () => {
   });
 });
 
+it("removes a deleted account's registration from the phone", async () => {
+  const app = await startRegisteredRuntime();
+  await app.runtime.account.deleteAccount();
+  expect(app.storedItems.get('wearable')).not.toContain(app.owner.uid);
+});
+
 describe('unlinking', () => {
   it('follows Unpair', async () => {
     const app = await startRegisteredRuntime();

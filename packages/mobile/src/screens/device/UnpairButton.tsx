@@ -8,15 +8,16 @@ import { getReachableUid } from '../../wearable/registration/registrationSync';
 function describeConsequences(stores: Stores): string {
   const lossSentence = 'Its directions and object alerts stop.';
   const { pairing, registrations } = stores.wearable.getState();
-  const registration = registrations.find(
+  const links = registrations.filter(
     ({ serial, status }) =>
       serial === pairing?.identity.serial && status === 'registered'
   );
-  if (!registration) return lossSentence;
-  const unlinkSentence =
-    registration.uid === getReachableUid(stores)
-      ? 'It is unlinked from your account.'
-      : 'It is unlinked from its account when that account is next signed in and online on this phone.';
+  if (links.length === 0) return lossSentence;
+  const unlinkSentence = links.some(
+    ({ uid }) => uid === getReachableUid(stores)
+  )
+    ? 'It is unlinked from your account.'
+    : 'It is unlinked from its account when that account is next signed in and online on this phone.';
   return `${lossSentence} ${unlinkSentence} Its warranty continues.`;
 }
 

@@ -59,24 +59,35 @@ export function startStatusAnnouncer({
       : ALERTS_OFF;
   }
 
-  function describeChange(level: ServiceLevel): string {
+  function describeChange(
+    previousLevel: ServiceLevel,
+    level: ServiceLevel
+  ): string {
     if (level === 'unpaired') return `Wearable unpaired. ${ALERTS_OFF}`;
     if (level === 'disconnected') return describeDrop();
-    if (announcedLevel === 'unpaired')
-      return `Wearable paired. ${describeAlerts(level)}`;
-    if (announcedLevel === 'disconnected')
-      return `Wearable reconnected. ${describeAlerts(level)}`;
-    return describeAlerts(level);
+    const alerts = describeAlerts(level);
+    if (previousLevel === 'unpaired') return `Wearable paired. ${alerts}`;
+    return previousLevel === 'disconnected'
+      ? `Wearable reconnected. ${alerts}`
+      : alerts;
   }
 
   function announceLevel(level: ServiceLevel): void {
+    const previousLevel = announcedLevel;
+    announcedLevel = level;
     void speech.enqueueUntilSpoken({
-      text: describeChange(level),
+      text: () => describeChange(previousLevel, level),
       priority: 'status',
       key: 'wearableStatus',
     });
-    announcedLevel = level;
   }
+
+  // The wearable may have stopped while the app was not running to say so.
+  stores.guidance.subscribe(({ session }, previous) => {
+    const isWalkStarting = session && !previous.session;
+    if (isWalkStarting && getServiceLevel() === 'disconnected')
+      announceLevel('disconnected');
+  });
 
   watchDerivedValue([stores.wearable], getServiceLevel, level => {
     cancelRecovery?.();

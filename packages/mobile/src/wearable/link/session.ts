@@ -82,7 +82,8 @@ export function startSession(options: SessionOptions): () => void {
   async function performHandshake(
     connection: WearableConnection
   ): Promise<void> {
-    if (isClosed) return;
+    // The close can come too early to cancel the native connect request.
+    if (isClosed) return wearableLink.disconnectFromDevice(deviceId);
     subscriptions.push(connection.watchFailure(closeSession));
     restartWatchdog(HANDSHAKE_TIMEOUT_MS);
     const identity = await readIdentity(connection);

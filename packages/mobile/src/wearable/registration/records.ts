@@ -41,3 +41,12 @@ export function deleteRegistration(
     registrations: omitRegistration(registrations, key),
   }));
 }
+
+export function deleteAccountRegistrations(
+  store: Stores['wearable'],
+  uid: string
+): void {
+  store.setState(({ registrations }) => ({
+    registrations: registrations.filter(entry => entry.uid !== uid),
+  }));
+}
