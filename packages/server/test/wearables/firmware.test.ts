@@ -2,10 +2,10 @@
 import path from 'node:path';
 import { beforeEach, expect, test } from 'vitest';
 import { buildSampleFirmware } from '../../dev/sampleFirmware';
+import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { FirmwareService } from '../../src/services/wearables/firmware';
 import { verifyFirmwareImage } from '../../src/services/wearables/firmwareImage';
 import { createClient, getRefusal } from '../support/apiClient';
-import { withTemporaryFile } from '../support/drawnMap';
 import { runScript } from '../support/runScript';
 import { startTestApi } from '../support/testApi';
 
