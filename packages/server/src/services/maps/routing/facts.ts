@@ -71,9 +71,19 @@ export function getOppositeSide(side: Side): Side {
   return side === 'left' ? 'right' : 'left';
 }
 
+/** Converts a side between a way's node order and the direction of travel. */
+export function orientSide(side: Side, isReversed: boolean): Side {
+  return isReversed ? getOppositeSide(side) : side;
+}
+
 /** A carriageway has two sides, and changing between them is a crossing. */
 export function isCarriageway(way: WayFacts): boolean {
   return way.kind === 'street';
+}
+
+/** A path has no sides to choose between, and is walked as its left. */
+export function listSides(way: WayFacts): readonly Side[] {
+  return way.road ? SIDES : ['left'];
 }
 
 export function isTrack({ kind }: WayFacts): boolean {

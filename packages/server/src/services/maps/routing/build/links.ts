@@ -10,7 +10,8 @@ import {
 } from '../costs';
 import {
   getOppositeSide,
-  isCarriageway,
+  listSides,
+  orientSide,
   SIDES,
   type CrossingFacts,
 } from '../facts';
@@ -44,7 +45,7 @@ export interface Link {
   startBearingDeg: number;
   endBearingDeg: number;
   action:
-    | { edge: Line; side: Side; isReversed: boolean }
+    | { edge: Line; travelSide: Side; isReversed: boolean }
     | { crossing: CrossingFacts };
 }
 
@@ -68,9 +69,6 @@ function listWalkLinks(network: Network, arm: Arm): Link[] {
   const { edge, isReversed } = arm;
   if (edge.facts.access === 'none') return [];
   const farArm = getFarArm(network, arm);
-  const hasTwoSides =
-    isCarriageway(edge.facts) ||
-    [arm, farArm].some(end => end.leftCorner !== end.rightCorner);
   const lengthM = measureLengthM(edge.points);
   const hasLift =
     edge.facts.kind === 'lift' ||
@@ -79,8 +77,8 @@ function listWalkLinks(network: Network, arm: Arm): Link[] {
     );
   const extraCostM =
     countTurns(edge) * TURN_COST_M + (hasLift ? LIFT_DOOR_COST_M : 0);
-  return SIDES.slice(0, hasTwoSides ? 2 : 1).map(armSide => {
-    const side = isReversed ? getOppositeSide(armSide) : armSide;
+  return listSides(edge.facts).map(armSide => {
+    const side = orientSide(armSide, isReversed);
     return {
       fromCorner: getCorner(arm, armSide),
       toJunction: farArm.junction,
@@ -89,7 +87,7 @@ function listWalkLinks(network: Network, arm: Arm): Link[] {
       lengthM,
       startBearingDeg: arm.bearingDeg,
       endBearingDeg: reverseBearing(farArm.bearingDeg),
-      action: { edge, side, isReversed },
+      action: { edge, travelSide: armSide, isReversed },
     };
   });
 }

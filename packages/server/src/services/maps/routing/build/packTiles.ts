@@ -82,7 +82,7 @@ function getLinkFlags({ action }: Link): number {
   }
   return (
     (action.isReversed ? LINK_FLAGS.reversed : 0) |
-    (action.side === 'right' ? LINK_FLAGS.rightSide : 0) |
+    (action.travelSide === 'right' ? LINK_FLAGS.keepsRight : 0) |
     (action.edge.facts.stairs ? LINK_FLAGS.stairs : 0) |
     (allowsDirection(action.edge.facts, action.isReversed)
       ? 0

@@ -3,10 +3,17 @@ import { createNoRouteError, createOutsideMapError } from '../refusals';
 import { isCarriageway, isObstacle } from '../facts';
 import type { TileLoader } from '../tiles/cache';
 import { projectOntoEdges, type EdgeProjection } from './projections';
-import { ON_WAY_M, selectSnaps, type RouteEnd, type Snap } from './snaps';
+import {
+  CENTRELINE_TIE_TOLERANCE_M,
+  ON_WAY_M,
+  selectSnaps,
+  type RouteEnd,
+  type Snap,
+} from './snaps';
 
-/** Widened in turn. With no way inside the last, a point is outside the map. */
-const SEARCH_RADII_M = [40, 150, 400];
+/** With no way this near, a point is outside the map. */
+const MAX_RADIUS_M = 400;
+const SEARCH_RADII_M = [20, 60, 150, MAX_RADIUS_M];
 /** How much farther a connected way may be than a nearer one that is cut off. */
 const CUT_OFF_PATH_ALLOWANCE_M = 150;
 const CUT_OFF_STREET_ALLOWANCE_M = 50;
@@ -49,24 +56,63 @@ async function snapEntrance(
   );
 }
 
-async function snapPoint(
+function findBestSnap(snapsByComponent: SnapsByComponent): Snap | undefined {
+  return [...snapsByComponent.values()]
+    .map(([best]) => best)
+    .sort((first, second) => first.rankM - second.rankM)
+    .at(0);
+}
+
+/** Widens the search until nothing outside it could be better or tie. Returns the best snap first. */
+async function snapToNearest(
   loadTiles: TileLoader,
-  end: RouteEnd,
-  radiusM: number
+  end: RouteEnd
+): Promise<Snap[]> {
+  for (const radiusM of SEARCH_RADII_M) {
+    const snaps = selectSnaps(
+      await projectOntoEdges(loadTiles, end.point, radiusM),
+      end
+    );
+    const best = findBestSnap(snaps);
+    if (
+      best &&
+      (radiusM === MAX_RADIUS_M ||
+        best.rankM + CENTRELINE_TIE_TOLERANCE_M <= radiusM)
+    ) {
+      return snaps.get(best.edge.component) ?? [];
+    }
+  }
+  return [];
+}
+
+/** Returns the snaps that may stand in for `nearest` if it is cut off. */
+async function snapToAlternatives(
+  loadTiles: TileLoader,
+  nearest: Snap | undefined
 ): Promise<SnapsByComponent> {
-  const groups = [
-    ...selectSnaps(await projectOntoEdges(loadTiles, end.point, radiusM), end),
-  ];
-  const maxRankM = Math.min(
-    ...groups.map(
-      ([, [{ edge, rankM }]]) =>
-        rankM +
-        (isCarriageway(edge.way)
-          ? CUT_OFF_STREET_ALLOWANCE_M
-          : CUT_OFF_PATH_ALLOWANCE_M)
-    )
+  if (!nearest) return new Map();
+  const { edge, end, rankM } = nearest;
+  const maxRankM =
+    rankM +
+    (isCarriageway(edge.way)
+      ? CUT_OFF_STREET_ALLOWANCE_M
+      : CUT_OFF_PATH_ALLOWANCE_M);
+  const snaps = selectSnaps(
+    await projectOntoEdges(
+      loadTiles,
+      end.point,
+      Math.min(maxRankM, MAX_RADIUS_M)
+    ),
+    end
   );
-  return new Map(groups.filter(([, [best]]) => best.rankM <= maxRankM));
+  return new Map([...snaps].filter(([, [best]]) => best.rankM <= maxRankM));
+}
+
+function listEntranceSnaps(
+  entrances: SnapsByComponent[],
+  component: number
+): Snap[] {
+  return entrances.flatMap(snaps => snaps.get(component) ?? []);
 }
 
 interface Pairing extends Endpoints {
@@ -79,9 +125,7 @@ function findBestPairing(
   entrances: SnapsByComponent[]
 ): Pairing | undefined {
   const pairings = [...origin].flatMap(([component, starts]) => {
-    const entranceSnaps = entrances.flatMap(
-      snaps => snaps.get(component) ?? []
-    );
+    const entranceSnaps = listEntranceSnaps(entrances, component);
     if (entranceSnaps.length > 0)
       return { starts, goals: entranceSnaps, rankM: starts[0].rankM };
     const goals = place.get(component);
@@ -99,20 +143,28 @@ export async function findEndpoints(
   place: RouteEnd,
   entrances: RouteEnd[]
 ): Promise<Endpoints> {
-  const entranceSnaps: SnapsByComponent[] = [];
-  for (const entrance of entrances)
-    entranceSnaps.push(await snapEntrance(loadTiles, entrance));
+  const starts = await snapToNearest(loadTiles, origin);
+  if (starts.length === 0) throw createOutsideMapError('origin');
+  const { component } = starts[0].edge;
 
-  for (const radiusM of SEARCH_RADII_M) {
-    const isWidest = radiusM === SEARCH_RADII_M.at(-1);
-    const originSnaps = await snapPoint(loadTiles, origin, radiusM);
-    const placeSnaps = await snapPoint(loadTiles, place, radiusM);
-    const pairing = findBestPairing(originSnaps, placeSnaps, entranceSnaps);
-    if (pairing && (isWidest || pairing.rankM <= radiusM)) return pairing;
-    if (isWidest && originSnaps.size === 0)
-      throw createOutsideMapError('origin');
-    if (isWidest && placeSnaps.size === 0)
-      throw createOutsideMapError('destination');
+  const entranceSnaps: SnapsByComponent[] = [];
+  for (const entrance of entrances) {
+    entranceSnaps.push(await snapEntrance(loadTiles, entrance));
   }
-  throw createNoRouteError();
+  const reachableEntrances = listEntranceSnaps(entranceSnaps, component);
+  if (reachableEntrances.length > 0)
+    return { starts, goals: reachableEntrances };
+
+  const goals = await snapToNearest(loadTiles, place);
+  if (goals.at(0)?.edge.component === component) return { starts, goals };
+
+  const pairing = findBestPairing(
+    await snapToAlternatives(loadTiles, starts[0]),
+    await snapToAlternatives(loadTiles, goals.at(0)),
+    entranceSnaps
+  );
+  if (pairing) return pairing;
+  throw goals.length === 0
+    ? createOutsideMapError('destination')
+    : createNoRouteError();
 }

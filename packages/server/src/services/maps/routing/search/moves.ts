@@ -7,7 +7,12 @@ import {
   getWalkCostM,
   MID_BLOCK_CROSSING_FACTOR,
 } from '../costs';
-import type { CrossingFacts, VertexFeature, WayFacts } from '../facts';
+import {
+  orientSide,
+  type CrossingFacts,
+  type VertexFeature,
+  type WayFacts,
+} from '../facts';
 import { getAngleBetween, measureLengthM } from '../../geometry';
 import { readEdge, type Edge } from '../tiles/edges';
 import { LINK_FLAGS, type Tile } from '../tiles/format';
@@ -95,11 +100,12 @@ export function readLinkMove(tile: Tile, corner: number, link: number): Move {
       bearingDeg: tile.links.startBearingsDeg[link],
     };
   }
-  const move = createWalkMove(
-    readEdge(tile, subject),
-    flags & LINK_FLAGS.rightSide ? 'right' : 'left',
-    Boolean(flags & LINK_FLAGS.reversed)
+  const isReversed = Boolean(flags & LINK_FLAGS.reversed);
+  const side = orientSide(
+    flags & LINK_FLAGS.keepsRight ? 'right' : 'left',
+    isReversed
   );
+  const move = createWalkMove(readEdge(tile, subject), side, isReversed);
   move.startsAtFork = isFork(tile, corner, link);
   return move;
 }

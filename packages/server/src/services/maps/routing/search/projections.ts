@@ -3,6 +3,7 @@ import { createRuler, type LonLat } from '@noonward/shared';
 import { getBounds, measureBearingDeg } from '../../geometry';
 import type { TileLoader } from '../tiles/cache';
 import { findEdges, type Edge } from '../tiles/edges';
+import { roundPoint } from '../tiles/format';
 import { listTileKeys } from '../tiles/grid';
 
 export interface EdgePosition {
@@ -30,11 +31,18 @@ export async function projectOntoEdges(
 ): Promise<EdgeProjection[]> {
   const bounds = getBounds([target], radiusM);
   const ruler = createRuler(target[1]);
-  return findEdges(await loadTiles(listTileKeys(bounds)), bounds)
-    .map(edge => {
-      const { point, index, dist } = ruler.pointOnLine(edge.points, target);
-      return { edge, segmentIndex: index, point, distanceM: dist };
-    })
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .sort((first, second) => first.distanceM - second.distanceM);
+  const projections: EdgeProjection[] = [];
+  for (const edge of findEdges(await loadTiles(listTileKeys(bounds)), bounds)) {
+    const { point, index, dist } = ruler.pointOnLine(edge.points, target);
+    if (dist <= radiusM)
+      projections.push({
+        edge,
+        segmentIndex: index,
+        point: roundPoint(point),
+        distanceM: dist,
+      });
+  }
+  return projections.sort(
+    (first, second) => first.distanceM - second.distanceM
+  );
 }

@@ -26,7 +26,7 @@ import { getEdgeBearingDeg, type EdgeProjection } from './projections';
 export const ON_WAY_M = 1;
 const TIE_TOLERANCE_M = 0.3;
 /** From a road's centreline, each of its sidewalks is as good as the nearest. */
-const CENTRELINE_TIE_TOLERANCE_M = 10;
+export const CENTRELINE_TIE_TOLERANCE_M = 10;
 /** A leg is tested to a point this far inside the edge and beside it, clear of junctions. */
 const LEG_END_INSET_M = 0.4;
 
@@ -134,30 +134,29 @@ function isLegClear(
 }
 
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
-  return projections
-    .flatMap(projection => {
-      const { edge, segmentIndex, point, distanceM } = projection;
-      const isOnOwnWay = isEntrance(end) && distanceM < ON_WAY_M;
-      if (
-        edge.way.access === 'none' ||
-        (edge.way.level === 'underground' && !isOnOwnWay)
-      )
-        return [];
-      const sides = chooseSides(projection, end);
-      const rankM =
-        distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides));
-      return {
-        edge,
-        segmentIndex,
-        point,
-        distanceM,
-        end,
-        sides,
-        rankM,
-        isClear: true,
-      };
-    })
-    .sort((first, second) => first.rankM - second.rankM);
+  const snaps: Snap[] = [];
+  for (const projection of projections) {
+    const { edge, segmentIndex, point, distanceM } = projection;
+    const isOnOwnWay = isEntrance(end) && distanceM < ON_WAY_M;
+    if (
+      edge.way.access === 'none' ||
+      (edge.way.level === 'underground' && !isOnOwnWay)
+    )
+      continue;
+    const sides = chooseSides(projection, end);
+    const rankM = distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides));
+    snaps.push({
+      edge,
+      segmentIndex,
+      point,
+      distanceM,
+      end,
+      sides,
+      rankM,
+      isClear: true,
+    });
+  }
+  return snaps.sort((first, second) => first.rankM - second.rankM);
 }
 
 /** Returns, for each connected component, its best snap and those that tie with it, best first. */

@@ -1,7 +1,7 @@
 // Connects a route's ends, which lie part-way along edges, to the graph's corners.
 import type { Side } from '@noonward/shared';
 import type { Surcharges } from '../costs';
-import { allowsDirection, createUnmappedCrossing, SIDES } from '../facts';
+import { allowsDirection, createUnmappedCrossing, listSides } from '../facts';
 import {
   getSideBearing,
   measureDistanceM,
@@ -21,7 +21,7 @@ import {
   type WalkMove,
 } from './moves';
 import { getEdgeBearingDeg, type EdgePosition } from './projections';
-import type { Snap } from './snaps';
+import { isEntrance, type Snap } from './snaps';
 
 /** Off the mapped ways, each metre counts as this many. */
 const STRAIGHT_LEG_FACTOR = 2;
@@ -44,6 +44,13 @@ export interface Terminals {
   sinks: Terminal[];
   /** The best path that stays within one edge, if the two ends share one. */
   direct: (Path & { costM: number }) | undefined;
+}
+
+function getSnapCostM({ rankM, end }: Snap): number {
+  const isSideEntrance = isEntrance(end) && end.kind !== 'mainEntrance';
+  return (
+    rankM * STRAIGHT_LEG_FACTOR + (isSideEntrance ? SIDE_ENTRANCE_COST_M : 0)
+  );
 }
 
 /** Returns null when the edge cannot be walked that way. `first` precedes `last` in node order. */
@@ -92,7 +99,8 @@ function getBearingAtCorner(
 function createTerminal(
   snap: Snap,
   end: 'starts' | 'ends',
-  side: Side
+  side: Side,
+  surcharges: Surcharges
 ): Terminal | null {
   const { edge } = snap;
   const isSource = snap.end.kind === 'origin';
@@ -115,15 +123,29 @@ function createTerminal(
         );
   if (!walks) return null;
   const crossings = crossAtSnap(snap, side);
+  const moves = isSource ? [...crossings, ...walks] : [...walks, ...crossings];
   const { tileKey, corner } = getEdgeCorner(edge, end, side);
   return {
     tileKey,
     corner,
     snap,
-    moves: isSource ? [...crossings, ...walks] : [...walks, ...crossings],
-    costM: 0,
+    moves,
+    costM: getSnapCostM(snap) + getPartialCostM(moves, surcharges),
     bearingDeg: getBearingAtCorner(walks.at(0), isSource),
   };
+}
+
+function listTerminals(snaps: Snap[], surcharges: Surcharges): Terminal[] {
+  const terminals: (Terminal | null)[] = [];
+  for (const snap of snaps) {
+    for (const side of listSides(snap.edge.way)) {
+      terminals.push(
+        createTerminal(snap, 'starts', side, surcharges),
+        createTerminal(snap, 'ends', side, surcharges)
+      );
+    }
+  }
+  return terminals.filter(terminal => terminal !== null);
 }
 
 function isBefore(first: Snap, second: Snap): boolean {
@@ -137,10 +159,9 @@ function isBefore(first: Snap, second: Snap): boolean {
 }
 
 function listDirectPaths(start: Snap, goal: Snap): Path[] {
-  if (start.edge.id !== goal.edge.id) return [];
   const isReversed = !isBefore(start, goal);
   const [first, last] = isReversed ? [goal, start] : [start, goal];
-  return SIDES.flatMap(side => {
+  return listSides(start.edge.way).flatMap(side => {
     const walks = walkBetween(start.edge, first, last, side, isReversed);
     return walks
       ? {
@@ -161,33 +182,16 @@ export function createTerminals(
   surcharges: Surcharges
 ): Terminals {
   const mainEntrances = goals.filter(({ end }) => end.kind === 'mainEntrance');
-  const sideEntrances =
-    mainEntrances.length > 0
-      ? goals.filter(goal => !mainEntrances.includes(goal))
-      : [];
-  const usableGoals = goals.filter(
-    goal => surcharges.stairsM > 0 || !sideEntrances.includes(goal)
-  );
-
-  function getSnapCostM(snap: Snap): number {
-    return (
-      snap.rankM * STRAIGHT_LEG_FACTOR +
-      (sideEntrances.includes(snap) ? SIDE_ENTRANCE_COST_M : 0)
-    );
-  }
-  function listTerminals(snap: Snap): Terminal[] {
-    const terminals = SIDES.flatMap(side => [
-      createTerminal(snap, 'starts', side),
-      createTerminal(snap, 'ends', side),
-    ]).filter(terminal => terminal !== null);
-    for (const terminal of terminals)
-      terminal.costM =
-        getSnapCostM(snap) + getPartialCostM(terminal.moves, surcharges);
-    return terminals;
-  }
-
+  const usableGoals =
+    mainEntrances.length > 0 && surcharges.stairsM === 0
+      ? mainEntrances
+      : goals;
   const directPaths = starts
-    .flatMap(start => usableGoals.flatMap(goal => listDirectPaths(start, goal)))
+    .flatMap(start =>
+      usableGoals
+        .filter(goal => goal.edge.id === start.edge.id)
+        .flatMap(goal => listDirectPaths(start, goal))
+    )
     .map(path => ({
       ...path,
       costM:
@@ -196,8 +200,8 @@ export function createTerminals(
         getSnapCostM(path.goal),
     }));
   return {
-    sources: starts.flatMap(listTerminals),
-    sinks: usableGoals.flatMap(listTerminals),
+    sources: listTerminals(starts, surcharges),
+    sinks: listTerminals(usableGoals, surcharges),
     direct: directPaths
       .sort((first, second) => first.costM - second.costM)
       .at(0),

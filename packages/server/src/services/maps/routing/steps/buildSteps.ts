@@ -8,11 +8,12 @@ import {
 } from '@noonward/shared';
 import { roundBearing } from '../../geometry';
 import type { Path } from '../search/moves';
+import { roundPoint } from '../tiles/format';
 import { completeDeparture, createArrival } from './ends';
 import { locateNamelessWays } from './landmarks';
 import { listManeuvers, type Maneuver } from './maneuvers';
 import { listSpans } from './outline';
-import { roundPoint, type Trace } from './trace';
+import type { Trace } from './trace';
 
 function createStep(
   trace: Trace,

@@ -1,7 +1,7 @@
 // Finds the kerbs on each side of the point where a route meets a centreline.
 import { isCarriageway, type CrossingFacts } from '../facts';
 import { getAngleBetween } from '../../geometry';
-import type { Interval } from './spans';
+import { findDominant, type Interval } from './spans';
 import {
   measureChordBearingDeg,
   type CrossingPoint,
@@ -30,48 +30,50 @@ interface Kerb {
   bearingDeg: number | null;
 }
 
+/** Without a kerb node, the footway's next node is taken as where it leaves the sidewalk. */
 function findMappedKerbM(
-  trace: Trace,
-  offsetM: number,
+  { line, featuresByVertex }: Trace,
+  centreIndex: number,
   direction: Direction,
   maxM: number
-): number | undefined {
-  function findNearest(offsetsM: number[]): number | undefined {
-    return offsetsM
-      .map(otherM => (otherM - offsetM) * direction)
-      .filter(
-        distanceM => distanceM >= MIN_KERB_DISTANCE_M && distanceM <= maxM
-      )
-      .sort((first, second) => first - second)
-      .at(0);
+): number | null {
+  let nearestM = null;
+  for (
+    let index = centreIndex + direction;
+    index >= 0 && index < line.offsetsM.length;
+    index += direction
+  ) {
+    const distanceM = Math.abs(
+      line.offsetsM[index] - line.offsetsM[centreIndex]
+    );
+    if (distanceM > maxM) break;
+    if (distanceM < MIN_KERB_DISTANCE_M) continue;
+    if (featuresByVertex.get(index) === 'kerb') return distanceM;
+    nearestM ??= distanceM;
   }
-  const kerbNodes = trace.markers.filter(({ feature }) => feature === 'kerb');
-  // Without a kerb node, the footway's next node is where it leaves the sidewalk.
-  return (
-    findNearest(kerbNodes.map(marker => marker.offsetM)) ??
-    findNearest(trace.line.offsetsM)
-  );
+  return nearestM;
 }
 
 function findKerb(
   trace: Trace,
-  { offsetM, move }: CrossingPoint,
+  { offsetM, vertexIndex, move }: CrossingPoint,
   direction: Direction,
   roomM: number
 ): Kerb {
   if (roomM < MIN_KERB_DISTANCE_M) return { distanceM: 0, bearingDeg: null };
   const estimateM = Math.min(move.crossing.lengthM / 2, roomM);
   const besideM = offsetM + direction * MIN_KERB_DISTANCE_M;
-  const stretch = trace.stretches.find(
-    ({ startM, endM }) => startM <= besideM && besideM <= endM
-  );
+  const stretch = findDominant(trace.stretches, {
+    startM: besideM,
+    endM: besideM,
+  });
   const isOnCentreline =
     stretch !== undefined && isCarriageway(stretch.move.way);
   const distanceM = isOnCentreline
     ? estimateM
     : (findMappedKerbM(
         trace,
-        offsetM,
+        vertexIndex,
         direction,
         Math.min(estimateM + KERB_SEARCH_M, roomM)
       ) ?? estimateM);

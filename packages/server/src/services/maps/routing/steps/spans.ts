@@ -38,10 +38,36 @@ export function getLengthM({ startM, endM }: Interval): number {
   return endM - startM;
 }
 
-export function getOverlapM(first: Interval, second: Interval): number {
+function getOverlapM(first: Interval, second: Interval): number {
   return (
     Math.min(first.endM, second.endM) - Math.max(first.startM, second.startM)
   );
+}
+
+/** Returns the item that overlaps `interval` most, or else the nearest. `items` are in order. */
+export function findDominant<Item extends Interval>(
+  items: Item[],
+  interval: Interval
+): Item | undefined {
+  let low = 0;
+  let high = items.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (items[middle].startM <= interval.startM) low = middle;
+    else high = middle - 1;
+  }
+  let best = low;
+  for (
+    let index = low + 1;
+    index < items.length && items[index - 1].endM <= interval.endM;
+    index++
+  ) {
+    if (
+      getOverlapM(items[index], interval) > getOverlapM(items[best], interval)
+    )
+      best = index;
+  }
+  return items.at(best);
 }
 
 export function joinIntervals(intervals: Interval[]): Interval {

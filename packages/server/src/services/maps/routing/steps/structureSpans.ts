@@ -118,7 +118,8 @@ function listGateAndLiftSpans(trace: Trace): Span[] {
   );
   return [
     ...liftWays.map(({ startM }) => createPointSpan(trace, 'lift', startM)),
-    ...trace.markers.flatMap(({ feature, offsetM }) => {
+    ...[...trace.featuresByVertex].flatMap(([vertexIndex, feature]) => {
+      const offsetM = trace.line.offsetsM[vertexIndex];
       const isPassed =
         offsetM > END_MARGIN_M && offsetM < trace.line.lengthM - END_MARGIN_M;
       return feature !== 'kerb' && isPassed

@@ -11,7 +11,7 @@ import type { VertexFeature } from '../facts';
 import { isSamePoint } from '../../geometry';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { isEntrance, ON_WAY_M } from '../search/snaps';
-import { toStoredUnits, UNITS_PER_DEGREE } from '../tiles/format';
+import { roundPoint } from '../tiles/format';
 import type { Interval } from './spans';
 import { listWayRuns, type WayRun } from './ways';
 
@@ -19,14 +19,10 @@ export interface Stretch extends Interval {
   move: WalkMove;
 }
 
-export interface Marker {
-  offsetM: number;
-  feature: NonNullable<VertexFeature>;
-}
-
 export interface CrossingPoint {
   /** Where the route meets the centreline of what it crosses. */
   offsetM: number;
+  vertexIndex: number;
   move: CrossingMove;
 }
 
@@ -35,7 +31,7 @@ export interface Trace extends Interval {
   line: Polyline;
   stretches: Stretch[];
   wayRuns: WayRun[];
-  markers: Marker[];
+  featuresByVertex: Map<number, NonNullable<VertexFeature>>;
   crossingPoints: CrossingPoint[];
 }
 
@@ -50,65 +46,60 @@ export function measureChordBearingDeg(
   );
 }
 
-export function roundPoint([lon, lat]: LonLat): LonLat {
-  return [
-    toStoredUnits(lon) / UNITS_PER_DEGREE,
-    toStoredUnits(lat) / UNITS_PER_DEGREE,
-  ];
+/** A repeated point adds no vertex. Returns the index of the vertex at `point`. */
+function addVertex(vertices: LonLat[], point: LonLat): number {
+  const isRepeated =
+    vertices.length > 0 && isSamePoint(vertices[vertices.length - 1], point);
+  return isRepeated ? vertices.length - 1 : vertices.push(point) - 1;
 }
 
 export function createTrace({ start, moves, goal }: Path): Trace {
   const vertices: LonLat[] = [];
-  /** Returns the vertex's index. A repeated point adds no vertex. */
-  function addVertex(point: LonLat): number {
-    const rounded = roundPoint(point);
-    const last = vertices.at(-1);
-    if (!last || !isSamePoint(last, rounded)) vertices.push(rounded);
-    return vertices.length - 1;
+  const featuresByVertex: Trace['featuresByVertex'] = new Map();
+  if (start.isClear && start.distanceM >= ON_WAY_M)
+    addVertex(vertices, start.end.point);
+  /** The vertex at which each move starts, then the one at which the last ends. */
+  const moveVertices = [addVertex(vertices, start.point)];
+  for (const move of moves) {
+    for (
+      let index = 0;
+      move.type === 'walk' && index < move.points.length;
+      index++
+    ) {
+      const vertexIndex = addVertex(vertices, move.points[index]);
+      const feature = move.features[index];
+      if (feature) featuresByVertex.set(vertexIndex, feature);
+    }
+    moveVertices.push(vertices.length - 1);
   }
-
-  if (start.isClear && start.distanceM >= ON_WAY_M) addVertex(start.end.point);
-  const startIndex = addVertex(start.point);
-  const indexesByMove = moves.map(move =>
-    move.type === 'walk' ? move.points.map(addVertex) : [vertices.length - 1]
-  );
-  const endIndex = vertices.length - 1;
-  if (isEntrance(goal.end)) addVertex(goal.end.point);
+  if (isEntrance(goal.end)) addVertex(vertices, roundPoint(goal.end.point));
   if (vertices.length === 1) vertices.push(vertices[0]);
 
   const line = createPolyline(vertices);
-  const trace: Trace = {
-    line,
-    startM: line.offsetsM[startIndex],
-    endM: line.offsetsM[endIndex],
-    stretches: [],
-    wayRuns: [],
-    markers: [],
-    crossingPoints: [],
-  };
-  moves.forEach((move, moveIndex) => {
-    const offsetsM = indexesByMove[moveIndex].map(
-      index => line.offsetsM[index]
-    );
+  const offsetsM = moveVertices.map(index => line.offsetsM[index]);
+  const stretches: Stretch[] = [];
+  const crossingPoints: CrossingPoint[] = [];
+  moves.forEach((move, index) => {
     if (move.type === 'cross')
-      trace.crossingPoints.push({ offsetM: offsetsM[0], move });
-    else addStretch(trace, move, offsetsM);
+      crossingPoints.push({
+        offsetM: offsetsM[index],
+        vertexIndex: moveVertices[index],
+        move,
+      });
+    else
+      stretches.push({
+        startM: offsetsM[index],
+        endM: offsetsM[index + 1],
+        move,
+      });
   });
-  trace.wayRuns = listWayRuns(trace.stretches);
-  return trace;
-}
-
-function addStretch(
-  { stretches, markers }: Trace,
-  move: WalkMove,
-  offsetsM: number[]
-): void {
-  stretches.push({
+  return {
     startM: offsetsM[0],
-    endM: offsetsM[offsetsM.length - 1],
-    move,
-  });
-  move.features.forEach((feature, index) => {
-    if (feature) markers.push({ offsetM: offsetsM[index], feature });
-  });
+    endM: offsetsM[moves.length],
+    line,
+    stretches,
+    wayRuns: listWayRuns(stretches),
+    featuresByVertex,
+    crossingPoints,
+  };
 }

@@ -6,15 +6,14 @@ import {
   type Side,
   type WayKind,
 } from '@noonward/shared';
-import { getOppositeSide, isCarriageway, type Sidewalk } from '../facts';
-import type { WalkMove } from '../search/moves';
 import {
-  getLengthM,
-  getOverlapM,
-  groupConsecutive,
-  joinIntervals,
-  type Interval,
-} from './spans';
+  getOppositeSide,
+  isCarriageway,
+  orientSide,
+  type Sidewalk,
+} from '../facts';
+import type { WalkMove } from '../search/moves';
+import { findDominant, getLengthM, type Interval } from './spans';
 import type { Stretch, Trace } from './trace';
 
 /** A shorter way is a connector, not worth a step of its own. */
@@ -41,8 +40,7 @@ export interface WayRun extends Interval {
 
 function getRoadSide({ way, side, isReversed }: WalkMove): Side | null {
   const roadSide = isCarriageway(way) ? getOppositeSide(side) : way.roadSide;
-  if (!roadSide) return null;
-  return isReversed ? getOppositeSide(roadSide) : roadSide;
+  return roadSide ? orientSide(roadSide, isReversed) : null;
 }
 
 function getWayKind({ way }: WalkMove): WayKind {
@@ -80,21 +78,19 @@ export function isSameWay(
 
 /** A crossing's own footway is left out, so that the street on both sides of it is one run. */
 export function listWayRuns(stretches: Stretch[]): WayRun[] {
-  const parts = stretches
-    .filter(({ move }) => move.way.kind !== 'crossing')
-    .map(({ startM, endM, move }) => ({
-      startM,
-      endM,
-      description: describeMove(move),
-    }));
-  return groupConsecutive(parts, (previous, next) =>
-    isSameWay(previous.description, next.description)
-  ).map(group => {
-    const longest = group.reduce((best, part) =>
-      getLengthM(part) > getLengthM(best) ? part : best
-    );
-    return { ...joinIntervals(group), description: longest.description };
-  });
+  const runs: WayRun[] = [];
+  for (const { startM, endM, move } of stretches) {
+    if (move.way.kind === 'crossing') continue;
+    const description = describeMove(move);
+    const run = runs.at(-1);
+    if (!run || !isSameWay(run.description, description))
+      runs.push({ startM, endM, description });
+    else {
+      if (endM - startM > getLengthM(run)) run.description = description;
+      run.endM = endM;
+    }
+  }
+  return runs;
 }
 
 /** Returns the offsets inside `interval` at which a way of some length begins. */
@@ -110,19 +106,6 @@ export function listWayChanges(
         getLengthM(run) >= MIN_WAY_M
     )
     .map(run => run.startM);
-}
-
-/** Returns the item that overlaps `interval` most, or else the nearest. */
-function findDominant<Item extends Interval>(
-  items: Item[],
-  interval: Interval
-): Item | undefined {
-  let best: Item | undefined;
-  for (const item of items) {
-    if (!best || getOverlapM(item, interval) > getOverlapM(best, interval))
-      best = item;
-  }
-  return best;
 }
 
 /** Returns the run that most of `interval` follows, with the landmark of that very part. */

@@ -1,6 +1,7 @@
 // The stored form of a tile. Its tables are columns of typed arrays, so that
 // loading a tile creates no object for each link or vertex.
 import { deserialize, serialize } from 'node:v8';
+import type { LonLat } from '@noonward/shared';
 import Flatbush from 'flatbush';
 import { HttpError } from '../../../httpError';
 import type { CrossingFacts, WayFacts } from '../facts';
@@ -13,7 +14,8 @@ export const UNITS_PER_DEGREE = 1e7;
 export const LINK_FLAGS = {
   crossing: 1,
   reversed: 2,
-  rightSide: 4,
+  /** The walker is on the right of the way, looking the way they go. */
+  keepsRight: 4,
   stairs: 8,
   unsignalledMainRoad: 16,
   /** Against a one-way escalator or path. Stored so that link costs are symmetric. */
@@ -83,6 +85,13 @@ export interface Tile extends TileData {
 
 export function toStoredUnits(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+export function roundPoint([lon, lat]: LonLat): LonLat {
+  return [
+    toStoredUnits(lon) / UNITS_PER_DEGREE,
+    toStoredUnits(lat) / UNITS_PER_DEGREE,
+  ];
 }
 
 export function encodeTile(data: TileData): Buffer {
