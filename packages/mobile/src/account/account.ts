@@ -9,6 +9,7 @@ import type { SpeechQueue } from '../speech/types';
 import { deriveAccountView } from './accountView';
 import { createAccountAnnouncer } from './announcer';
 import { createAuthActions, type AccountCallbacks } from './authActions';
+import { addRetryRecovery } from './authRetries';
 import {
   captureCurrentPlace,
   type CurrentPlaceDependencies,
@@ -77,7 +78,7 @@ export function createAccount(dependencies: AccountDependencies): {
     account: {
       ...createAuthActions({
         ...dependencies,
-        auth: createAuthService(api),
+        auth: addRetryRecovery(createAuthService(api)),
         local,
         announcer,
       }),

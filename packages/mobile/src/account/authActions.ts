@@ -1,5 +1,5 @@
 // Sign up, sign in, reset, sign out and delete.
-import type { Credentials, Session, Settings } from '@noonward/shared';
+import type { Session, Settings } from '@noonward/shared';
 import { ApiError } from '../services/apiError';
 import type { AuthService } from '../services/auth';
 import type { Stores } from '../stores';
@@ -37,9 +37,6 @@ export function createAuthActions({
   // Incremented by each sign-in and sign-out, so that a late response can tell it is stale.
   let sessionVersion = 0;
   let isDeleting = false;
-  // Requests that got no answer, and so may have succeeded.
-  let unconfirmedSignUpEmail: string | null = null;
-  let unconfirmedDeletionToken: string | null = null;
 
   function revokeToken(token: string): void {
     // On failure the token expires unused: the phone no longer has it.
@@ -81,41 +78,9 @@ export function createAuthActions({
     );
   }
 
-  async function requestSignUp(credentials: Credentials): Promise<Session> {
-    try {
-      return await auth.signUp(credentials);
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      if (
-        error.code === 'email_taken' &&
-        credentials.email === unconfirmedSignUpEmail
-      ) {
-        return auth.signIn(credentials).catch(() => Promise.reject(error));
-      }
-      if (error.kind === 'unavailable')
-        unconfirmedSignUpEmail = credentials.email;
-      throw error;
-    }
-  }
-
-  async function requestDeletion(token: string): Promise<void> {
-    isDeleting = true;
-    try {
-      await auth.deleteAccount(token);
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      // On a retry, a 401 means that the attempt whose response was lost succeeded.
-      if (error.status === 401 && token === unconfirmedDeletionToken) return;
-      if (error.kind === 'unavailable') unconfirmedDeletionToken = token;
-      throw error;
-    } finally {
-      isDeleting = false;
-    }
-  }
-
   return {
     signUp: async credentials => {
-      await startSession(() => requestSignUp(credentials), applySignUp);
+      await startSession(() => auth.signUp(credentials), applySignUp);
       announceResult('Account created.');
     },
     signIn: async credentials => {
@@ -140,7 +105,10 @@ export function createAuthActions({
       if (!cache || !token)
         throw new ApiError('refused', 'Sign in again to delete your account.');
       const version = sessionVersion;
-      await requestDeletion(token);
+      isDeleting = true;
+      await auth.deleteAccount(token).finally(() => {
+        isDeleting = false;
+      });
       onAccountDeleted(cache.snapshot.profile.uid);
       if (version === sessionVersion)
         await removeAccount('Your account was deleted.');

@@ -22,7 +22,7 @@ interface SpokenFormOptions<Values extends FieldValues> {
   onSubmit: (values: Values) => Promise<void> | void;
 }
 
-type SpokenForm<Values extends FieldValues> = UseFormReturn<Values> & {
+export type SpokenForm<Values extends FieldValues> = UseFormReturn<Values> & {
   submitForm: () => void;
 };
 

@@ -3,12 +3,12 @@ import { credentialsSchema } from '@noonward/shared';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
 import type { ScreenProps } from '../../navigation/types';
-import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credentialFields';
+import { NEW_PASSWORD_FIELD } from './credentialFields';
+import { LoginFields } from './LoginFields';
 import { SubmitButton } from './SubmitButton';
 import { useFinishSignIn } from './useFinishSignIn';
 
@@ -19,14 +19,12 @@ export function CreateAccountScreen({
   const { email = '', placeToSave } = route.params ?? {};
   const { account } = useRuntime();
   const finishSignIn = useFinishSignIn(placeToSave);
-  const { control, formState, getValues, setFocus, submitForm } = useSpokenForm(
-    {
-      schema: credentialsSchema,
-      defaultValues: { email, password: '' },
-      fieldsByErrorCode: { email_taken: 'email' },
-      onSubmit: credentials => account.signUp(credentials).then(finishSignIn),
-    }
-  );
+  const form = useSpokenForm({
+    schema: credentialsSchema,
+    defaultValues: { email, password: '' },
+    fieldsByErrorCode: { email_taken: 'email' },
+    onSubmit: credentials => account.signUp(credentials).then(finishSignIn),
+  });
 
   return (
     <ScreenFrame title="Create Account" hasBack>
@@ -34,23 +32,12 @@ export function CreateAccountScreen({
         A free account keeps your places and history, and includes three months
         of Explore.
       </AppText>
-      <FormField
-        {...EMAIL_FIELD}
-        control={control}
-        name="email"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        {...NEW_PASSWORD_FIELD}
-        control={control}
-        name="password"
-        onSubmitEditing={submitForm}
-      />
+      <LoginFields form={form} passwordField={NEW_PASSWORD_FIELD} />
       <SubmitButton
         label="Create Account"
         hint="Creates the account and signs you in"
-        formState={formState}
-        onPress={submitForm}
+        formState={form.formState}
+        onPress={form.submitForm}
       />
       <Button
         label="Sign In"
@@ -58,7 +45,7 @@ export function CreateAccountScreen({
         variant="secondary"
         onPress={() =>
           navigation.replace('SignIn', {
-            email: getValues('email'),
+            email: form.getValues('email'),
             placeToSave,
           })
         }

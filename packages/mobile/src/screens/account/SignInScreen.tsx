@@ -3,13 +3,13 @@ import { signInSchema } from '@noonward/shared';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
 import type { AccountFormParams, ScreenProps } from '../../navigation/types';
-import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD } from './credentialFields';
+import { CURRENT_PASSWORD_FIELD } from './credentialFields';
+import { LoginFields } from './LoginFields';
 import { SubmitButton } from './SubmitButton';
 import { useFinishSignIn } from './useFinishSignIn';
 
@@ -21,17 +21,15 @@ export function SignInScreen({
   const { account } = useRuntime();
   const previousEmail = useAppStore('account', ({ profile }) => profile?.email);
   const finishSignIn = useFinishSignIn(placeToSave);
-  const { control, formState, getValues, setFocus, submitForm } = useSpokenForm(
-    {
-      schema: signInSchema,
-      defaultValues: { email: email ?? previousEmail ?? '', password: '' },
-      fieldsByErrorCode: { invalid_credentials: 'password' },
-      onSubmit: credentials => account.signIn(credentials).then(finishSignIn),
-    }
-  );
+  const form = useSpokenForm({
+    schema: signInSchema,
+    defaultValues: { email: email ?? previousEmail ?? '', password: '' },
+    fieldsByErrorCode: { invalid_credentials: 'password' },
+    onSubmit: credentials => account.signIn(credentials).then(finishSignIn),
+  });
 
   function getFormParams(): AccountFormParams {
-    return { email: getValues('email'), placeToSave };
+    return { email: form.getValues('email'), placeToSave };
   }
 
   return (
@@ -41,23 +39,12 @@ export function SignInScreen({
           ? `Sign in to save ${placeToSave.name} in My Places.`
           : 'Use your places and settings on any phone.'}
       </AppText>
-      <FormField
-        {...EMAIL_FIELD}
-        control={control}
-        name="email"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        {...CURRENT_PASSWORD_FIELD}
-        control={control}
-        name="password"
-        onSubmitEditing={submitForm}
-      />
+      <LoginFields form={form} passwordField={CURRENT_PASSWORD_FIELD} />
       <SubmitButton
         label="Sign In"
         hint="Signs in with this email and password"
-        formState={formState}
-        onPress={submitForm}
+        formState={form.formState}
+        onPress={form.submitForm}
       />
       <Button
         label="Create Account"

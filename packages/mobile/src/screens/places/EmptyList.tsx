@@ -11,7 +11,7 @@ const EMPTY_STATES = {
   savedPlaces: {
     icon: Star,
     title: 'No saved places yet',
-    message: 'Search for a place and choose Save, or save where you are now.',
+    message: 'Find a destination and choose Save, or save where you are now.',
   },
   history: {
     icon: History,
