@@ -18,6 +18,11 @@ import type { GuidanceDependencies } from './types';
 const SPEECH_KEY = 'guidance';
 const TICK_INTERVAL_MS = 1000;
 
+type ActiveWalkDependencies = Pick<
+  GuidanceDependencies,
+  'devices' | 'maps' | 'onHaptic' | 'position' | 'speech' | 'stores'
+>;
+
 export interface ActiveWalk {
   getWalk: () => Walk;
   dispatchInput: (input: WalkInput) => void;
@@ -26,7 +31,7 @@ export interface ActiveWalk {
 }
 
 export function createActiveWalk(
-  { devices, maps, onHaptic, position, speech, stores }: GuidanceDependencies,
+  { devices, maps, onHaptic, position, speech, stores }: ActiveWalkDependencies,
   plan: WalkPlan,
   onChange: (walk: Walk, previous: Walk) => void
 ): ActiveWalk {
@@ -34,12 +39,14 @@ export function createActiveWalk(
   let isClosed = false;
 
   function getConditions(): Conditions {
+    const { settings } = stores.settings.getState();
     return {
       timeMs: devices.clock.getTimeMs(),
       heading: position.getHeading(),
       isOnline: stores.system.getState().isOnline,
       silenceMs: speech.getSilenceDurationMs(),
-      wording: stores.settings.getState().settings,
+      speechRate: settings.speechRate,
+      wording: settings,
     };
   }
 

@@ -64,13 +64,8 @@ export function createGuidanceRunner(
   }
 
   function handleProgress(walk: Walk, previous: Walk): void {
-    const { deviation, signal, track } = walk;
-    if (
-      track.route !== previous.track.route ||
-      track.reachedStepIndex !== previous.track.reachedStepIndex
-    ) {
-      storedWalk.saveWalk(walk);
-    }
+    const { deviation, signal } = walk;
+    storedWalk.saveWalk(walk);
     if (deviation.isOffRoute && !previous.deviation.isOffRoute)
       recordEvent('off_route');
     if (signal.warnedAtMs !== previous.signal.warnedAtMs)
@@ -103,7 +98,6 @@ export function createGuidanceRunner(
     ];
     releasePreviousLeases();
     run = { ...createActiveWalk(dependencies, plan, handleChange), cleanups };
-    storedWalk.saveWalk(run.getWalk());
     recordEvent('guidance_started');
     const { fix } = stores.position.getState();
     run.dispatchInput(fix ? { type: 'fix', fix } : { type: 'tick' });

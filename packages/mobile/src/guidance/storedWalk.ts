@@ -5,6 +5,8 @@ import type { KeyValueStorage } from '../devices/storage';
 import { createStoredValue } from '../services/storedValue';
 import type { Walk, WalkPlan } from './engine/walk';
 
+const SAVE_INTERVAL_M = 25;
+
 const storedWalkSchema = z.object({
   place: placeSchema,
   route: routeSchema,
@@ -13,6 +15,7 @@ const storedWalkSchema = z.object({
 
 export interface StoredWalk {
   readWalk: () => Promise<WalkPlan | null>;
+  /** Writes only when the route has changed or the walker has moved on. */
   saveWalk: (walk: Walk) => void;
   deleteWalk: () => void;
 }
@@ -20,12 +23,20 @@ export interface StoredWalk {
 /** A failed write is only logged: guidance goes on without it. */
 export function createStoredWalk(storage: KeyValueStorage): StoredWalk {
   const stored = createStoredValue(storage, 'walk', storedWalkSchema);
+  let saved: Required<WalkPlan> | null = null;
   return {
     readWalk: stored.readValue,
     saveWalk: ({ place, track: { route, offsetM } }) => {
-      stored.writeValue({ place, route, offsetM }).catch(console.warn);
+      if (
+        saved?.route === route &&
+        Math.abs(offsetM - saved.offsetM) < SAVE_INTERVAL_M
+      )
+        return;
+      saved = { place, route, offsetM };
+      stored.writeValue(saved).catch(console.warn);
     },
     deleteWalk: () => {
+      saved = null;
       stored.deleteValue().catch(console.warn);
     },
   };

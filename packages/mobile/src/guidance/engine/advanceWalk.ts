@@ -118,12 +118,6 @@ export function advanceWalk(previous: Walk, event: WalkEvent): WalkUpdate {
   const update = previous.hasArrived
     ? advanceArrival(previous, event)
     : advanceGuidance(previous, event);
-  // During a phone call the speaker refuses at once, so the retry waits for the next event.
-  if (
-    event.type === 'speechEnded' &&
-    ['refused', 'cancelled'].includes(event.outcome)
-  )
-    return update;
   const { walk, cues } = selectSpeechCue(update.walk);
   return { walk, cues: [...update.cues, ...cues] };
 }

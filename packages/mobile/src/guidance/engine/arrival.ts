@@ -11,6 +11,7 @@ export function checkArrival(walk: Walk, fix: Fix): Walk {
   const hasArrived =
     !isPoorFix(fix) &&
     !walk.deviation.isOffRoute &&
+    estimate.outlierDurationS === 0 &&
     getDistanceM(estimate.position, route.destination) <= ARRIVAL_M;
   return hasArrived ? { ...walk, hasArrived, notices: ['arrived'] } : walk;
 }

@@ -11,7 +11,7 @@ import type { Track, Walk } from './walk';
 export const FAR_CUE_M = 52;
 export const NEAR_CUE_M = 17;
 // About two seconds of walking: the time it takes to hear which way to turn.
-export const TURN_LEAD_M = 2.5;
+export const TURN_LEAD_M = 2;
 export const PASSED_M = 3;
 const MAX_UNCERTAINTY_M = 20;
 const LATE_CUE_M = 8;
@@ -29,30 +29,59 @@ export function getStepEndM({ offsetM, crossing }: RouteStep): number {
   return offsetM + (crossing?.lengthM ?? 0);
 }
 
-/** The distance to `step` from the end of the step before it. */
-export function getGapM({ route }: Track, step: RouteStep): number {
-  return step.offsetM - getStepEndM(route.steps[step.index - 1]);
+/** Returns the far kerb of a crossing that directly precedes `step`. */
+function getPreviousKerbM({ route }: Track, step: RouteStep): number {
+  const previous = route.steps
+    .slice(Math.max(0, step.index - 2), step.index)
+    .filter(isManeuver)
+    .at(-1);
+  return previous?.crossing ? getStepEndM(previous) : -Infinity;
+}
+
+/** True until the walker is over the crossing before `step`. */
+export function isStillCrossing(track: Track, step: RouteStep): boolean {
+  return track.offsetM < getPreviousKerbM(track, step) - PASSED_M;
 }
 
 export function isAfterCrossing(track: Track, step: RouteStep): boolean {
   return (
-    track.route.steps[step.index - 1].crossing !== null &&
-    getGapM(track, step) < AFTER_CROSSING_M
+    isStillCrossing(track, step) ||
+    step.offsetM - getPreviousKerbM(track, step) < AFTER_CROSSING_M
   );
 }
 
-/** Returns the step after `step` if it is close enough to be named with it. */
+/** False for a step that only renames the way, which needs no advance warning. */
+export function isManeuver({ maneuverType, road, turn }: RouteStep): boolean {
+  return (
+    maneuverType !== 'continue' || turn !== null || road?.sidewalk === 'no'
+  );
+}
+
+export function findManeuver(
+  { route }: Track,
+  fromIndex: number
+): RouteStep | null {
+  let index = fromIndex;
+  while (index < route.steps.length && !isManeuver(route.steps[index])) index++;
+  return route.steps.at(index) ?? null;
+}
+
+/** Returns the maneuver after `step` if it is close enough to be named with it. */
 export function getChainedStep(
   track: Track,
   step: RouteStep
 ): RouteStep | null {
-  const next = track.route.steps.at(step.index + 1);
-  return next && getGapM(track, next) <= CHAIN_GAP_M ? next : null;
+  const next = isManeuver(step) ? findManeuver(track, step.index + 1) : null;
+  return next && next.offsetM - getStepEndM(step) <= CHAIN_GAP_M ? next : null;
 }
 
-export function getUncertaintyM({ estimate }: Track): number {
-  const accuracyM = estimate.fix?.accuracyM ?? 0;
-  return Math.min(MAX_UNCERTAINTY_M, Math.max(2 * estimate.sigmaM, accuracyM));
+export function getUncertaintyM({
+  estimate: { filter, fix, sigmaM },
+}: Track): number {
+  const accuracyM = fix?.accuracyM ?? 0;
+  // The filter averages many fixes, so it is more accurate than any one of them.
+  const uncertaintyM = filter ? Math.max(2 * sigmaM, accuracyM / 2) : accuracyM;
+  return Math.min(MAX_UNCERTAINTY_M, uncertaintyM);
 }
 
 /** The distance from the last fix to the estimated point on the route. */
@@ -67,12 +96,9 @@ export function getFixDeviationM({ estimate, line }: Track): number {
 /** The offset from which the cue at `step` is due. */
 export function getCuePointM(track: Track, step: RouteStep): number {
   if (step.arrival) return Infinity;
-  if (isHazard(step))
-    return step.offsetM - TURN_LEAD_M - getUncertaintyM(track);
-  // A lead would put this cue in the road.
-  return isAfterCrossing(track, step)
-    ? step.offsetM
-    : step.offsetM - TURN_LEAD_M;
+  return (
+    step.offsetM - TURN_LEAD_M - (isHazard(step) ? getUncertaintyM(track) : 0)
+  );
 }
 
 export function hasCueExpired(track: Track, step: RouteStep): boolean {
@@ -109,7 +135,7 @@ export function getRouteBearingDeg(track: Track): number {
 }
 
 /** True at either kerb and in the road, allowing for the position's uncertainty. */
-export function isAtCrossing(track: Track): boolean {
+export function isAtCrossing(track: Track, extraLeadM: number = 0): boolean {
   const marginM = TURN_LEAD_M + getUncertaintyM(track);
   const { index } = getUpcomingStep(track);
   return track.route.steps
@@ -117,7 +143,7 @@ export function isAtCrossing(track: Track): boolean {
     .some(
       step =>
         step.crossing &&
-        track.offsetM >= step.offsetM - marginM &&
+        track.offsetM >= step.offsetM - marginM - extraLeadM &&
         track.offsetM <= getStepEndM(step) + marginM
     );
 }

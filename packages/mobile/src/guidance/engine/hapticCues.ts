@@ -3,33 +3,39 @@ import { getTurnAngle, type RouteStep } from '@noonward/shared';
 import type { HapticPattern } from '../../devices/haptics';
 import {
   areCuesHeld,
-  getGapM,
   hasCueExpired,
   isAtCrossing,
   isHazard,
-  TURN_LEAD_M,
+  isStillCrossing,
 } from './cuePoints';
-import { patchTrack, type Track, type Walk, type WalkUpdate } from './walk';
+import { orientStep } from './orientStep';
+import { patchTrack, type Walk, type WalkUpdate } from './walk';
 
 const ALIGNED_ANGLE_DEG = 15;
 const ALIGNMENT_RANGE_M = 15;
+// This near to a kerb, 'ahead' or 'aligned' would feel like a signal to walk.
+const KERB_APPROACH_M = 10;
 
-function getStepPattern(track: Track, step: RouteStep): HapticPattern | null {
+function getStepPattern(walk: Walk, step: RouteStep): HapticPattern | null {
   if (isHazard(step)) return 'crossing';
   // On a centreline, the step after a crossing can share the near kerb's offset.
-  if (getGapM(track, step) < -TURN_LEAD_M) return null;
-  // At a crossing, 'ahead' would feel like a signal to walk.
-  return step.turn ?? (isAtCrossing(track) ? null : 'ahead');
+  if (isStillCrossing(walk.track, step)) return null;
+  return (
+    orientStep(walk, step).turn ??
+    (isAtCrossing(walk.track, KERB_APPROACH_M) ? null : 'ahead')
+  );
 }
 
-function getStatusPattern(previous: Walk, walk: Walk): HapticPattern | null {
-  const added = walk.notices.filter(
-    notice => !previous.notices.includes(notice)
-  );
-  if (added.includes('arrived')) return 'arrival';
-  return added.includes('offRoute') || added.includes('wrongWay')
-    ? 'offRoute'
-    : null;
+function getStatusPattern(
+  previous: Walk,
+  { deviation, hasArrived, track }: Walk
+): HapticPattern | null {
+  if (hasArrived) return 'arrival';
+  const hasLeftRoute = deviation.isOffRoute && !previous.deviation.isOffRoute;
+  const hasWarned =
+    track.wrongWayAtM !== null &&
+    track.wrongWayAtM !== previous.track.wrongWayAtM;
+  return hasLeftRoute || hasWarned ? 'offRoute' : null;
 }
 
 function hasBodyAligned(walk: Walk): boolean {
@@ -45,7 +51,7 @@ function hasBodyAligned(walk: Walk): boolean {
       ALIGNED_ANGLE_DEG &&
     track.offsetM - step.offsetM <= ALIGNMENT_RANGE_M &&
     !areCuesHeld(walk) &&
-    !isAtCrossing(track)
+    !isAtCrossing(track, KERB_APPROACH_M)
   );
 }
 
@@ -71,7 +77,7 @@ export function selectHapticCue(
       lastStep.turn && !isHazard(lastStep) ? lastStep.index : null;
     return createUpdate(
       patchTrack(walk, { unalignedStepIndex }),
-      step ? getStepPattern(walk.track, step) : null
+      step ? getStepPattern(walk, step) : null
     );
   }
   if (!hasBodyAligned(walk)) return createUpdate(walk, null);

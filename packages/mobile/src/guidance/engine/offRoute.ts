@@ -2,7 +2,7 @@
 import type { Route } from '@noonward/shared';
 import type { Fix } from '../../devices/sensors';
 import { isPoorFix } from '../../position/fixQuality';
-import type { Estimate } from '../progress/estimate';
+import { updateEstimate, type Estimate } from '../progress/estimate';
 import { OFF_ROUTE_M } from '../progress/matchFix';
 import { addNotice, removeNotices, reverseNotice } from './notices';
 import {
@@ -54,12 +54,7 @@ function clearDeviation(walk: Walk): Walk {
 }
 
 export function rejoinRoute(walk: Walk): Walk {
-  const { offsetM } = walk.track.estimate;
-  const next = patchTrack(clearDeviation(walk), {
-    peakM: offsetM,
-    troughM: offsetM,
-    wrongWayAtM: null,
-  });
+  const next = patchTrack(clearDeviation(walk), { wrongWayAtM: null });
   return reverseNotice(next, 'offRoute', 'rejoined');
 }
 
@@ -103,6 +98,15 @@ function isReplyExpected({ deviation }: Walk, requestedAtMs: number): boolean {
   );
 }
 
+function createReplacementTrack(route: Route, { fix, noise }: Estimate): Track {
+  const track = createTrack(route, 0);
+  const estimate = { ...track.estimate, noise };
+  return {
+    ...track,
+    estimate: fix ? updateEstimate(estimate, track.line, fix) : estimate,
+  };
+}
+
 export function acceptRoute(
   walk: Walk,
   requestedAtMs: number,
@@ -118,7 +122,7 @@ export function acceptRoute(
   };
   const next = switchTrack(
     clearDeviation(walk),
-    createTrack(route, 0, track.estimate.noise)
+    createReplacementTrack(route, track.estimate)
   );
   return addNotice({ ...next, replaced }, 'newRoute');
 }

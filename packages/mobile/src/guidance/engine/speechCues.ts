@@ -6,6 +6,7 @@ import { isHazard } from './cuePoints';
 import {
   ANNOUNCEMENT_PRIORITIES,
   compareAnnouncements,
+  isStillDue,
   listDueAnnouncements,
 } from './dueAnnouncements';
 import { addNotice, removeNotices } from './notices';
@@ -16,12 +17,19 @@ import {
   patchTrack,
   type Announcement,
   type Notice,
+  type Speaking,
   type Walk,
   type WalkUpdate,
 } from './walk';
 
 // Every instruction leads with its action, which takes no longer than this to say.
 const MIN_INSTRUCTION_MS = 3000;
+// A hazard's facts follow its name, and all of them matter.
+const MIN_HAZARD_MS = 7000;
+// One stride, so that the check does not first pass beyond the step.
+const OVERDUE_LEAD_M = 1.5;
+// During a phone call the speaker refuses at once.
+const RETRY_DELAY_MS = 500;
 const INSTRUCTION_KINDS: Announcement['kind'][] = [
   'departure',
   'resumed',
@@ -89,17 +97,26 @@ export function recordSpeechOutcome(
   if (walk.speaking?.announcement !== announcement) return walk;
   const silent = { ...walk, speaking: null };
   // Repeating after a timeout would loop on an engine that never reports back.
-  return outcome === 'spoken' || outcome === 'timeout'
-    ? markSpoken(silent, announcement)
-    : silent;
+  if (outcome === 'spoken' || outcome === 'timeout')
+    return markSpoken(silent, announcement);
+  if (outcome === 'expired' || !isStillDue(silent, announcement)) return silent;
+  return { ...silent, retryAtMs: walk.conditions.timeMs + RETRY_DELAY_MS };
 }
 
 /** True when the walker is moving through the step and has not had its cue. */
-function isOverdue({ track }: Walk, announcement?: Announcement): boolean {
+function isOverdue({ track }: Walk, announcement: Announcement): boolean {
   return (
-    announcement?.kind === 'step' &&
-    track.offsetM >= track.route.steps[announcement.stepIndex].offsetM &&
+    announcement.kind === 'step' &&
+    track.offsetM >=
+      track.route.steps[announcement.stepIndex].offsetM - OVERDUE_LEAD_M &&
     track.estimate.velocityMps >= MIN_MOVING_SPEED_MPS
+  );
+}
+
+function isHazardCue({ track }: Walk, announcement: Announcement): boolean {
+  return (
+    announcement.kind === 'step' &&
+    isHazard(track.route.steps[announcement.stepIndex])
   );
 }
 
@@ -111,8 +128,7 @@ function canPreempt(
   if (current.kind === 'step' || compareAnnouncements(next, current) >= 0)
     return false;
   // A hazard's cue comes early, so there is time to finish the sentence.
-  if (next.kind === 'step' && current.kind === 'approach')
-    return !isHazard(walk.track.route.steps[next.stepIndex]);
+  if (current.kind === 'approach' && isHazardCue(walk, next)) return false;
   return (
     ANNOUNCEMENT_PRIORITIES[next.kind] === 'maneuver' ||
     current.kind === 'reassurance'
@@ -130,20 +146,31 @@ function startAnnouncement(walk: Walk, announcement: Announcement): WalkUpdate {
   };
 }
 
-export function selectSpeechCue(walk: Walk): WalkUpdate {
-  const { conditions, speaking } = walk;
-  const next = listDueAnnouncements(walk).at(0);
-  if (next && (!speaking || canPreempt(walk, next, speaking.announcement)))
-    return startAnnouncement(walk, next);
+/** Cuts a sentence short for an overdue step. An instruction that is cut counts as given. */
+function preemptForOverdueStep(
+  walk: Walk,
+  { announcement, sinceMs }: Speaking
+): WalkUpdate {
+  const minDurationMs = isHazardCue(walk, announcement)
+    ? MIN_HAZARD_MS
+    : MIN_INSTRUCTION_MS;
+  const { speechRate, timeMs } = walk.conditions;
+  if (timeMs - sinceMs < minDurationMs / speechRate) return { walk, cues: [] };
+  const cutShort = INSTRUCTION_KINDS.includes(announcement.kind)
+    ? markSpoken(walk, announcement)
+    : walk;
+  const next = listDueAnnouncements(cutShort).at(0);
+  return next && isOverdue(cutShort, next)
+    ? startAnnouncement(cutShort, next)
+    : { walk, cues: [] };
+}
 
-  if (speaking && conditions.timeMs - speaking.sinceMs >= MIN_INSTRUCTION_MS) {
-    const { announcement } = speaking;
-    const cutShort = INSTRUCTION_KINDS.includes(announcement.kind)
-      ? markSpoken(walk, announcement)
-      : walk;
-    const [following] = listDueAnnouncements(cutShort);
-    if (following?.kind === 'step' && isOverdue(cutShort, following))
-      return startAnnouncement(cutShort, following);
-  }
-  return { walk, cues: [] };
+export function selectSpeechCue(walk: Walk): WalkUpdate {
+  const { speaking } = walk;
+  const next = listDueAnnouncements(walk).at(0);
+  if (!next || walk.conditions.timeMs < walk.retryAtMs)
+    return { walk, cues: [] };
+  if (!speaking || canPreempt(walk, next, speaking.announcement))
+    return startAnnouncement(walk, next);
+  return preemptForOverdueStep(walk, speaking);
 }

@@ -5,8 +5,10 @@ import {
   FAR_CUE_M,
   getChainedStep,
   getCuePointM,
-  getGapM,
+  findManeuver,
+  isManeuver,
   getStepEndM,
+  getUncertaintyM,
   hasCueExpired,
   NEAR_CUE_M,
 } from './cuePoints';
@@ -14,14 +16,12 @@ import { patchTrack, type Announcement, type Track, type Walk } from './walk';
 
 // A step that was announced this near to a threshold is not announced again at it.
 const REPEAT_MARGIN_M = 5;
-// Nearer than this, the first approach cue would run into the second.
-const MIN_FAR_CUE_M = 28;
 // An approach cue needs this much walking before the cue at the step.
-const MIN_APPROACH_M = 3;
+const MIN_APPROACH_M = 2;
 const REWIND_M = 25;
 
 /** Makes the cues of the steps beyond `offsetM` due again. */
-export function rewindSteps(walk: Walk, offsetM: number): Walk {
+function rewindSteps(walk: Walk, offsetM: number): Walk {
   const { route, reachedStepIndex, cuedStepIndex, passedStepIndices } =
     walk.track;
   let index = reachedStepIndex;
@@ -31,25 +31,33 @@ export function rewindSteps(walk: Walk, offsetM: number): Walk {
     reachedStepIndex: index,
     cuedStepIndex: Math.min(cuedStepIndex, index),
     passedStepIndices: passedStepIndices.filter(passed => passed <= index),
-    announcedDistanceM: Infinity,
+    announced: null,
     unalignedStepIndex: null,
   });
 }
 
+/** After walking back to `offsetM`, every threshold that is ahead again gives its cue. */
+export function restartSchedule(walk: Walk, offsetM: number): Walk {
+  const rewound = rewindSteps(walk, offsetM);
+  const { announced, route } = rewound.track;
+  if (!announced) return rewound;
+  const distanceM = route.steps[announced.stepIndex].offsetM - offsetM;
+  return patchTrack(rewound, { announced: { ...announced, distanceM } });
+}
+
 function expireCues(walk: Walk): Walk {
   const { track } = walk;
-  const index = track.cuedStepIndex + 1;
+  const step = track.route.steps[track.cuedStepIndex + 1];
   if (
-    index > track.reachedStepIndex ||
-    !hasCueExpired(track, track.route.steps[index])
+    track.cuedStepIndex === track.reachedStepIndex ||
+    !hasCueExpired(track, step)
   )
     return walk;
+  const passedStepIndices = isManeuver(step)
+    ? [...track.passedStepIndices, step.index]
+    : track.passedStepIndices;
   return expireCues(
-    patchTrack(walk, {
-      cuedStepIndex: index,
-      passedStepIndices: [...track.passedStepIndices, index],
-      announcedDistanceM: Infinity,
-    })
+    patchTrack(walk, { cuedStepIndex: step.index, passedStepIndices })
   );
 }
 
@@ -57,7 +65,7 @@ export function updateSteps(walk: Walk): Walk {
   if (areCuesHeld(walk)) return walk;
   const rewound = rewindSteps(
     walk,
-    walk.track.offsetM + REWIND_M + 2 * walk.track.estimate.sigmaM
+    walk.track.offsetM + REWIND_M + 2 * getUncertaintyM(walk.track)
   );
   const { track } = rewound;
   const isReached = (step?: RouteStep): boolean =>
@@ -69,36 +77,36 @@ export function updateSteps(walk: Walk): Walk {
 }
 
 function isApproachDue(track: Track, step: RouteStep): boolean {
-  const { announcedDistanceM, isPreviewDue, offsetM, route } = track;
-  if (isPreviewDue) return true;
-  const isPastPreviousStep =
-    offsetM >= getStepEndM(route.steps[step.index - 1]);
+  const { announced, cuedStepIndex, isPreviewDue, offsetM, route } = track;
+  const distanceM = step.offsetM - offsetM;
+  const announcedDistanceM =
+    announced?.stepIndex === step.index ? announced.distanceM : Infinity;
+  const hasCrossed = (thresholdM: number): boolean =>
+    distanceM <= thresholdM &&
+    announcedDistanceM > thresholdM + REPEAT_MARGIN_M;
+  if (isPreviewDue && (distanceM > FAR_CUE_M || hasCrossed(FAR_CUE_M)))
+    return true;
+
+  const isPastPreviousStep = offsetM >= getStepEndM(route.steps[cuedStepIndex]);
   if (
     !isPastPreviousStep ||
     getCuePointM(track, step) - offsetM < MIN_APPROACH_M
   )
     return false;
-
-  const distanceM = step.offsetM - offsetM;
-  const hasCrossed = (thresholdM: number): boolean =>
-    distanceM <= thresholdM &&
-    announcedDistanceM > thresholdM + REPEAT_MARGIN_M;
+  if (distanceM > NEAR_CUE_M + REPEAT_MARGIN_M) return hasCrossed(FAR_CUE_M);
   // Arrival takes the place of the last step's near cue.
-  return (
-    (hasCrossed(FAR_CUE_M) && distanceM >= MIN_FAR_CUE_M) ||
-    (hasCrossed(NEAR_CUE_M) && !step.arrival)
-  );
+  return hasCrossed(NEAR_CUE_M) && !step.arrival;
 }
 
 /** Only the latest cue that applies is due, so a jump skips the earlier ones. */
 export function getDueStepCue(track: Track): Announcement | null {
   const stepIndex = track.cuedStepIndex + 1;
   if (stepIndex <= track.reachedStepIndex) return { kind: 'step', stepIndex };
-  const step = track.route.steps.at(stepIndex);
+  const step = findManeuver(track, stepIndex);
   if (!step || !isApproachDue(track, step)) return null;
   return {
     kind: 'approach',
-    stepIndex,
+    stepIndex: step.index,
     distanceM: step.offsetM - track.offsetM,
   };
 }
@@ -108,26 +116,33 @@ export function markApproachSpoken(
   stepIndex: number,
   distanceM: number
 ): Walk {
-  if (stepIndex !== walk.track.cuedStepIndex + 1) return walk;
   return patchTrack(walk, {
-    announcedDistanceM: distanceM,
+    announced: { stepIndex, distanceM },
     isPreviewDue: false,
   });
 }
 
 export function markStepSpoken(walk: Walk, stepIndex: number): Walk {
   const { track } = walk;
-  const passedStepIndices = track.passedStepIndices.filter(
-    index => index > stepIndex
+  // The schedule can have moved on or rewound while the cue was being spoken.
+  const cuedStepIndex = Math.min(
+    track.reachedStepIndex,
+    Math.max(track.cuedStepIndex, stepIndex)
   );
-  if (stepIndex < track.cuedStepIndex || stepIndex > track.reachedStepIndex) {
-    return patchTrack(walk, { passedStepIndices });
-  }
-  const chainedStep = getChainedStep(track, track.route.steps[stepIndex]);
+  const step = track.route.steps[stepIndex];
+  if (!isManeuver(step)) return patchTrack(walk, { cuedStepIndex });
+
+  const chained = getChainedStep(track, step);
   return patchTrack(walk, {
-    cuedStepIndex: stepIndex,
-    passedStepIndices,
-    announcedDistanceM: chainedStep ? getGapM(track, chainedStep) : Infinity,
+    cuedStepIndex,
+    // Reporting an earlier step after this one would be out of order.
+    passedStepIndices: track.passedStepIndices.filter(
+      index => index > stepIndex
+    ),
+    announced: chained && {
+      stepIndex: chained.index,
+      distanceM: chained.offsetM - getStepEndM(step),
+    },
     isPreviewDue: false,
   });
 }

@@ -5,7 +5,6 @@ import type { Fix } from '../../devices/sensors';
 import type { SpeechOutcome } from '../../speech/types';
 import type { Heading } from '../../stores/position';
 import { createEstimate, type Estimate } from '../progress/estimate';
-import type { NoiseLevel } from '../progress/noiseLevel';
 import { createRouteLine, type RouteLine } from '../progress/routeLine';
 
 /** Something that happened, which stays due until it has been spoken. */
@@ -40,6 +39,7 @@ export interface Conditions {
   heading: Heading;
   isOnline: boolean;
   silenceMs: number;
+  speechRate: number;
   wording: WordingOptions;
 }
 
@@ -67,9 +67,9 @@ export interface Track {
   cuedStepIndex: number;
   /** Steps passed without their cue, until that has been said. */
   passedStepIndices: number[];
-  /** The distance at which the next step was last announced. */
-  announcedDistanceM: number;
-  /** The next step is to be announced whatever its distance. */
+  /** The last step that was announced in advance, and its distance then. */
+  announced: { stepIndex: number; distanceM: number } | null;
+  /** The next maneuver is to be announced without waiting for a threshold. */
   isPreviewDue: boolean;
   /** The step whose direction the body has yet to face. */
   unalignedStepIndex: number | null;
@@ -109,6 +109,11 @@ export interface ReplacedTrack {
   fixCount: number;
 }
 
+export interface Speaking {
+  announcement: Announcement;
+  sinceMs: number;
+}
+
 export interface Walk {
   place: Place;
   conditions: Conditions;
@@ -119,7 +124,9 @@ export interface Walk {
   hasArrived: boolean;
   notices: Notice[];
   /** The one announcement that is in the speech queue. */
-  speaking: { announcement: Announcement; sinceMs: number } | null;
+  speaking: Speaking | null;
+  /** No announcement starts before this time. */
+  retryAtMs: number;
 }
 
 export interface WalkUpdate {
@@ -134,21 +141,17 @@ export interface WalkPlan {
   offsetM?: number;
 }
 
-export function createTrack(
-  route: Route,
-  offsetM: number,
-  noise?: NoiseLevel
-): Track {
+export function createTrack(route: Route, offsetM: number): Track {
   const line = createRouteLine(route.geometry);
   return {
     route,
     line,
-    estimate: createEstimate(line, offsetM, noise),
+    estimate: createEstimate(line, offsetM),
     offsetM,
     reachedStepIndex: 0,
     cuedStepIndex: 0,
     passedStepIndices: [],
-    announcedDistanceM: Infinity,
+    announced: null,
     isPreviewDue: true,
     unalignedStepIndex: 0,
     peakM: offsetM,
@@ -184,6 +187,7 @@ export function createWalk(
     hasArrived: false,
     notices: [offsetM === undefined ? 'departure' : 'resumed'],
     speaking: null,
+    retryAtMs: -Infinity,
   };
 }
 

@@ -7,7 +7,7 @@ import {
   MIN_MOVING_SPEED_MPS,
 } from '../../position/fixQuality';
 import { addNotice, removeNotices, reverseNotice } from './notices';
-import { rewindSteps } from './stepSchedule';
+import { restartSchedule } from './stepSchedule';
 import { patchTrack, type Walk } from './walk';
 
 const LOST_PROGRESS_M = 20;
@@ -23,9 +23,9 @@ function isReversed(
   const directionsDeg = [getMovingCourseDeg(fix), bodyDeg].filter(
     deg => deg !== null
   );
-  // Slow walkers and some receivers give no course, so the track stands in for it.
+  // Slow walkers and some receivers give no course, so a steady track stands in for it.
   if (directionsDeg.length === 0)
-    return estimate.velocityMps < -MIN_MOVING_SPEED_MPS / 2;
+    return !estimate.filter && estimate.velocityMps < -MIN_MOVING_SPEED_MPS / 2;
   const routeDeg = getBearingAtOffset(line.polyline, estimate.offsetM);
   return directionsDeg.some(
     deg => Math.abs(getTurnAngle(routeDeg, deg)) >= REVERSED_ANGLE_DEG
@@ -39,7 +39,7 @@ function resumeProgress(walk: Walk, offsetM: number): Walk {
     wrongWayAtM: null,
   });
   if (walk.track.wrongWayAtM === null) return next;
-  return reverseNotice(rewindSteps(next, offsetM), 'wrongWay', 'rejoined');
+  return reverseNotice(restartSchedule(next, offsetM), 'wrongWay', 'rejoined');
 }
 
 export function checkWrongWay(walk: Walk, fix: Fix): Walk {
@@ -50,13 +50,13 @@ export function checkWrongWay(walk: Walk, fix: Fix): Walk {
     troughM,
     wrongWayAtM,
   } = walk.track;
-  if (offsetM >= Math.min(peakM, troughM + REGAINED_PROGRESS_M))
-    return resumeProgress(walk, offsetM);
+  const isGoingBack = isReversed(walk, fix);
+  const hasRegained = !isGoingBack && offsetM >= troughM + REGAINED_PROGRESS_M;
+  if (hasRegained || offsetM >= peakM) return resumeProgress(walk, offsetM);
 
   const next = patchTrack(walk, { troughM: Math.min(troughM, offsetM) });
   const isWarningDue =
-    (wrongWayAtM ?? peakM) - offsetM >= LOST_PROGRESS_M &&
-    isReversed(walk, fix);
+    (wrongWayAtM ?? peakM) - offsetM >= LOST_PROGRESS_M && isGoingBack;
   if (!isWarningDue) return next;
   return addNotice(
     removeNotices(patchTrack(next, { wrongWayAtM: offsetM }), 'rejoined'),

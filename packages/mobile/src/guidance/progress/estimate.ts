@@ -8,12 +8,18 @@ import {
 } from '@noonward/shared';
 import type { Fix } from '../../devices/sensors';
 import { isPoorFix } from '../../position/fixQuality';
-import { matchFix, OFF_ROUTE_M, type Match } from './matchFix';
+import { matchFix, type Match } from './matchFix';
 import {
   INITIAL_NOISE_LEVEL,
   updateNoiseLevel,
   type NoiseLevel,
 } from './noiseLevel';
+import {
+  isJump,
+  isOutlying,
+  MAX_WALKING_SPEED_MPS,
+  shouldTrustOutliers,
+} from './outliers';
 import {
   createParticleFilter,
   summarizeFilter,
@@ -22,19 +28,19 @@ import {
 } from './particleFilter';
 import {
   findNearestProjection,
+  getDotProduct,
   getSegmentAt,
   projectOntoPlane,
   type RouteLine,
 } from './routeLine';
 
-const STEADY_SIGMA_M = 1;
+// A receiver this quiet has already smoothed its fixes.
+const STEADY_SIGMA_M = 2;
 // The noise is taken to be at least this share of the reported accuracy.
 const MIN_ACCURACY_SHARE = 0.25;
 const MIN_INITIAL_SIGMA_M = 10;
-const OUTLIER_SIGMAS = 3.5;
-// Reflections displace fixes for tens of seconds. After that, the fixes are right.
-const OUTLIER_TIMEOUT_S = 40;
-const MAX_WALKING_SPEED_MPS = 3;
+const MAX_FILTER_GAP_S = 40;
+const MAX_VELOCITY_GAP_S = 3;
 // How far a walker typically is from the mapped line.
 const LATERAL_SIGMA_M = 3;
 
@@ -48,14 +54,13 @@ export interface Estimate extends Match {
   routeDistanceM: number;
   noise: NoiseLevel;
   filter: ParticleFilter | null;
+  /** How long the fixes have been too far from the estimate to be noise. */
   outlierDurationS: number;
+  /** Time since a fix moved further than walking and noise can explain. */
+  sinceJumpS: number;
 }
 
-export function createEstimate(
-  line: RouteLine,
-  offsetM: number,
-  noise: NoiseLevel = INITIAL_NOISE_LEVEL
-): Estimate {
+export function createEstimate(line: RouteLine, offsetM: number): Estimate {
   return {
     position: getPointAtOffset(line.polyline, offsetM),
     offsetM,
@@ -63,9 +68,10 @@ export function createEstimate(
     velocityMps: 0,
     fix: null,
     routeDistanceM: 0,
-    noise,
+    noise: INITIAL_NOISE_LEVEL,
     filter: null,
     outlierDurationS: 0,
+    sinceJumpS: Infinity,
   };
 }
 
@@ -75,26 +81,42 @@ function extendBehindStart(
   { position, offsetM }: Match
 ): number {
   if (offsetM > 0) return offsetM;
-  const { east, north } = projectOntoPlane(line.polyline, position);
-  const { direction } = getSegmentAt(line, 0);
-  return east * direction.east + north * direction.north;
+  return getDotProduct(
+    projectOntoPlane(line.polyline, position),
+    getSegmentAt(line, 0).direction
+  );
 }
 
-function applyMatch(
+/** Keeps the offset, and follows the next fix that can be matched. */
+function holdEstimate(estimate: Estimate): Estimate {
+  return {
+    ...estimate,
+    velocityMps: 0,
+    filter: null,
+    outlierDurationS: Infinity,
+  };
+}
+
+/** Returns null when the fix is poor or away from the route. */
+function followFix(
   estimate: Estimate,
   line: RouteLine,
-  match: Match,
+  fix: Fix,
   elapsedS: number
-): Estimate {
+): Estimate | null {
+  const match = isPoorFix(fix) ? null : matchFix(line, estimate, fix);
+  if (!match) return null;
   const offsetM = extendBehindStart(line, match);
   const velocityMps = (offsetM - estimate.offsetM) / elapsedS;
+  const isWalking =
+    elapsedS <= MAX_VELOCITY_GAP_S &&
+    Math.abs(velocityMps) <= MAX_WALKING_SPEED_MPS;
   return {
     ...estimate,
     position: match.position,
     offsetM,
     sigmaM: estimate.noise.sigmaM,
-    velocityMps:
-      Math.abs(velocityMps) <= MAX_WALKING_SPEED_MPS ? velocityMps : 0,
+    velocityMps: isWalking ? velocityMps : 0,
     filter: null,
     outlierDurationS: 0,
   };
@@ -112,12 +134,15 @@ function filterFix(
     estimate.noise.sigmaM,
     MIN_ACCURACY_SHARE * (fix.accuracyM ?? Infinity)
   );
-  const isOutlier =
-    getDistanceM(estimate.position, fix) >
-    Math.max(OFF_ROUTE_M, OUTLIER_SIGMAS * estimate.noise.sigmaM);
+  const isOutlier = isOutlying(
+    getDistanceM(estimate.position, fix),
+    estimate.routeDistanceM,
+    estimate.noise
+  );
   const filter = updateParticleFilter(
     estimate.filter ??
       createParticleFilter(
+        line,
         estimate.offsetM,
         Math.max(MIN_INITIAL_SIGMA_M, estimate.noise.sigmaM)
       ),
@@ -150,35 +175,27 @@ export function updateEstimate(
   fix: Fix
 ): Estimate {
   const routeDistanceM = findNearestProjection(line, fix).distanceM;
+  const received = { ...previous, fix, routeDistanceM };
   // A first fix, or one after the receiver's clock was set back, has no predecessor.
-  const previousFix =
-    previous.fix && previous.fix.timeMs < fix.timeMs ? previous.fix : null;
-  const elapsedS = previousFix
-    ? (fix.timeMs - previousFix.timeMs) / 1000
-    : Infinity;
-  const noise = previousFix
-    ? updateNoiseLevel(
-        previous.noise,
-        routeDistanceM - previous.routeDistanceM,
-        elapsedS
-      )
-    : previous.noise;
-  const estimate = { ...previous, fix, routeDistanceM, noise };
+  if (!previous.fix || previous.fix.timeMs >= fix.timeMs) {
+    return followFix(received, line, fix, Infinity) ?? holdEstimate(received);
+  }
 
-  const canFilter =
-    previousFix !== null &&
-    noise.sigmaM > STEADY_SIGMA_M &&
-    elapsedS <= OUTLIER_TIMEOUT_S;
-  const shouldMatch =
-    !canFilter || previous.outlierDurationS > OUTLIER_TIMEOUT_S;
-  const match =
-    shouldMatch && !isPoorFix(fix) ? matchFix(line, previous, fix) : null;
-  if (match) return applyMatch(estimate, line, match, elapsedS);
-  if (canFilter) return filterFix(estimate, line, previousFix, fix, elapsedS);
-  return {
-    ...estimate,
-    velocityMps: 0,
-    filter: null,
-    outlierDurationS: Infinity,
-  };
+  const elapsedS = (fix.timeMs - previous.fix.timeMs) / 1000;
+  const noise = updateNoiseLevel(
+    previous.noise,
+    routeDistanceM - previous.routeDistanceM,
+    elapsedS
+  );
+  const sinceJumpS = isJump(previous.fix, fix, noise, elapsedS)
+    ? 0
+    : previous.sinceJumpS + elapsedS;
+  const estimate = { ...received, noise, sinceJumpS };
+  if (noise.sigmaM <= STEADY_SIGMA_M || elapsedS > MAX_FILTER_GAP_S) {
+    return followFix(estimate, line, fix, elapsedS) ?? holdEstimate(estimate);
+  }
+  const relocated = shouldTrustOutliers(estimate.outlierDurationS, sinceJumpS)
+    ? followFix(estimate, line, fix, elapsedS)
+    : null;
+  return relocated ?? filterFix(estimate, line, previous.fix, fix, elapsedS);
 }

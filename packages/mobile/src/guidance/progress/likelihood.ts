@@ -5,17 +5,20 @@ import { getMovingCourseDeg } from '../../position/fixQuality';
 import { getErrorCorrelation } from './noiseLevel';
 import {
   createVector,
-  getSegmentAt,
+  getDotProduct,
   projectOntoPlane,
   type RouteLine,
+  type Segment,
   type Vector,
 } from './routeLine';
 
 // Wider than one reading's error, because consecutive readings share their errors.
-const SPEED_SIGMA_MPS = 0.6;
-const COURSE_SIGMA_RAD = 0.6;
+const SPEED_SIGMA_MPS = 0.45;
+const COURSE_SIGMA_RAD = 0.45;
+// Reflections disturb the velocity too: this much position noise doubles both.
+const DOUBLING_SIGMA_M = 15;
 // Density at the peak, relative to a course that is uniformly random.
-const COURSE_PEAK_DENSITY = 3.5;
+const COURSE_PEAK_DENSITY = 5;
 
 export interface Observation {
   fix: Fix;
@@ -26,11 +29,17 @@ export interface Observation {
   isOutlier: boolean;
 }
 
+/** A point on `segment`, or on its extension beyond either end. */
+export interface Placement {
+  segment: Segment;
+  offsetM: number;
+}
+
 export interface Likelihood {
-  weighMove: (fromM: number, toM: number) => number;
+  weighMove: (from: Placement, to: Placement) => number;
   weighSpeed: (speedMps: number) => number;
   /** `progressSign` is 1 along the route, -1 against it and 0 for any direction. */
-  weighCourse: (offsetM: number, progressSign: number) => number;
+  weighCourse: (segment: Segment, progressSign: number) => number;
 }
 
 /** Student's t kernel: close to exp(-x / 2) for small `squaredError`. */
@@ -40,11 +49,10 @@ function weighSquaredError(squaredError: number): number {
 }
 
 function getResidual(
-  line: RouteLine,
   position: Vector,
-  offsetM: number
+  { segment, offsetM }: Placement
 ): Vector {
-  const { start, direction, startM } = getSegmentAt(line, offsetM);
+  const { start, direction, startM } = segment;
   return {
     east: position.east - start.east - direction.east * (offsetM - startM),
     north: position.north - start.north - direction.north * (offsetM - startM),
@@ -60,14 +68,17 @@ export function createLikelihood(
   const correlation = getErrorCorrelation(elapsedS);
   const retainedShare = isOutlier ? 1 : correlation;
   const innovationVariance = sigmaM ** 2 * (1 - correlation ** 2);
+  const errorScale = 1 + sigmaM / DOUBLING_SIGMA_M;
+  const speedSigmaMps = SPEED_SIGMA_MPS * errorScale;
+  const courseSigmaRad = COURSE_SIGMA_RAD * errorScale;
   const courseDeg = getMovingCourseDeg(fix);
   const course = courseDeg === null ? null : createVector(1, courseDeg);
 
   return {
     // Most of the previous fix's error persists, so only its change is new evidence.
-    weighMove: (fromM, toM) => {
-      const before = getResidual(line, previousPosition, fromM);
-      const after = getResidual(line, position, toM);
+    weighMove: (from, to) => {
+      const before = getResidual(previousPosition, from);
+      const after = getResidual(position, to);
       const east = after.east - retainedShare * before.east;
       const north = after.north - retainedShare * before.north;
       return weighSquaredError(
@@ -76,20 +87,15 @@ export function createLikelihood(
     },
     weighSpeed: speedMps => {
       if (fix.speedMps === null) return 1;
-      const error = (fix.speedMps - speedMps) / SPEED_SIGMA_MPS;
+      const error = (fix.speedMps - speedMps) / speedSigmaMps;
       return weighSquaredError(error * error);
     },
-    weighCourse: (offsetM, progressSign) => {
+    weighCourse: ({ direction }, progressSign) => {
       if (!course || progressSign === 0) return 1;
-      const { direction } = getSegmentAt(line, offsetM);
-      const cosine =
-        progressSign *
-        (course.east * direction.east + course.north * direction.north);
+      const cosine = progressSign * getDotProduct(course, direction);
       return (
-        COURSE_PEAK_DENSITY *
-        weighSquaredError(
-          (2 - 2 * cosine) / (COURSE_SIGMA_RAD * COURSE_SIGMA_RAD)
-        )
+        (COURSE_PEAK_DENSITY / errorScale) *
+        weighSquaredError((2 - 2 * cosine) / (courseSigmaRad * courseSigmaRad))
       );
     },
   };

@@ -1,5 +1,6 @@
 // Measures the receiver's noise from the fixes' movement across the route,
 // because the accuracy that a phone reports says little about it.
+import { getMedian } from './median';
 
 // Position errors persist for about this long, as the satellite geometry does.
 const ERROR_TIME_CONSTANT_S = 30;
@@ -20,17 +21,18 @@ export function getErrorCorrelation(elapsedS: number): number {
   return Math.exp(-elapsedS / ERROR_TIME_CONSTANT_S);
 }
 
+/** The typical change of the error over `elapsedS`, relative to the error itself. */
+export function getErrorChangeRatio(elapsedS: number): number {
+  return Math.sqrt(2 * (1 - getErrorCorrelation(elapsedS)));
+}
+
 /** Uses the median, so a jump or a real sidestep does not count as noise. */
 export function updateNoiseLevel(
   noise: NoiseLevel,
   crossTrackChangeM: number,
   elapsedS: number
 ): NoiseLevel {
-  const sampleM =
-    Math.abs(crossTrackChangeM) /
-    Math.sqrt(2 * (1 - getErrorCorrelation(elapsedS)));
+  const sampleM = Math.abs(crossTrackChangeM) / getErrorChangeRatio(elapsedS);
   const samplesM = [...noise.samplesM, sampleM].slice(-SAMPLE_COUNT);
-  const sortedM = [...samplesM].sort((first, second) => first - second);
-  const medianM = sortedM[Math.floor((sortedM.length - 1) / 2)];
-  return { samplesM, sigmaM: medianM / HALF_NORMAL_MEDIAN };
+  return { samplesM, sigmaM: getMedian(samplesM) / HALF_NORMAL_MEDIAN };
 }

@@ -7,60 +7,37 @@ import {
 } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import { createLikelihood, type Observation } from './likelihood';
+import { getMedian } from './median';
 import {
-  getTransitionProbabilities,
-  MOTIONS,
-  PROGRESS_SIGNS,
-  type Motion,
-} from './motionModel';
+  drawParticle,
+  getProgressM,
+  predictSuccessors,
+  type Particle,
+} from './particle';
 import type { RouteLine } from './routeLine';
 
-const PARTICLE_COUNT = 300;
+const PARTICLE_COUNT = 250;
 const SEED = 0x2545f491;
-const TYPICAL_PACE_MPS = 1.2;
-const INITIAL_PACE_SIGMA_MPS = 0.4;
-const MIN_PACE_MPS = 0.3;
-// Random walks, for each square root of a second.
-const PACE_DRIFT_MPS = 0.02;
-const OFFSET_DRIFT_M = 0.35;
-// A uniform variable with unit variance spans this range.
-const UNIT_VARIANCE_RANGE = Math.sqrt(12);
-
-interface Particle {
-  offsetM: number;
-  paceMps: number;
-  motion: Motion;
-  weight: number;
-}
 
 export interface ParticleFilter {
   particles: Particle[];
   generatorState: readonly number[];
 }
 
-export interface FilterSummary {
+interface FilterSummary {
   offsetM: number;
   sigmaM: number;
   velocityMps: number;
 }
 
-function drawNoise(generator: RandomGenerator, sigma: number): number {
-  return (uniformFloat32(generator) - 0.5) * UNIT_VARIANCE_RANGE * sigma;
-}
-
 export function createParticleFilter(
+  line: RouteLine,
   offsetM: number,
   sigmaM: number
 ): ParticleFilter {
   const generator = xoroshiro128plus(SEED);
-  const particles = Array.from(
-    { length: PARTICLE_COUNT },
-    (_, index): Particle => ({
-      offsetM: offsetM + drawNoise(generator, sigmaM),
-      paceMps: TYPICAL_PACE_MPS + drawNoise(generator, INITIAL_PACE_SIGMA_MPS),
-      motion: index % 2 === 0 ? 'forward' : 'standing',
-      weight: 1,
-    })
+  const particles = Array.from({ length: PARTICLE_COUNT }, () =>
+    drawParticle(line, offsetM, sigmaM, generator)
   );
   return { particles, generatorState: generator.getState() };
 }
@@ -82,41 +59,23 @@ function resampleParticles(
   return particles;
 }
 
-/** Tries every motion for every particle, so a stop or a reversal is never missed by chance. */
 export function updateParticleFilter(
   filter: ParticleFilter,
   line: RouteLine,
   observation: Observation
 ): ParticleFilter {
-  const { elapsedS } = observation;
   const generator = xoroshiro128plusFromState(filter.generatorState);
-  const transitions = getTransitionProbabilities(elapsedS);
-  const { weighMove, weighSpeed, weighCourse } = createLikelihood(
+  const context = {
     line,
-    observation
-  );
-  const driftScale = Math.sqrt(elapsedS);
-  const candidates: Particle[] = [];
-
-  for (const particle of filter.particles) {
-    const paceMps = Math.max(
-      MIN_PACE_MPS,
-      particle.paceMps + drawNoise(generator, PACE_DRIFT_MPS * driftScale)
-    );
-    const driftM = drawNoise(generator, OFFSET_DRIFT_M * driftScale);
-    for (const motion of MOTIONS) {
-      const sign = PROGRESS_SIGNS[motion];
-      const offsetM = particle.offsetM + sign * (paceMps * elapsedS + driftM);
-      const weight =
-        transitions[particle.motion][motion] *
-        weighMove(particle.offsetM, offsetM) *
-        weighSpeed(motion === 'standing' ? 0 : paceMps) *
-        weighCourse(offsetM, sign);
-      candidates.push({ offsetM, paceMps, motion, weight });
-    }
-  }
+    generator,
+    elapsedS: observation.elapsedS,
+    likelihood: createLikelihood(line, observation),
+  };
+  const successors: Particle[] = [];
+  for (const particle of filter.particles)
+    predictSuccessors(particle, context, successors);
   return {
-    particles: resampleParticles(candidates, generator),
+    particles: resampleParticles(successors, generator),
     generatorState: generator.getState(),
   };
 }
@@ -125,12 +84,14 @@ export function summarizeFilter({ particles }: ParticleFilter): FilterSummary {
   const getMean = (getValue: (particle: Particle) => number): number =>
     particles.reduce((sum, particle) => sum + getValue(particle), 0) /
     particles.length;
-  const meanM = getMean(({ offsetM }) => offsetM);
+  const offsetM = getMedian(particles.map(getProgressM));
   return {
-    offsetM: meanM,
-    sigmaM: Math.sqrt(getMean(({ offsetM }) => (offsetM - meanM) ** 2)),
+    offsetM,
+    sigmaM: Math.sqrt(
+      getMean(particle => (getProgressM(particle) - offsetM) ** 2)
+    ),
     velocityMps: getMean(
-      ({ paceMps, motion }) => paceMps * PROGRESS_SIGNS[motion]
+      ({ paceMps, motion }) => paceMps * motion.progressSign
     ),
   };
 }

@@ -43,6 +43,10 @@ export function createVector(length: number, bearingDeg: number): Vector {
   };
 }
 
+export function getDotProduct(first: Vector, second: Vector): number {
+  return first.east * second.east + first.north * second.north;
+}
+
 export function projectOntoPlane({ vertices }: Polyline, point: Point): Vector {
   const origin = toPoint(vertices[0]);
   return createVector(

@@ -1,10 +1,15 @@
 // Words an announcement from the state of the walk at the moment it is spoken.
 import { getWayName, joinSentences } from '@noonward/shared';
-import { getCurrentStep, getUpcomingStep } from '../engine/cuePoints';
+import {
+  findManeuver,
+  getCurrentStep,
+  getUpcomingStep,
+} from '../engine/cuePoints';
 import { isReroutingUnavailable } from '../engine/offRoute';
 import type { Announcement, Walk } from '../engine/walk';
 import {
   describeDoor,
+  describeHazardBehind,
   describeHeadingCorrection,
   describePassedSteps,
   describeRouteHeading,
@@ -17,7 +22,7 @@ const NO_CONNECTION = 'no connection';
 const REROUTING_UNAVAILABLE = 'rerouting is unavailable';
 
 function describeSignalFault({ signal }: Walk): string {
-  return `${signal.fault === 'lost' ? 'no' : 'weak'} GPS signal, so cues are paused`;
+  return `${signal.fault === 'lost' ? 'no' : 'weak'} GPS signal. Cues are paused`;
 }
 
 function describeOffRoute(walk: Walk): string {
@@ -38,39 +43,36 @@ function describeRouteDirection(walk: Walk): string {
 function describeWrongWay(walk: Walk): string {
   return joinSentences(
     'wrong way',
+    describeHazardBehind(walk.track),
     `turn around and ${describeRouteHeading(walk)}`
   );
 }
 
-function describeCurrentInstruction(walk: Walk): string {
+/** Returns why cues are held, or null while the walker is being guided. */
+function describeHold(walk: Walk): string | null {
   const { deviation, signal, track } = walk;
   if (signal.fault)
     return joinSentences(
       'your location is still uncertain',
       describeSignalFault(walk)
     );
+  if (!track.estimate.fix) return joinSentences('waiting for a GPS signal');
   if (deviation.isOffRoute) {
     return joinSentences(
       describeOffRoute(walk),
       isReroutingUnavailable(walk) && describeRouteDirection(walk)
     );
   }
-  if (track.wrongWayAtM !== null) return describeWrongWay(walk);
-  const step = getUpcomingStep(track);
-  if (step.index <= track.reachedStepIndex) return describeStepCue(walk, step);
-  return joinSentences(
-    describeHeadingCorrection(walk),
-    describeApproach(walk, step)
-  );
+  return track.wrongWayAtM === null ? null : describeWrongWay(walk);
 }
 
-function describeReassurance(walk: Walk): string {
-  const { deviation, track } = walk;
-  const isOnCourse = !deviation.isOffRoute && track.wrongWayAtM === null;
-  return joinSentences(
-    isOnCourse && `still on ${getWayName(getCurrentStep(track))}`,
-    describeCurrentInstruction(walk)
-  );
+/** `introduction` precedes an approach, but never delays the cue at a step. */
+function describeNextManeuver(walk: Walk, introduction: string | null): string {
+  const { track } = walk;
+  const upcomingStep = getUpcomingStep(track);
+  const step = findManeuver(track, upcomingStep.index) ?? upcomingStep;
+  if (step.index <= track.reachedStepIndex) return describeStepCue(walk, step);
+  return joinSentences(introduction, describeApproach(walk, step));
 }
 
 export function describeAnnouncement(
@@ -116,9 +118,18 @@ export function describeAnnouncement(
     case 'online':
       return joinSentences('connection is back', 'rerouting is available');
     case 'repeat':
-      return describeCurrentInstruction(walk);
+      return (
+        describeHold(walk) ??
+        describeNextManeuver(walk, describeHeadingCorrection(walk))
+      );
     case 'reassurance':
-      return describeReassurance(walk);
+      return (
+        describeHold(walk) ??
+        describeNextManeuver(
+          walk,
+          `still on ${getWayName(getCurrentStep(track))}`
+        )
+      );
     case 'arrived':
       return joinSentences(
         'you have arrived',

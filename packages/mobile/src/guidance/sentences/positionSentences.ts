@@ -17,19 +17,24 @@ import {
   getWayName,
   joinClauses,
   joinSentences,
+  type Arrival,
   type Point,
   type RouteStep,
+  type Units,
 } from '@noonward/shared';
 import {
   getCurrentStep,
   getRouteBearingDeg,
   getStepEndM,
+  isHazard,
 } from '../engine/cuePoints';
 import type { Track, Walk } from '../engine/walk';
 import { findNearestProjection } from '../progress/routeLine';
 
 const FACING_TOLERANCE_DEG = 45;
 const MAX_PASSED_STEP_COUNT = 2;
+// Longer than the interval between two "Wrong way" warnings.
+const HAZARD_BEHIND_RANGE_M = 30;
 // Nearer than this, a bearing from GPS is noise.
 const MIN_BEARING_DISTANCE_M = 3;
 
@@ -112,6 +117,36 @@ export function describeWayBack(walk: Walk): string {
   );
 }
 
+/** Warns a walker who is going backwards of the hazard that they will reach first. */
+export function describeHazardBehind({
+  offsetM,
+  reachedStepIndex,
+  route,
+}: Track): string | null {
+  const step = route.steps
+    .slice(0, reachedStepIndex + 1)
+    .filter(passed => isHazard(passed) && passed.offsetM < offsetM)
+    .at(-1);
+  if (!step || offsetM - getStepEndM(step) > HAZARD_BEHIND_RANGE_M) return null;
+  const hazard = step.crossing
+    ? `a crossing: ${getCrossingName(step.crossing)}`
+    : 'stairs';
+  return offsetM > getStepEndM(step)
+    ? `you are heading back to ${hazard}`
+    : `you may be on ${hazard}`;
+}
+
+function describePlaceBeyondEnd(arrival: Arrival, units: Units): string | null {
+  const location = joinClauses(
+    arrival.placeDistanceM !== undefined &&
+      `about ${describeDistance(arrival.placeDistanceM, units)} further`,
+    arrival.placeSide && `on your ${arrival.placeSide}`
+  );
+  return arrival.endpoint === 'nearestPoint' && location
+    ? `from there the place is ${location}`
+    : null;
+}
+
 function describeHazardAhead(
   { conditions: { wording } }: Walk,
   { crossing, stairs }: RouteStep
@@ -138,6 +173,7 @@ export function describeDoor(walk: Walk, position: Point): string {
     `${name} is ${describeVector(walk, position, route.destination)}`,
     ...route.steps
       .filter(step => getStepEndM(step) > offsetM)
-      .map(step => describeHazardAhead(walk, step))
+      .map(step => describeHazardAhead(walk, step)),
+    arrival && describePlaceBeyondEnd(arrival, walk.conditions.wording.units)
   );
 }

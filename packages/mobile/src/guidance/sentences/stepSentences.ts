@@ -7,10 +7,8 @@ import {
   describeStairsFacts,
   describeStepFacts,
   describeTurn,
-  getClockHour,
   getCrossingName,
   getStairsName,
-  getTurnAngle,
   joinClauses,
   joinSentences,
   roundToMultiple,
@@ -21,15 +19,21 @@ import {
   FAR_CUE_M,
   getChainedStep,
   getFixDeviationM,
-  getGapM,
+  findManeuver,
+  getStepEndM,
   isAfterCrossing,
   isHazard,
   PASSED_M,
 } from '../engine/cuePoints';
+import { orientStep } from '../engine/orientStep';
 import type { Walk } from '../engine/walk';
 
 const ROUNDING_M = 5;
 export const MAX_PRECISE_ERROR_M = 15;
+// From further away, a second maneuver is only more to remember.
+const MAX_CHAIN_DISTANCE_M = 30;
+// A hazard that is announced earlier than this gets a distance too.
+const MAX_UNSTATED_LEAD_M = 12;
 // On a shorter leg, the next approach cue gives the distance within seconds.
 const MIN_STATED_LEG_M = 75;
 
@@ -43,27 +47,27 @@ function describeCueDistance(
   );
 }
 
-/** With the wearable, returns the step as a turn from where the body faces. */
-function orientStep(
-  { conditions: { heading } }: Walk,
-  step: RouteStep
-): RouteStep {
-  if (!step.turn || heading?.source !== 'wearable') return step;
-  const { trueDeg } = heading;
-  const side = getTurnAngle(trueDeg, step.bearingAfter) < 0 ? 'left' : 'right';
-  const isFacing = getClockHour(step.bearingAfter, trueDeg) === 12;
-  return { ...step, bearingBefore: trueDeg, turn: isFacing ? null : side };
-}
-
 /** Returns "turn right, 3 o'clock, for a crossing", "stairs up", or null for other steps. */
 function describeHazardApproach(
   step: RouteStep,
-  wording: WordingOptions
+  wording: WordingOptions,
+  crossingNoun: string = 'a crossing'
 ): string | null {
   if (!isHazard(step)) return null;
-  const hazard = step.stairs ? getStairsName(step.stairs) : 'a crossing';
+  const hazard = step.stairs ? getStairsName(step.stairs) : crossingNoun;
   const turn = describeTurn(step, wording);
   return turn ? `${turn}, for ${hazard}` : hazard;
+}
+
+function describeGap(
+  step: RouteStep,
+  next: RouteStep,
+  wording: WordingOptions
+): string {
+  const gapM = next.offsetM - getStepEndM(step);
+  if (gapM < ROUNDING_M / 2) return 'then, just after it';
+  const gap = describeCueDistance(gapM, wording);
+  return step.crossing ? `then, ${gap} after it` : `then after ${gap}`;
 }
 
 function describeChainedStep(
@@ -72,18 +76,15 @@ function describeChainedStep(
 ): string | null {
   const next = getChainedStep(track, step);
   if (!next) return null;
-  const action = next.arrival
-    ? 'your destination'
-    : (describeHazardApproach(next, wording) ??
-      describeTurn(next, wording) ??
-      describeManeuver(next, wording));
-  if (isAfterCrossing(track, next)) return `then, once across, ${action}`;
-  const gapM = getGapM(track, next);
-  if (gapM < ROUNDING_M / 2) return `then at once, ${action}`;
-  const gap = describeCueDistance(gapM, wording);
-  return step.crossing
-    ? `then, ${gap} beyond it, ${action}`
-    : `then after ${gap}, ${action}`;
+  const action =
+    describeHazardApproach(
+      next,
+      wording,
+      step.crossing ? 'another crossing' : undefined
+    ) ??
+    describeTurn(next, wording) ??
+    (next.arrival ? 'your destination' : describeManeuver(next, wording));
+  return joinClauses(describeGap(step, next, wording), action);
 }
 
 function describeApproachAction(
@@ -107,15 +108,25 @@ export function describeApproach(walk: Walk, step: RouteStep): string {
     track,
   } = walk;
   const distanceM = step.offsetM - track.offsetM;
-  const isFar = distanceM > FAR_CUE_M;
+
   return joinSentences(
     joinClauses(
-      isFar && 'next',
+      distanceM > FAR_CUE_M && 'next',
       `in ${describeCueDistance(distanceM, wording)}`,
       describeApproachAction(step, wording)
     ),
-    !isFar && describeChainedStep(walk, step)
+    distanceM <= MAX_CHAIN_DISTANCE_M && describeChainedStep(walk, step)
   );
+}
+
+function describeHazardDistance(
+  distanceM: number,
+  wording: WordingOptions
+): string {
+  if (distanceM < -PASSED_M) return 'here';
+  return distanceM > MAX_UNSTATED_LEAD_M
+    ? `ahead in about ${describeCueDistance(distanceM, wording)}`
+    : 'ahead';
 }
 
 /** Returns "crossing ahead, to your right, 3 o'clock: Park Road, signals with sound". */
@@ -125,7 +136,7 @@ function describeHazard(
 ): string {
   const { bearingAfter, bearingBefore, crossing, stairs, turn } = step;
   const headline = joinClauses(
-    `${stairs ? getStairsName(stairs) : 'crossing'} ${track.offsetM > step.offsetM + PASSED_M ? 'here' : 'ahead'}`,
+    `${stairs ? getStairsName(stairs) : 'crossing'} ${describeHazardDistance(step.offsetM - track.offsetM, wording)}`,
     turn &&
       `to your ${turn}, ${describeDirection(bearingAfter, bearingBefore, wording.directionStyle)}`
   );
@@ -153,32 +164,35 @@ function describeTurnHere(
     : `now ${action}`;
 }
 
-export function describeStepCue(walk: Walk, step: RouteStep): string {
-  const {
-    conditions: { wording },
-    track,
-  } = walk;
-  const followsCrossing = isAfterCrossing(track, step);
-  // Until the crossing is over, the body says nothing about the turn beyond it.
-  const oriented =
-    followsCrossing && getGapM(track, step) < -PASSED_M
-      ? step
-      : orientStep(walk, step);
-  const isLegStated =
+function describeLegLength(
+  { conditions: { wording }, track }: Walk,
+  step: RouteStep
+): string | null {
+  const lengthM =
+    (findManeuver(track, step.index + 1) ?? step).offsetM - step.offsetM;
+  const isStated =
     wording.verbosity === 'full' &&
     !isHazard(step) &&
-    step.distanceM >= MIN_STATED_LEG_M;
+    lengthM >= MIN_STATED_LEG_M;
+  return isStated
+    ? `continue for ${describeDistance(lengthM, wording.units)}`
+    : null;
+}
+
+export function describeStepCue(walk: Walk, step: RouteStep): string {
+  const { track } = walk;
+  const oriented = orientStep(walk, step);
   return joinSentences(
     joinClauses(
       // The position is never exact enough to say that the walker has left the road.
-      followsCrossing && 'once across',
+      isAfterCrossing(track, step) &&
+        (step.crossing ? 'after that' : 'after the crossing'),
       isHazard(step)
         ? describeHazard(walk, oriented)
         : describeTurnHere(walk, oriented)
     ),
     // A step that is already due follows with its own cue.
     track.reachedStepIndex === step.index && describeChainedStep(walk, step),
-    isLegStated &&
-      `continue for ${describeDistance(step.distanceM, wording.units)}`
+    describeLegLength(walk, step)
   );
 }
