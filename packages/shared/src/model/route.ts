@@ -24,6 +24,8 @@ const crossingSchema = z.object({
   tactilePaving: mappedSchema,
   /** 2 or more when islands divide the crossing. */
   stageCount: z.int().min(1),
+  /** Set when the second stage lies along the island, to this side. */
+  stagger: sideSchema.optional(),
   /** Set when tram tracks run in the road that is crossed. */
   hasTramTracks: z.boolean().optional(),
   /** Set when the crossing lies up the crossed road, away from the corner. */
@@ -97,6 +99,8 @@ export const routeStepSchema = z.object({
   turn: sideSchema.nullable(),
   /** The way that the step follows; for a crossing, the way beyond it. */
   street: z.string().nullable(),
+  /** Set when the walker was already on `street`, on the same side. */
+  staysOnStreet: z.boolean().optional(),
   wayKind: z.enum(WAY_KINDS).optional(),
   /** Locates a nameless way, stairs, a bridge or an underpass. */
   landmark: landmarkSchema.optional(),

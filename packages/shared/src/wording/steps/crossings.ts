@@ -41,11 +41,13 @@ function describeControl(crossing: Crossing, isFull: boolean): string | null {
   }
 }
 
-function describeStages(stageCount: number): string | null {
+function describeStages({ stageCount, stagger }: Crossing): string | null {
   if (stageCount === 1) return null;
-  return stageCount === 2
-    ? 'two stages, with an island'
-    : `${stageCount} stages, with islands`;
+  if (stageCount > 2) return `${stageCount} stages, with islands`;
+  return joinClauses(
+    'two stages, with an island',
+    stagger && `staggered to the ${stagger}`
+  );
 }
 
 /** Brief verbosity keeps only the facts that say where the danger ends. */
@@ -56,8 +58,8 @@ export function listCrossingDetails(
   const { control, isMainRoad, name, setback } = crossing;
   const layout = [
     setback &&
-      `about ${describeDistance(setback.distanceM, units)} to your ${setback.side}`,
-    describeStages(crossing.stageCount),
+      `the crossing is about ${describeDistance(setback.distanceM, units)} to your ${setback.side}`,
+    describeStages(crossing),
     crossing.hasTramTracks && 'tram tracks',
   ];
   if (verbosity === 'brief') return layout;

@@ -1,7 +1,6 @@
 export { describeCrossing, getCrossingName } from './crossings';
 export * from './instructions';
 export {
-  describeArrival,
   describeStairs,
   describeStairsFacts,
   describeTurn,

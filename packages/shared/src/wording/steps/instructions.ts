@@ -10,7 +10,7 @@ import {
 } from './crossings';
 import {
   describeLandmark,
-  describePlaceSide,
+  describePlacePosition,
   describeRoadside,
   describeStairsFacts,
   describeTurn,
@@ -32,6 +32,8 @@ export interface StepListing {
   spoken: string;
 }
 
+const MIN_WALKED_M = 1;
+
 const STRUCTURE_ACTIONS: Partial<Record<ManeuverType, string>> = {
   lift: 'take the lift',
   bridge: 'go over the bridge',
@@ -47,19 +49,27 @@ function describeAction(step: RouteStep): string | null {
     ? `take the ${getStairsName(step.stairs)}`
     : STRUCTURE_ACTIONS[step.maneuverType];
   if (!action) return null;
-  const place = describeLandmark(step) ?? (step.street && `on ${step.street}`);
-  return joinWords(action, place);
+  const { landmark, street } = step;
+  if (landmark?.relation === 'through') return `${action} at ${landmark.name}`;
+  return joinWords(
+    action,
+    describeLandmark(step) ?? (street && `on ${street}`)
+  );
+}
+
+function describeStraightLeg(step: RouteStep, turn: string | null): string {
+  if (step.maneuverType !== 'depart')
+    return joinClauses(turn ?? 'go straight on', describeLandmark(step));
+  return `${step.distanceM < MIN_WALKED_M ? 'start facing' : 'walk to'} ${getWayName(step)}`;
 }
 
 function describeWalk(step: RouteStep, turn: string | null): string {
-  if (step.wayKind === 'unmapped' && step.maneuverType !== 'depart') {
-    return joinClauses(turn ?? 'go straight on', describeLandmark(step));
-  }
+  if (step.wayKind === 'unmapped') return describeStraightLeg(step, turn);
   const way = getWayName(step);
-  if (step.wayKind === 'unmapped') return `walk to ${way}`;
   if (step.wayKind === 'square')
-    return turn ? `${turn}, across ${way}` : `walk across ${way}`;
-  return turn ? `${turn}, on ${way}` : `walk along ${way}`;
+    return `${turn ? `${turn},` : 'walk'} across ${way}`;
+  if (!turn) return `walk along ${way}`;
+  return `${turn}, ${step.staysOnStreet ? 'to stay on' : 'on'} ${way}`;
 }
 
 /**
@@ -82,7 +92,7 @@ export function describeStepFacts(
   step: RouteStep,
   options: WordingOptions
 ): string {
-  if (step.arrival) return describePlaceSide(step.arrival);
+  if (step.arrival) return describePlacePosition(step.arrival, options);
   if (step.crossing) return describeCrossingFacts(step.crossing, options);
   if (step.stairs) return describeStairsFacts(step.stairs, options);
   return describeRoadside(step, options);
@@ -103,7 +113,12 @@ export function describeStep(step: RouteStep, options: WordingOptions): string {
         describeAction(step),
         describeCrossingPoint(step.crossing, options)
       ),
-      ...listCrossingDetails(step.crossing, options)
+      ...listCrossingDetails(step.crossing, options),
+      // A nameless crossing is placed by the street that it interrupts.
+      options.verbosity === 'full' &&
+        !step.crossing.name &&
+        step.staysOnStreet &&
+        `stay on ${step.street}`
     );
   }
   return joinSentences(
@@ -122,7 +137,11 @@ export function getStepListing(
   options: WordingOptions
 ): StepListing {
   const hasLength = step.maneuverType !== 'arrive';
-  const { distanceM } = step;
+  // Along a centreline, a change of sides has no length in the geometry.
+  const distanceM = Math.max(
+    step.distanceM,
+    step.crossing?.lengthM ?? MIN_WALKED_M
+  );
   return {
     title: capitalizeFirst(describeManeuver(step, options)),
     detail: capitalizeFirst(

@@ -11,6 +11,8 @@ import { describeDirection } from '../directions';
 import { describeCount } from '../quantities';
 import { joinClauses, joinWords } from './sentences';
 
+const MIN_SPOKEN_PLACE_DISTANCE_M = 20;
+
 const WAY_NOUNS: Record<WayKind, string> = {
   street: 'the street',
   sidewalk: 'the sidewalk',
@@ -54,10 +56,10 @@ export function describeLandmark({ landmark }: RouteStep): string | null {
 
 /** Returns "Mill Street" or "the path through Abbey Park". */
 export function getWayName(step: RouteStep): string {
-  return (
-    step.street ??
-    joinWords(WAY_NOUNS[step.wayKind ?? 'path'], describeLandmark(step))
-  );
+  const leadsToStreet =
+    step.wayKind === 'unmapped' && step.assumedSideDeg !== undefined;
+  const noun = WAY_NOUNS[leadsToStreet ? 'street' : (step.wayKind ?? 'path')];
+  return step.street ?? joinWords(noun, describeLandmark(step));
 }
 
 /** Returns "road on your right", or '' when no road is beside the way. */
@@ -69,7 +71,12 @@ export function describeRoadside(
   const includesSide =
     verbosity === 'full' || hasNoSidewalk || step.maneuverType === 'depart';
   return joinClauses(
-    includesSide && step.roadSide && `road on your ${step.roadSide}`,
+    includesSide &&
+      step.roadSide &&
+      joinWords(
+        step.wayKind === 'unmapped' && 'then keep the',
+        `road on your ${step.roadSide}`
+      ),
     hasNoSidewalk &&
       joinWords(step.road?.isMain && 'main road with', 'no sidewalk')
   );
@@ -116,12 +123,14 @@ export function getEndpointName({ endpoint, placeName }: Arrival): string {
   return `${ENDPOINT_PHRASES[endpoint]} ${placeName ?? 'your destination'}`;
 }
 
-/** Returns "on your left", or '' when the place is ahead. */
-export function describePlaceSide({ placeSide }: Arrival): string {
-  return placeSide ? `on your ${placeSide}` : '';
-}
-
-/** Returns "the main entrance of Central Library, on your left". */
-export function describeArrival(arrival: Arrival): string {
-  return joinClauses(getEndpointName(arrival), describePlaceSide(arrival));
+/** Returns "about 30 metres away, on your left", or '' when the place is just ahead. */
+export function describePlacePosition(
+  { placeSide, placeDistanceM = 0 }: Arrival,
+  { units }: WordingOptions
+): string {
+  return joinClauses(
+    placeDistanceM >= MIN_SPOKEN_PLACE_DISTANCE_M &&
+      `about ${describeDistance(placeDistanceM, units)} away`,
+    placeSide && `on your ${placeSide}`
+  );
 }

@@ -50,6 +50,8 @@ export interface WayFacts {
   road?: RoadFacts;
   /** For a sidewalk: the side that its road is on. */
   roadSide?: Side;
+  /** For a tramway: it lies within a road's carriageway. */
+  runsInStreet?: boolean;
   stairs?: StairsFacts;
   landmark?: Landmark;
 }
@@ -59,6 +61,7 @@ export interface CrossingFacts extends Crossing {
   isMapped: boolean;
   /** Set for one carriageway of several, so an island can follow. */
   isOneWay: boolean;
+  runsInStreet?: boolean;
 }
 
 /** A vertex's feature is stored as its index in this list. */
@@ -124,5 +127,6 @@ export function createUnmappedCrossing(way: WayFacts): CrossingFacts {
     lengthM: road?.widthM ?? TRACK_WIDTH_M,
     isMapped: false,
     isOneWay: road?.isOneWay ?? false,
+    runsInStreet: way.runsInStreet,
   };
 }

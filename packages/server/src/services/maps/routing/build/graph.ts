@@ -18,6 +18,7 @@ import { markRoadSides } from './roadSides';
 import { indexRoads, nameSidewalks } from './sidewalks';
 import { indexSegments } from './segments';
 import { buildSquareLines } from './squares';
+import { markStreetTracks } from './streetTracks';
 
 /** Keeps a coastline or a country lane from being copied whole into every tile that it touches. */
 const MAX_EDGE_SEGMENT_COUNT = 64;
@@ -63,6 +64,7 @@ function buildEdges(extract: OsmExtract): Line[] {
   ];
   const edges = splitIntoEdges(lines, extract, nodeCount);
   markRoadSides(edges, roads);
+  markStreetTracks(edges, roads);
   addLandmarks(edges, extract, segments);
   return edges;
 }

@@ -104,8 +104,7 @@ function findMedianSides(edge: Line, roads: SegmentIndex): Side[] {
     edge,
     roads,
     MAX_CARRIAGEWAY_GAP_M,
-    ({ line: { facts } }, isOpposed) =>
-      isOpposed && facts.name === name && facts.road?.isOneWay === true
+    ({ line }) => line.facts.name === name && line.tags !== edge.tags
   );
 }
 

@@ -171,11 +171,15 @@ export function selectSnaps(
   const isOnCentreline = obstacles.some(
     ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
   );
-  const toleranceM = isOnCentreline
-    ? CENTRELINE_TIE_TOLERANCE_M
-    : TIE_TOLERANCE_M;
+  const candidates = listCandidates(projections, end);
+  const isOnUsableWay =
+    candidates.length > 0 && candidates[0].distanceM < ON_WAY_M;
+  const toleranceM =
+    isOnCentreline && !isOnUsableWay
+      ? CENTRELINE_TIE_TOLERANCE_M
+      : TIE_TOLERANCE_M;
   const snapsByComponent = new Map<number, Snap[]>();
-  for (const snap of listCandidates(projections, end)) {
+  for (const snap of candidates) {
     const rivals = snapsByComponent.get(snap.edge.component) ?? [];
     if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM)
       continue;

@@ -33,6 +33,7 @@ function createStep(
     bearingAfter: roundBearing(maneuver.bearingAfter),
     turn: maneuver.turn,
     street: way.street,
+    staysOnStreet: maneuver.staysOnStreet,
     wayKind: way.wayKind,
     landmark: way.landmark,
     road: way.road,

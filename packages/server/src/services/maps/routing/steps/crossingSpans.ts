@@ -1,6 +1,13 @@
 // Joins the carriageways and tracks that a walker crosses in one go into one crossing.
-import type { Crossing } from '@noonward/shared';
-import type { CrossingFacts } from '../facts';
+import {
+  getBearingDeg,
+  getDistanceM,
+  getPointAtOffset,
+  getTurnAngle,
+  type Crossing,
+  type Side,
+} from '@noonward/shared';
+import { isCarriageway, type CrossingFacts } from '../facts';
 import { getAngleBetween } from '../../geometry';
 import { listStages, type Stage } from './kerbs';
 import {
@@ -18,6 +25,7 @@ const MAX_ADJACENT_GAP_M = 7;
 /** A carriageway farther than this from the near kerb is announced as a crossing of its own. */
 const MAX_STAGE_DISTANCE_M = 29;
 const MAX_STAGE_ANGLE_DEG = 50;
+const MIN_STAGGER_M = 4;
 /** Worst first: a crossing in stages is only as good as its worst stage. */
 const CONTROL_ORDER: Crossing['control'][] = [
   'unmarked',
@@ -64,7 +72,22 @@ function continuesCrossing(
   );
 }
 
-function combineStages(stages: Stage[]): Crossing {
+function findStagger(trace: Trace, roads: Stage[]): Side | undefined {
+  if (roads.length !== 2) return undefined;
+  const [first, second] = roads.map(({ centreM }) =>
+    getPointAtOffset(trace.line, centreM)
+  );
+  const angleDeg = getTurnAngle(
+    roads[0].bearingDeg,
+    getBearingDeg(first, second)
+  );
+  const rightwardM =
+    getDistanceM(first, second) * Math.sin((angleDeg * Math.PI) / 180);
+  if (Math.abs(rightwardM) < MIN_STAGGER_M) return undefined;
+  return rightwardM < 0 ? 'left' : 'right';
+}
+
+function combineStages(trace: Trace, stages: Stage[]): Crossing {
   const roads = stages.filter(isRoadStage);
   const parts = (roads.length > 0 ? roads : stages).map(
     stage => stage.crossing
@@ -88,6 +111,7 @@ function combineStages(stages: Stage[]): Crossing {
     stageCount: Math.max(roads.length, ...parts.map(part => part.stageCount)),
     hasTramTracks: hasTramTracks || undefined,
     setback: parts[0].setback,
+    stagger: findStagger(trace, roads),
     // Along a centreline, a change of sides has no length in the geometry.
     lengthM: Math.round(
       Math.max(getLengthM(joinIntervals(stages)), parts[0].lengthM)
@@ -95,12 +119,27 @@ function combineStages(stages: Stage[]): Crossing {
   };
 }
 
+/** A line to a road's centreline passes over the tracks in it; the walker stays on the sidewalk. */
+function isOnlyDrawnOverTracks({ stretches }: Trace, stages: Stage[]): boolean {
+  if (!stages.every(({ crossing }) => crossing.runsInStreet)) return false;
+  const { startM, endM } = joinIntervals(stages);
+  return stretches.some(
+    stretch =>
+      isCarriageway(stretch.move.way) &&
+      stretch.endM >= startM - MAX_ADJACENT_GAP_M &&
+      stretch.startM <= endM + MAX_ADJACENT_GAP_M
+  );
+}
+
 export function listCrossingSpans(trace: Trace): Span[] {
-  return groupConsecutive(listStages(trace), continuesCrossing).map(stages => ({
-    type: 'cross',
-    ...joinIntervals(stages),
-    startBearingDeg: stages[0].bearingDeg,
-    endBearingDeg: stages[stages.length - 1].bearingDeg,
-    crossing: combineStages(stages),
-  }));
+  return groupConsecutive(listStages(trace), continuesCrossing)
+    .filter(stages => !isOnlyDrawnOverTracks(trace, stages))
+    .map(stages => ({
+      type: 'cross',
+      startM: stages[0].startM,
+      endM: stages[stages.length - 1].endM,
+      startBearingDeg: stages[0].bearingDeg,
+      endBearingDeg: stages[stages.length - 1].bearingDeg,
+      crossing: combineStages(trace, stages),
+    }));
 }

@@ -26,6 +26,7 @@ export interface Maneuver extends Pick<
   | 'stairs'
   | 'arrival'
   | 'assumedSideDeg'
+  | 'staysOnStreet'
 > {
   way: WayDescription;
 }
@@ -98,12 +99,18 @@ function getLegType(
   return turn ? 'turn' : 'continue';
 }
 
-/** A walker who goes straight on is not told of a way that is only a connector. */
-function isWorthSaying(trace: Trace, span: Span, way: WayDescription): boolean {
-  return (
-    way.wayKind === 'unmapped' ||
-    getLengthM(findWayRun(trace, span)) >= MIN_WAY_M
-  );
+/** A walker who goes straight on is not told of a connector, or of a nameless part of the street. */
+function isWorthSaying(
+  trace: Trace,
+  span: Span,
+  way: WayDescription,
+  spokenWay: WayDescription
+): boolean {
+  if (way.wayKind === 'unmapped' || spokenWay.wayKind === 'unmapped')
+    return true;
+  const onlyLosesName =
+    way.roadSide !== null && isSameWay(way, { ...spokenWay, street: null });
+  return !onlyLosesName && getLengthM(findWayRun(trace, span)) >= MIN_WAY_M;
 }
 
 /** `spans` must begin with a leg. The arrival is not included. */
@@ -126,7 +133,7 @@ export function listManeuvers(trace: Trace, spans: Span[]): Maneuver[] {
       span.type === 'leg' ? getLegType(turn, !previous) : span.type;
     if (
       maneuverType === 'continue' &&
-      !(isNewWay && isWorthSaying(trace, span, way))
+      !(isNewWay && isWorthSaying(trace, span, way, spokenWay))
     )
       return;
     // A crossing's or a flight's instruction does not name the way beyond it.
@@ -138,6 +145,7 @@ export function listManeuvers(trace: Trace, spans: Span[]): Maneuver[] {
       bearingAfter: span.startBearingDeg,
       turn,
       way,
+      staysOnStreet: (!isNewWay && way.street !== null) || undefined,
       crossing: span.crossing ?? null,
       stairs: span.stairs ?? null,
       arrival: null,
