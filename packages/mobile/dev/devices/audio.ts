@@ -121,6 +121,12 @@ export function createSimulatedScreenReader(
   clock: Clock,
   moveFocus: (view: HostInstance) => void
 ): ScreenReader {
+  let endAnnouncement: EndUtterance | null = null;
+
+  // iOS drops the announcement of an app that leaves the screen.
+  const watchPocket = createWatcher(store, state => state.isInPocket);
+  watchPocket(() => endAnnouncement?.('interrupted'));
+
   return {
     moveFocus,
     getKind: () => store.getState().screenReader,
@@ -132,11 +138,14 @@ export function createSimulatedScreenReader(
     },
     announceText: text =>
       new Promise(resolve => {
-        playUtterance(
+        endAnnouncement = playUtterance(
           store,
           clock,
           { text, rate: 1, channel: 'screenReader' },
-          () => resolve(true)
+          result => {
+            endAnnouncement = null;
+            resolve(result === 'finished');
+          }
         );
       }),
   };

@@ -1,9 +1,8 @@
 // The requests that wait for their turn, in priority order, each for 3 s at most.
 import type { CancelTimer, Clock } from '../devices/clock';
 import { isHigherPriority } from './priorities';
+import { MAX_WAIT_MS } from './timing';
 import type { SpeechOutcome, SpeechRequest } from './types';
-
-const MAX_WAIT_MS = 3000;
 
 export interface PendingRequest {
   request: SpeechRequest;

@@ -1,21 +1,24 @@
 // Plays one request, through VoiceOver or the app's own voice, under a timeout.
 import type { Devices } from '../devices';
 import type { UtteranceResult } from '../devices/audio';
+import {
+  shouldAnnounce,
+  startAnnouncement,
+  type Announcement,
+  type AnnouncementDevices,
+} from './announcement';
 import { createDeferred, type Deferred } from './deferred';
 import type { PendingRequest } from './pendingRequests';
 import { isEssential } from './priorities';
+import { estimateDurationMs } from './timing';
 import type { SpeechOutcome, SpeechRequest } from './types';
 
-// An announcement cannot be withdrawn, so urgent speech has to wait for its end.
-const MAX_ANNOUNCEMENT_LENGTH = 100;
-const BASE_TIMEOUT_MS = 2000;
-// Twice the duration at 180 words a minute.
-const TIMEOUT_PER_CHARACTER_MS = 120;
+const ENGINE_START_TIMEOUT_MS = 2000;
+const SLOW_ENGINE_FACTOR = 2;
+// A new screen discards up to two: one by its transition, one by its focus move.
+const MAX_ANNOUNCEMENT_COUNT = 3;
 
-export type PlaybackDevices = Pick<
-  Devices,
-  'clock' | 'lifecycle' | 'screenReader' | 'speaker'
->;
+export type PlaybackDevices = AnnouncementDevices & Pick<Devices, 'speaker'>;
 type StopOutcome = Extract<SpeechOutcome, 'interrupted' | 'cancelled'>;
 type VoiceResult = UtteranceResult | StopOutcome | 'timeout';
 
@@ -24,43 +27,7 @@ export interface Playback {
   outcome: Promise<SpeechOutcome>;
   /** Silences the app's own voice at once. An announcement plays to its end. */
   stopPlayback: (outcome: StopOutcome) => void;
-}
-
-function evaluateText({ text }: SpeechRequest): string | null {
-  return typeof text === 'function' ? text() : text;
-}
-
-function computeTimeoutMs(text: string, rate: number): number {
-  return BASE_TIMEOUT_MS + (text.length * TIMEOUT_PER_CHARACTER_MS) / rate;
-}
-
-function shouldAnnounce(
-  devices: PlaybackDevices,
-  request: SpeechRequest,
-  text: string
-): boolean {
-  const isLongOrOptional =
-    request.isInterruptible ||
-    request.priority === 'place' ||
-    text.length > MAX_ANNOUNCEMENT_LENGTH;
-  return (
-    !isLongOrOptional &&
-    devices.screenReader.getKind() === 'voiceOver' &&
-    devices.lifecycle.isActive()
-  );
-}
-
-/** A focus move can discard an announcement without any event, hence the timeout. */
-function announceWithTimeout(
-  { clock, screenReader }: PlaybackDevices,
-  text: string
-): Promise<boolean> {
-  const wasSpoken = createDeferred<boolean>(clock);
-  wasSpoken.resolveAfter(computeTimeoutMs(text, 1), false);
-  screenReader
-    .announceText(text)
-    .then(wasSpoken.resolve, () => wasSpoken.resolve(false));
-  return wasSpoken.promise;
+  shortenAnnouncementTimeout: () => void;
 }
 
 export function startPlayback(
@@ -69,13 +36,27 @@ export function startPlayback(
   rate: number
 ): Playback {
   const { clock, speaker } = devices;
+  let announcement: Announcement | null = null;
   let voiceResult: Deferred<VoiceResult> | null = null;
   let stopOutcome: StopOutcome | null = null;
+
+  function hasExpired(): boolean {
+    return clock.getTimeMs() > expiresAtMs;
+  }
+
+  function canRetry(): boolean {
+    const isCurrent = typeof request.text === 'function' || !hasExpired();
+    return isCurrent && isEssential(request.priority);
+  }
 
   async function speakWithTimeout(text: string): Promise<SpeechOutcome> {
     const deferred = createDeferred<VoiceResult>(clock);
     voiceResult = deferred;
-    deferred.resolveAfter(computeTimeoutMs(text, rate), 'timeout');
+    deferred.resolveAfter(
+      ENGINE_START_TIMEOUT_MS +
+        SLOW_ENGINE_FACTOR * estimateDurationMs(text, rate),
+      'timeout'
+    );
     speaker
       .speakText(text, rate)
       .then(deferred.resolve, () => deferred.resolve('refused'));
@@ -84,27 +65,28 @@ export function startPlayback(
     return result === 'finished' ? 'spoken' : result;
   }
 
-  async function recoverAnnouncement(): Promise<SpeechOutcome> {
-    if (stopOutcome) return stopOutcome;
-    const isCurrent =
-      typeof request.text === 'function' || clock.getTimeMs() <= expiresAtMs;
-    if (!isCurrent || !isEssential(request.priority)) return 'interrupted';
-    const text = evaluateText(request);
-    return text ? speakWithTimeout(text) : 'cancelled';
-  }
-
-  async function playRequest(): Promise<SpeechOutcome> {
-    const text = evaluateText(request);
+  /** A retry is announced again at first, since the app's voice would overlap VoiceOver. */
+  async function playAttempt(discardCount: number): Promise<SpeechOutcome> {
+    const text =
+      typeof request.text === 'function' ? request.text() : request.text;
     if (!text) return 'cancelled';
-    if (!shouldAnnounce(devices, request, text)) return speakWithTimeout(text);
-    return (await announceWithTimeout(devices, text))
-      ? 'spoken'
-      : recoverAnnouncement();
+    const canWait = discardCount < MAX_ANNOUNCEMENT_COUNT && !hasExpired();
+    if (!canWait || !shouldAnnounce(devices, request, text))
+      return speakWithTimeout(text);
+
+    announcement = startAnnouncement(devices, text);
+    const result = await announcement.result;
+    announcement = null;
+    if (result === 'spoken') return result;
+    if (stopOutcome) return stopOutcome;
+    return result === 'discarded' && canRetry()
+      ? playAttempt(discardCount + 1)
+      : 'interrupted';
   }
 
   return {
     request,
-    outcome: playRequest().catch((error: unknown) => {
+    outcome: playAttempt(0).catch((error: unknown) => {
       console.warn(error);
       return 'cancelled';
     }),
@@ -114,5 +96,6 @@ export function startPlayback(
       voiceResult.resolve(outcome);
       speaker.stopSpeaking();
     },
+    shortenAnnouncementTimeout: () => announcement?.shortenTimeout(),
   };
 }

@@ -61,8 +61,9 @@ export function createSpeechScheduler({
     void Promise.resolve().then(dispatchNext);
   }
 
-  function preemptFor(priority: SpeechPriority): void {
+  function preemptAudio(priority: SpeechPriority): void {
     microphone.cancelRecognition();
+    playback?.shortenAnnouncementTimeout();
     if (playback && isHigherPriority(priority, playback.request.priority)) {
       playback.stopPlayback('interrupted');
     }
@@ -71,7 +72,7 @@ export function createSpeechScheduler({
   return {
     enqueueSpeech: request => {
       const outcome = pendingRequests.addRequest(request);
-      if (isUrgent(request.priority)) preemptFor(request.priority);
+      if (isUrgent(request.priority)) preemptAudio(request.priority);
       scheduleDispatch();
       void outcome.then(scheduleDispatch);
       return outcome;

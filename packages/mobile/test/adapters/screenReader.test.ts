@@ -5,7 +5,9 @@ async function createScreenReader(platform) {
   const { AccessibilityInfo } = phone.ReactNative;
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
   const screenReader =
-    require('../../src/devices/phone/screenReader').createPhoneScreenReader();
+    require('../../src/devices/phone/screenReader').createPhoneScreenReader(
+      phone.clock
+    );
   await phone.advanceTime(0);
   return { ...phone, ...screenReader, AccessibilityInfo };
 }
@@ -54,6 +56,27 @@ test.each([true, false])(
     expect(await wasSpoken).toBe(success);
   }
 );
+
+test('reports an announcement that its own focus move discarded without an event', async () => {
+  const { advanceTime, announceText, moveFocus } =
+    await createScreenReader('ios');
+  const wasSpoken = announceText('Turn left');
+  moveFocus({});
+  await advanceTime(500);
+  expect(await wasSpoken).toBe(false);
+});
+
+test('a focus move does not affect a later announcement', async () => {
+  const { advanceTime, announceText, emit, moveFocus } =
+    await createScreenReader('ios');
+  announceText('Turn left');
+  moveFocus({});
+  emit('announcementFinished', { announcement: 'Turn left', success: false });
+  const wasRetrySpoken = announceText('Turn left');
+  await advanceTime(1000);
+  emit('announcementFinished', { announcement: 'Turn left', success: true });
+  expect(await wasRetrySpoken).toBe(true);
+});
 
 test('moves focus with an accessibility event', async () => {
   const { AccessibilityInfo, moveFocus } = await createScreenReader('android');

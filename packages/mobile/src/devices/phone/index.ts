@@ -49,7 +49,7 @@ export function createPhoneDevices(apiUrl: string): Devices {
     location: createPhoneLocation(clock),
     permissions,
     random: { createUuid: () => createUuid() },
-    screenReader: createPhoneScreenReader(),
+    screenReader: createPhoneScreenReader(clock),
     speaker: createPhoneSpeaker(clock),
     // The default instance is the one that stays out of iOS backups.
     storage: AsyncStorage,

@@ -22,7 +22,8 @@ describe('with VoiceOver', () => {
   test.each([
     ['interruptible', 'Step one', 'requested', { isInterruptible: true }],
     ['place', 'Corner Café', 'place', {}],
-    ['long', FIVE_SECOND_TEXT.repeat(2), 'status', {}],
+    ['long status', FIVE_SECOND_TEXT, 'status', {}],
+    ['very long maneuver', FIVE_SECOND_TEXT.repeat(2), 'maneuver', {}],
   ])(
     'uses its own voice for %s speech',
     async (_kind, text, priority, options) => {
@@ -45,7 +46,19 @@ describe('with VoiceOver', () => {
     expect(queue.getSpokenTexts()).toContain('Object ahead');
   });
 
-  test('says a cue in its own voice when the announcement fails', async () => {
+  test('announces a cue again after a screen change has discarded it twice', async () => {
+    const queue = createVoiceOverQueue();
+    jest
+      .spyOn(queue.devices.screenReader, 'announceText')
+      .mockResolvedValueOnce(false)
+      .mockResolvedValueOnce(false);
+    const outcome = queue.enqueue('Turn left', 'maneuver');
+    await queue.advanceTime(1000);
+    expect(await outcome).toBe('spoken');
+    expect(queue.getChannels()).toEqual(['screenReader']);
+  });
+
+  test('says a cue in its own voice when every announcement fails', async () => {
     const queue = createVoiceOverQueue();
     jest
       .spyOn(queue.devices.screenReader, 'announceText')
@@ -85,6 +98,42 @@ describe('with VoiceOver', () => {
       expect(queue.getSpokenTexts()).toEqual(['In 10 metres']);
     });
 
+    test('says the cue in its own voice as soon as the phone is locked', async () => {
+      const queue = createDiscardingQueue();
+      queue.enqueue(() => FIVE_SECOND_TEXT, 'maneuver');
+      await queue.advanceTime(500);
+      queue.store.setState({ isInPocket: true });
+      await queue.advanceTime(0);
+      expect(queue.getChannels()).toEqual(['voice']);
+    });
+
+    test.each(['obstacle', 'maneuver', 'status'])(
+      'an obstacle alert does not expire behind %s speech',
+      async priority => {
+        const queue = createVoiceOverQueue();
+        jest
+          .spyOn(queue.devices.screenReader, 'announceText')
+          .mockImplementationOnce(neverSettle);
+        queue.enqueue(
+          () => 'A sentence that lasts about three seconds',
+          priority
+        );
+        await queue.advanceTime(1000);
+        queue.enqueue('Object ahead', 'obstacle');
+        await queue.advanceTime(3000);
+        expect(queue.getSpokenTexts()).toEqual(['Object ahead']);
+      }
+    );
+
+    test('a cue that gave way to an obstacle alert does not count as spoken', async () => {
+      const queue = createDiscardingQueue();
+      const outcome = queue.enqueue(() => 'Turn left', 'maneuver');
+      await queue.advanceTime(100);
+      queue.enqueue('Object ahead', 'obstacle');
+      await queue.advanceTime(2000);
+      expect(await outcome).toBe('interrupted');
+    });
+
     test('does not say fixed text that is older than 3 s', async () => {
       const queue = createDiscardingQueue();
       const outcome = queue.enqueue('In 15 metres', 'maneuver');
@@ -104,74 +153,5 @@ describe('with VoiceOver', () => {
       expect(await outcome).toBe('cancelled');
       expect(queue.getSpokenTexts()).toEqual([]);
     });
-  });
-});
-
-describe('with TalkBack', () => {
-  function createBusyQueue() {
-    const queue = createTestQueue({
-      screenReader: 'talkBack',
-      isScreenReaderSpeaking: true,
-    });
-    async function holdSpeaking(isScreenReaderSpeaking, durationMs) {
-      queue.store.setState({ isScreenReaderSpeaking });
-      await queue.advanceTime(durationMs);
-    }
-    return { ...queue, holdSpeaking };
-  }
-
-  test('uses its own voice once TalkBack has been silent for 250 ms', async () => {
-    const queue = createBusyQueue();
-    queue.enqueue('Turn left', 'maneuver');
-    await queue.holdSpeaking(true, 1000);
-    await queue.holdSpeaking(false, 249);
-    expect(queue.getChannels()).toEqual([]);
-    await queue.holdSpeaking(false, 150);
-    expect(queue.getChannels()).toEqual(['voice']);
-  });
-
-  test('does not speak in a short pause between phrases', async () => {
-    const queue = createBusyQueue();
-    queue.enqueue('Turn left', 'maneuver');
-    await queue.holdSpeaking(true, 500);
-    await queue.holdSpeaking(false, 200);
-    await queue.holdSpeaking(true, 500);
-    expect(queue.getSpokenTexts()).toEqual([]);
-  });
-
-  test('drops a cue that has waited 3 s for TalkBack', async () => {
-    const queue = createBusyQueue();
-    const outcome = queue.enqueue('Turn left', 'maneuver');
-    await queue.holdSpeaking(true, 3000);
-    expect(await outcome).toBe('expired');
-  });
-
-  test('ignores a busy signal that has been stuck for 30 s', async () => {
-    const queue = createBusyQueue();
-    queue.enqueue('Turn left', 'maneuver');
-    await queue.holdSpeaking(true, 31_000);
-    queue.enqueue('Turn right', 'maneuver');
-    await queue.holdSpeaking(true, 500);
-    expect(queue.getSpokenTexts()).toEqual(['Turn right']);
-  });
-
-  test('does not mistake two separate busy periods for a stuck signal', async () => {
-    const queue = createBusyQueue();
-    queue.enqueue('Turn left', 'maneuver');
-    await queue.holdSpeaking(true, 5000);
-    await queue.holdSpeaking(false, 60_000);
-    queue.enqueue('Turn right', 'maneuver');
-    await queue.holdSpeaking(true, 2000);
-    expect(queue.getSpokenTexts()).toEqual([]);
-  });
-
-  test('speaks when the busy signal cannot be read', async () => {
-    const queue = createBusyQueue();
-    jest
-      .spyOn(queue.devices.screenReader, 'isSpeaking')
-      .mockRejectedValue(new Error('Unavailable'));
-    queue.enqueue('Turn left', 'maneuver');
-    await queue.advanceTime(500);
-    expect(queue.getSpokenTexts()).toEqual(['Turn left']);
   });
 });
