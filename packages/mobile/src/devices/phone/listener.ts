@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import type { Devices } from '..';
 import type { Listener, RecognitionResult } from '../audio';
 import type { CancelTimer, Clock } from '../clock';
-import { FALLBACK_LOCALE, getEnglishLocale } from './speechLocale';
+import { getSpeechLocale } from './speechLocale';
 
 // iOS mutes haptics while recording, and a late callback of the previous session
 // would tear down a new one.
@@ -75,7 +75,7 @@ function startRecording(
     // On Android the results are still to come.
     if (Platform.OS !== 'android') reportResult('silence');
   };
-  Voice.start(getEnglishLocale() ?? FALLBACK_LOCALE, {
+  Voice.start(getSpeechLocale(), {
     REQUEST_PERMISSIONS_AUTO: false,
   }).catch(() => reportResult('failed'));
 

@@ -3,7 +3,7 @@ import { Platform, type EmitterSubscription } from 'react-native';
 import Tts, { type TtsEvent } from 'react-native-tts';
 import type { Speaker, UtteranceResult } from '../audio';
 import type { Clock } from '../clock';
-import { FALLBACK_LOCALE, getEnglishLocale } from './speechLocale';
+import { getSpeechLocale } from './speechLocale';
 
 // An utterance that is stopped before it starts may produce no event.
 const STOP_TIMEOUT_MS = 200;
@@ -27,7 +27,8 @@ async function configureEngine(): Promise<void> {
   await Tts.getInitStatus();
   await Tts.setDucking(true);
   await Tts.setIgnoreSilentSwitch('ignore');
-  if (!getEnglishLocale()) await Tts.setDefaultLanguage(FALLBACK_LOCALE);
+  // Always set: iOS gives this app an English locale even when its voice is not English.
+  await Tts.setDefaultLanguage(getSpeechLocale());
 }
 
 function startUtterance(text: string, clock: Clock): Utterance {
@@ -77,6 +78,14 @@ export function createPhoneSpeaker(clock: Clock): Speaker {
   let utterance: Utterance | null = null;
   let stopCount = 0;
 
+  function stopSpeaking(): void {
+    stopCount += 1;
+    utterance?.stopUtterance();
+  }
+
+  // A call, an alarm or Siri suspends an iOS utterance, which would resume with stale text.
+  if (Platform.OS === 'ios') Tts.addListener('tts-pause', stopSpeaking);
+
   return {
     speakText: async (text, rate) => {
       const initialStopCount = stopCount;
@@ -91,9 +100,6 @@ export function createPhoneSpeaker(clock: Clock): Speaker {
       // iOS can report a stopped utterance as finished.
       return wasStopped() ? 'interrupted' : result;
     },
-    stopSpeaking: () => {
-      stopCount += 1;
-      utterance?.stopUtterance();
-    },
+    stopSpeaking,
   };
 }
