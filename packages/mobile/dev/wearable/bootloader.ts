@@ -5,7 +5,7 @@ import { sha256 } from '@noble/hashes/sha2';
 import { parseMcubootImage } from '@noonward/shared';
 import { DEV_FIRMWARE_PUBLIC_KEY_HEX } from '../../../server/dev/devKeys';
 
-export interface SlotImage {
+interface SlotImage {
   version: string;
   hash: Uint8Array;
   bytes: Uint8Array;

@@ -4,7 +4,7 @@ import type { WearableStore } from './wearableState';
 
 const DISCOVERABLE_DURATION_MS = 180_000;
 
-export interface SimulatedHeadset {
+interface SimulatedHeadset {
   startPairing: () => void;
   /** The user picks the headset in the phone's Bluetooth settings. */
   connectHeadset: () => void;

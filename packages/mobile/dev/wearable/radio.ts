@@ -16,7 +16,7 @@ import { watchField, type WearableStore } from './wearableState';
 const ADVERTISING_INTERVAL_MS = 250;
 const SUPERVISION_TIMEOUT_MS = 5000;
 
-export interface SimulatedRadio {
+interface SimulatedRadio {
   link: WearableLink;
   getConnection: () => GattConnection | null;
   /** `createTable` runs for each connection. Null takes the wearable off the air. */

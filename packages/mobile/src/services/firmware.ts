@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ApiClient } from './apiClient';
 import { ApiError } from './apiError';
 
-export interface FirmwareService {
+interface FirmwareService {
   /** Resolves null when no firmware has been published. */
   fetchLatestRelease: () => Promise<FirmwareRelease | null>;
   downloadImage: (version: string) => Promise<Uint8Array>;

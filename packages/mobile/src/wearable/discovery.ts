@@ -59,10 +59,20 @@ export function createDiscovery({
     scanCleanups = [];
   }
 
+  function describeBluetoothProblem(): string | null {
+    // The state stays unknown when the permission prompt is dismissed.
+    const bluetoothState = getBluetoothState(stores) ?? 'unauthorized';
+    return bluetoothState === 'on' ? null : BLUETOOTH_PROBLEMS[bluetoothState];
+  }
+
   function reportFailure(status: keyof typeof DISCOVERY_FAILURES): void {
     stopScan();
     updateDiscovery({ status });
-    speakResult(speech, SPEECH_KEY, DISCOVERY_FAILURES[status]);
+    speakResult(
+      speech,
+      SPEECH_KEY,
+      describeBluetoothProblem() ?? DISCOVERY_FAILURES[status]
+    );
   }
 
   function addAdvertisement(found: Advertisement): void {
@@ -82,13 +92,8 @@ export function createDiscovery({
 
   async function startScan(): Promise<void> {
     if (await permissions.ensurePermission('bluetooth')) await monitorRadio();
-    const bluetoothState = getBluetoothState(stores) ?? 'unauthorized';
-    if (bluetoothState !== 'on')
-      return speakResult(
-        speech,
-        SPEECH_KEY,
-        BLUETOOTH_PROBLEMS[bluetoothState]
-      );
+    const problem = describeBluetoothProblem();
+    if (problem) return speakResult(speech, SPEECH_KEY, problem);
     if (getDiscovery().status === 'pairing') return;
     stopScan();
     updateDiscovery({ status: 'scanning', advertisements: [] });

@@ -38,6 +38,17 @@ describe('before pairing', () => {
     await app.advanceTime(8000);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
+
+  it('does not blame the wearable when Bluetooth goes off during a scan', async () => {
+    const app = await renderDeviceTab({ isPoweredOn: false });
+    await pressControl(app, 'Scan');
+    await app.applyChange(() =>
+      app.wearable.store.setState({ radioState: 'off' })
+    );
+    await app.advanceTime(8000);
+    expect(screen.queryByText(/No wearable found/)).toBeNull();
+    expect(app.getSpokenTexts().at(-1)).toMatch(/^Bluetooth is off/);
+  });
 });
 
 describe('a paired wearable', () => {

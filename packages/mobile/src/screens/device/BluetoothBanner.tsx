@@ -2,18 +2,14 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Notice';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
-import { combineBluetoothState } from '../../wearable/link/bluetooth';
 import { BLUETOOTH_PROBLEMS } from '../../wearable/wording';
+import { useBluetoothProblem } from './useBluetoothProblem';
 
 export function BluetoothBanner(): ReactElement | null {
   const { permissions } = useRuntime().devices;
-  const bluetoothState = combineBluetoothState(
-    useAppStore('system', state => state.permissions.bluetooth),
-    useAppStore('wearable', state => state.radioState)
-  );
-  if (bluetoothState === null || bluetoothState === 'on') return null;
+  const problem = useBluetoothProblem();
+  if (!problem) return null;
 
   const actions = {
     unauthorized: {
@@ -31,8 +27,8 @@ export function BluetoothBanner(): ReactElement | null {
   return (
     <Banner
       icon={BluetoothOff}
-      text={BLUETOOTH_PROBLEMS[bluetoothState]}
-      action={actions[bluetoothState]}
+      text={BLUETOOTH_PROBLEMS[problem]}
+      action={actions[problem]}
     />
   );
 }

@@ -14,6 +14,7 @@ import {
   getAdvertisedName,
   PAIRING_INSTRUCTION,
 } from '../../wearable/wording';
+import { useBluetoothProblem } from './useBluetoothProblem';
 
 const FAILURES_BY_STATUS: Partial<Record<Discovery['status'], string>> =
   DISCOVERY_FAILURES;
@@ -24,7 +25,8 @@ export function NearbyWearables(): ReactElement {
     'wearable',
     state => state.discovery
   );
-  const failure = FAILURES_BY_STATUS[status];
+  const bluetoothProblem = useBluetoothProblem();
+  const failure = bluetoothProblem ? undefined : FAILURES_BY_STATUS[status];
 
   if (status === 'scanning' && advertisements.length === 0) {
     return <LoadingState label="Looking for your wearable" />;

@@ -20,7 +20,7 @@ const slotSchema = z.object({
   confirmed: z.boolean().default(false),
   pending: z.boolean().default(false),
 });
-export type ImageSlot = z.infer<typeof slotSchema>;
+type ImageSlot = z.infer<typeof slotSchema>;
 const imageStateSchema = z.object({ images: slotSchema.array() });
 
 // `match` comes with the last response: whether the flash has the file's hash.

@@ -24,8 +24,7 @@ const RESTART_TIMEOUT_MS = 120_000;
 const MAX_STALL_COUNT = 3;
 
 /** 'reverted': the old firmware came back. 'unreachable': nothing came back. */
-export type InstallOutcome =
-  'installed' | 'reverted' | 'unreachable' | 'cancelled';
+type InstallOutcome = 'installed' | 'reverted' | 'unreachable' | 'cancelled';
 
 interface InstallOptions {
   devices: Pick<Devices, 'clock'>;
