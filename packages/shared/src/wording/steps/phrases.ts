@@ -8,7 +8,7 @@ import type {
   WordingOptions,
 } from '../../model';
 import { describeDirection } from '../directions';
-import { describeCount } from '../quantities';
+import { describeCount, describeDistance } from '../quantities';
 import { joinClauses, joinWords } from './sentences';
 
 const MIN_SPOKEN_PLACE_DISTANCE_M = 20;
