@@ -1,6 +1,6 @@
 // A supertest client for the API, and request bodies for it.
 import { randomInt, randomUUID } from 'node:crypto';
-import request from 'supertest';
+import request, { type Agent, type Response } from 'supertest';
 import { computeProof } from '../../src/services/wearables/proof';
 import { TEST_ENVIRONMENT } from './testServer';
 
@@ -11,7 +11,7 @@ export function createAddress() {
 }
 
 /** Each client has its own forwarded address, so tests share no rate limit. */
-export function createClient(serverUrl, token?) {
+export function createClient(serverUrl: string, token?: string) {
   const client = request
     .agent(serverUrl)
     .set('X-Forwarded-For', createAddress());
@@ -22,7 +22,7 @@ export function createEmail() {
   return `walker-${randomUUID()}@example.test`;
 }
 
-export async function signUp(serverUrl, email = createEmail()) {
+export async function signUp(serverUrl: string, email = createEmail()) {
   const { body } = await createClient(serverUrl)
     .post('/auth/signup')
     .send({ email, password: PASSWORD })
@@ -30,7 +30,7 @@ export async function signUp(serverUrl, email = createEmail()) {
   return { ...body, email, client: createClient(serverUrl, body.token) };
 }
 
-export function signIn(client, email, password = PASSWORD) {
+export function signIn(client: Agent, email: string, password = PASSWORD) {
   return client.post('/auth/signin').send({ email, password });
 }
 
@@ -55,25 +55,29 @@ export function buildVisit(providerId = 'node/1', overrides = {}) {
   return { id: randomUUID(), place, completed: false, ...overrides };
 }
 
-export function buildRegistration(serial) {
+export function buildRegistration(serial: string) {
   const proof = computeProof(serial, TEST_ENVIRONMENT.WEARABLE_SECRET);
   return { serial, proof, firmware: '1.2.0' };
 }
 
-export function runConcurrently(count, sendRequest) {
+export function runConcurrently<Result>(
+  count: number,
+  sendRequest: (index: number) => Promise<Result>
+) {
   return Promise.all(
     Array.from({ length: count }, (_, index) => sendRequest(index))
   );
 }
 
-export function countStatuses(responses) {
-  const counts = {};
-  for (const { status } of responses)
+export function countStatuses(responses: Response[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of responses) {
     counts[status] = (counts[status] ?? 0) + 1;
+  }
   return counts;
 }
 
 /** The status and error code of a refusal, such as "409 email_taken". */
-export function getRefusal({ status, body }) {
+export function getRefusal({ status, body }: Response) {
   return `${status} ${body.error?.code}`;
 }

@@ -15,7 +15,10 @@ export const TEST_ENVIRONMENT = {
 };
 
 /** Unless `overrides` sets SMTP_URL, mail goes to a mailbox that discards it. */
-export async function prepareTestSettings(databaseUrl, overrides) {
+export async function prepareTestSettings(
+  databaseUrl: string,
+  overrides: Record<string, string>
+) {
   const mailbox = await startMailbox({ onMail: () => {} });
   const settings = {
     ...TEST_ENVIRONMENT,
@@ -26,7 +29,7 @@ export async function prepareTestSettings(databaseUrl, overrides) {
   return { settings, stopMailbox: mailbox.stop };
 }
 
-export async function startTestServer(databaseUrl, overrides = {}) {
+export async function startTestServer(databaseUrl: string, overrides = {}) {
   const { settings, stopMailbox } = await prepareTestSettings(
     databaseUrl,
     overrides
