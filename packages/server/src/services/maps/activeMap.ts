@@ -52,14 +52,16 @@ export function createMapReader({ pool }: Database): MapReader {
   }
 
   return async operation => {
-    const schema = await requireSchema(false);
-    try {
-      return await operation({ pool, schema });
-    } catch (error) {
-      if (!(error instanceof pg.DatabaseError)) throw error;
-      const latestSchema = await requireSchema(true);
-      if (latestSchema === schema) throw error;
-      return operation({ pool, schema: latestSchema });
+    let schema = await requireSchema(false);
+    for (;;) {
+      try {
+        return await operation({ pool, schema });
+      } catch (error) {
+        if (!(error instanceof pg.DatabaseError)) throw error;
+        const latestSchema = await requireSchema(true);
+        if (latestSchema === schema) throw error;
+        schema = latestSchema;
+      }
     }
   };
 }

@@ -33,7 +33,8 @@ function listSuffixes(word: string): string[] {
 }
 
 export class Tokenizer {
-  readonly vocabulary = new Set<string>();
+  /** Each correctable word, with roughly how many different texts use it. */
+  readonly useCountsByWord = new Map<string, number>();
   private readonly cache = new LRUCache<string, AnalyzedText>({
     max: CACHED_TEXT_COUNT,
     memoMethod: text => this.analyzeText(text),
@@ -66,8 +67,9 @@ export class Tokenizer {
     const compounds = (text.match(/\p{L}+([-'’.&]\p{L}+)+/gu) ?? []).map(
       compound => joinWords(splitWords(compound))
     );
-    for (const word of [...words, ...compounds].filter(isCorrectable))
-      this.vocabulary.add(word);
+    for (const word of [...words, ...compounds].filter(isCorrectable)) {
+      this.useCountsByWord.set(word, (this.useCountsByWord.get(word) ?? 0) + 1);
+    }
     const suffixes = words.filter(isUnspacedWord).flatMap(listSuffixes);
     return {
       keys: [...new Set(listKeys(words))],

@@ -27,9 +27,9 @@ function* listPlaceRows(
   }
 }
 
-function* listWordRows({ vocabulary }: Tokenizer): Generator<CopyRow> {
-  for (const word of vocabulary) {
-    yield [word, `{"${getDeletionVariants(word).join('","')}"}`];
+function* listWordRows({ useCountsByWord }: Tokenizer): Generator<CopyRow> {
+  for (const [word, useCount] of useCountsByWord) {
+    yield [word, useCount, `{"${getDeletionVariants(word).join('","')}"}`];
   }
 }
 
@@ -54,6 +54,7 @@ export async function writePlaceTables(
     );
     create table ${schema}.words (
       word text not null,
+      use_count integer not null,
       deletion_variants text[] collate "C" not null
     )`);
   const tokenizer = new Tokenizer();

@@ -4,7 +4,12 @@ import type { ActiveMap } from '../activeMap';
 import { formatSqlBox, formatSqlPoint } from '../mercator';
 import type { Bounds } from '../geometry';
 import { findNearestPoint, type Shape } from '../shapes';
-import { buildFilterQuery, buildTierQueries, Tier } from './matchTiers';
+import {
+  buildExactFilter,
+  buildFullFilter,
+  buildTierQueries,
+  Tier,
+} from './matchTiers';
 import type { ParsedQuery } from './parseQuery';
 import { PLACE_COLUMNS } from './placeRows';
 import { getCellScopes, GLOBAL_SCOPE } from './tokens';
@@ -12,15 +17,18 @@ import type { Corrections } from './tsquery';
 
 /** More than a page, since ranking can still reorder them. */
 const MAX_MATCH_COUNT = 60;
+/** A whole-map search ranks at most this many matches, so a common word cannot stall it. */
+const MAX_WHOLE_MAP_CANDIDATE_COUNT = 2000;
 /** A street's nearest point is sought on this many ways, nearest bounds first. */
 const NEAREST_WAY_COUNT = 3;
 
 export interface MatchRequest {
   query: ParsedQuery;
-  corrections: Corrections;
+  corrections?: Corrections;
+  isExactOnly?: boolean;
   near: Point | undefined;
   /** Undefined searches the whole map. */
-  area: Bounds | undefined;
+  area?: Bounds;
 }
 
 export interface Match {
@@ -50,20 +58,23 @@ function convertRow(
 
 export async function findMatches(
   { pool, schema }: ActiveMap,
-  { query, corrections, near, area }: MatchRequest
+  { query, corrections = new Map(), isExactOnly, near, area }: MatchRequest
 ): Promise<Match[]> {
   const scopes = area ? getCellScopes(area) : [GLOBAL_SCOPE];
   const parameters = [
-    buildFilterQuery(query, scopes, corrections),
+    isExactOnly
+      ? buildExactFilter(query, scopes)
+      : buildFullFilter(query, scopes, corrections),
     near ? formatSqlPoint(near) : null,
     area ? formatSqlBox(area) : null,
+    area ? null : MAX_WHOLE_MAP_CANDIDATE_COUNT,
   ];
   const tierQueries = buildTierQueries(query, corrections);
   const tierCases = tierQueries.map(
     (_, tier) =>
       `when tokens @@ $${parameters.length + tier + 1}::tsquery then ${tier}`
   );
-  // The subselects hide the filters from the planner, which overestimates a
+  // The subselects hide $1 and $4 from the planner, which overestimates a
   // tsquery with many alternatives and would scan the whole table.
   const { rows } = await pool.query<MatchRow>(
     `select ${PLACE_COLUMNS}, tier, array(
@@ -73,8 +84,11 @@ export async function findMatches(
      ) as "streetShapes"
      from (
        select *, case ${tierCases.join(' ')} else ${Tier.correctedWords} end as tier
-       from ${schema}.places
-       where tokens @@ (select $1::tsquery) and ($3::box is null or bounds && $3::box)
+       from (
+         select * from ${schema}.places
+         where tokens @@ (select $1::tsquery) and ($3::box is null or bounds && $3::box)
+         limit (select $4::integer)
+       ) candidates
        order by tier, bounds <-> $2::point, provider_id
        limit ${MAX_MATCH_COUNT}
      ) matches`,

@@ -9,10 +9,10 @@ import {
 import type { ActiveMap } from '../activeMap';
 import type { Bounds } from '../geometry';
 import { getBoundsAround } from '../shapes';
-import { findMatches, type Match } from './findMatches';
+import { findMatches, type Match, type MatchRequest } from './findMatches';
 import { Tier } from './matchTiers';
 import { parseQuery } from './parseQuery';
-import { rankMatches } from './rankMatches';
+import { MAX_RESULT_COUNT, rankMatches } from './rankMatches';
 import { findCorrections } from './spelling';
 
 /** Nearer the poles, the walking range spans too many grid cells. */
@@ -23,6 +23,35 @@ function getWalkingArea(near: Point | undefined): Bounds | undefined {
   return getBoundsAround(near, MAX_ROUTE_LENGTH_M);
 }
 
+/** Corrects typos only when nothing matches exactly. */
+async function searchWithCorrections(
+  map: ActiveMap,
+  request: MatchRequest
+): Promise<Match[]> {
+  const matches = await findMatches(map, request);
+  if (matches.some(match => match.tier === Tier.exact)) return matches;
+  const corrections = await findCorrections(map, request.query.words);
+  return findMatches(map, { ...request, corrections });
+}
+
+/** Exact matches get a query of their own, since the full one can be cut short. */
+async function searchWholeMap(
+  map: ActiveMap,
+  request: MatchRequest
+): Promise<Match[]> {
+  const exactMatches = await findMatches(map, {
+    ...request,
+    isExactOnly: true,
+  });
+  if (exactMatches.length === 0) return searchWithCorrections(map, request);
+  if (exactMatches.length >= MAX_RESULT_COUNT) return exactMatches;
+  const matches = await findMatches(map, request);
+  return [
+    ...exactMatches,
+    ...matches.filter(match => match.tier !== Tier.exact),
+  ];
+}
+
 async function searchText(
   map: ActiveMap,
   text: string,
@@ -30,20 +59,13 @@ async function searchText(
 ): Promise<Match[]> {
   const query = parseQuery(text);
   if (query.words.length === 0) return [];
-  const request = { query, near, area: getWalkingArea(near) };
-
-  const literalMatches = await findMatches(map, {
-    ...request,
-    corrections: new Map(),
-  });
-  if (literalMatches.some(match => match.tier === Tier.exact))
-    return literalMatches;
-
-  const corrections = await findCorrections(map, query.words);
-  const matches = await findMatches(map, { ...request, corrections });
-  if (matches.length > 0 || !request.area) return matches;
-
-  return findMatches(map, { ...request, corrections, area: undefined });
+  const area = getWalkingArea(near);
+  const localMatches = area
+    ? await searchWithCorrections(map, { query, near, area })
+    : [];
+  return localMatches.length > 0
+    ? localMatches
+    : searchWholeMap(map, { query, near });
 }
 
 /** Cuts "Via Roma, 12, Milano, Italia" to "Via Roma, 12": the first part with a word, and a number beside it. */

@@ -74,8 +74,14 @@ function listPhrases(
   };
 }
 
+/** Returns the tsquery that selects the exact matches within `scopes`. */
+export function buildExactFilter(query: ParsedQuery, scopes: string[]): string {
+  const { verbatim, direct } = listPhrases(query, scopes);
+  return matchAny([verbatim, ...direct].map(matchKey));
+}
+
 /** Returns the tsquery that selects the matches of every tier within `scopes`. */
-export function buildFilterQuery(
+export function buildFullFilter(
   query: ParsedQuery,
   scopes: string[],
   corrections: Corrections
@@ -84,13 +90,14 @@ export function buildFilterQuery(
     query,
     scopes
   );
-  const allPhrases = [verbatim, ...direct, ...relatedNumbers, ...streets];
   return matchAny([
-    ...allPhrases.map(matchKey),
-    ...allPhrases.map(phrase => matchCorrectedKey(phrase, corrections)),
+    ...[verbatim, ...direct, ...relatedNumbers, ...streets].map(matchKey),
     ...direct.map(matchKeyPrefix),
     ...[...direct, ...relatedNumbers].map(phrase =>
       matchPartialWords(phrase, corrections)
+    ),
+    ...[verbatim, ...streets].map(phrase =>
+      matchCorrectedKey(phrase, corrections)
     ),
   ]);
 }

@@ -4,7 +4,7 @@ import { isAncillaryKind } from '../spokenKinds';
 import type { Match } from './findMatches';
 import { Tier } from './matchTiers';
 
-const MAX_RESULT_COUNT = 20;
+export const MAX_RESULT_COUNT = 20;
 
 /** Puts a place before the bus stop or car park that is named after it. */
 const ANCILLARY_PENALTY_M = 200;

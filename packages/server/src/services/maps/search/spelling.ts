@@ -2,6 +2,9 @@
 // words always share a deletion variant, which the `words` table indexes.
 import type { ActiveMap } from '../activeMap';
 
+/** Shared among a query's words. Only short words on a large map have more. */
+const MAX_CORRECTION_COUNT = 48;
+
 /** Needs three letters in a row: in "12a" or "31st", another character is another address. */
 export function isCorrectable(word: string): boolean {
   return /[\p{L}\p{M}]{3}/u.test(word);
@@ -33,21 +36,25 @@ export function isOneTypoApart(firstWord: string, secondWord: string): boolean {
   return isSwap || Math.max(first.length, second.length) === 1;
 }
 
-/** Returns the corrections of each correctable word. */
+/** Returns the corrections of each correctable word, the most used first. */
 export async function findCorrections(
   { pool, schema }: ActiveMap,
   words: string[]
 ): Promise<Map<string, string[]>> {
-  const correctableWords = [...new Set(words)].filter(isCorrectable);
+  const correctableWords = words.filter(isCorrectable);
   const { rows } = await pool.query<{ word: string }>(
-    `select word from ${schema}.words where deletion_variants && (select $1::text[])`,
+    `select word from ${schema}.words
+     where deletion_variants && (select $1::text[]) order by use_count desc, word`,
     [correctableWords.flatMap(getDeletionVariants)]
   );
+  const maxCountPerWord = Math.ceil(MAX_CORRECTION_COUNT / words.length);
   const candidates = rows.map(row => row.word);
   return new Map(
     correctableWords.map(word => [
       word,
-      candidates.filter(candidate => isOneTypoApart(word, candidate)),
+      candidates
+        .filter(candidate => isOneTypoApart(word, candidate))
+        .slice(0, maxCountPerWord),
     ])
   );
 }

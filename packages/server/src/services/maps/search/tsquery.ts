@@ -3,8 +3,7 @@ import { getSynonyms, listKeys } from './synonyms';
 import { formatContextToken, formatKeyToken, formatWordToken } from './tokens';
 import { isUnspacedWord } from './words';
 
-/** These limits bound a query's size whatever the text is. */
-const MAX_CORRECTED_KEY_COUNT = 150;
+/** A longer phrase matches only as a whole name, which bounds a query's size. */
 const MAX_MATCHED_WORD_COUNT = 10;
 
 const MIN_PREFIX_LENGTH = 2;
@@ -67,13 +66,11 @@ export function matchCorrectedKey(
   { words, scopes }: Phrase,
   corrections: Corrections
 ): string {
-  const correctedPhrases = words
-    .flatMap((word, index) =>
-      (corrections.get(word) ?? []).map(correction =>
-        words.with(index, correction)
-      )
+  const correctedPhrases = words.flatMap((word, index) =>
+    (corrections.get(word) ?? []).map(correction =>
+      words.with(index, correction)
     )
-    .slice(0, MAX_CORRECTED_KEY_COUNT);
+  );
   return matchAny(listKeyTokens(scopes, correctedPhrases.flatMap(listKeys)));
 }
 
