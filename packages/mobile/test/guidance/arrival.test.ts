@@ -80,6 +80,17 @@ test('says where the place is from the end of a route that cannot reach it', asy
   ]);
 });
 
+test('says when the route to the door is much longer than the straight line', async () => {
+  const walk = await startArrivedWalk(
+    drawRoute([0, 0], [0, 610], [12, 610], [12, 586])
+  );
+  expect(walk.getSpokenTexts()).toEqual([
+    expect.stringMatching(
+      /10 metres away, east\. By the route it is 60 metres\.$/
+    ),
+  ]);
+});
+
 describe('Find the door', () => {
   test('works the distance and direction out afresh', async () => {
     const walk = await startArrivedWalk();

@@ -121,3 +121,23 @@ test('optional speech is allowed again beyond the far kerb', async () => {
   await walk.walkTo(0, 120);
   expect(walk.guidance.isOptionalSpeechAllowed()).toBe(true);
 });
+
+test('a crossing that one displaced fix skipped is still cued', async () => {
+  const walk = await startTestWalk(CROSSING_ROUTE);
+  await walk.walkTo(0, 90);
+  await walk.jumpTo(0, 120);
+  await walk.jumpTo(0, 90, 5);
+  await walk.walkTo(0, 99);
+  expect(walk.findSpokenTexts(/^Crossing ahead/)).toHaveLength(1);
+});
+
+test('a returning connection is not announced at the kerb', async () => {
+  const walk = await startTestWalk(CROSSING_ROUTE);
+  walk.setOnline(false);
+  await walk.walkTo(0, 99);
+  walk.setOnline(true);
+  await walk.standFor(20);
+  expect(walk.findSpokenTexts(/^Connection is back/)).toHaveLength(0);
+  await walk.walkTo(0, 120);
+  expect(walk.findSpokenTexts(/^Connection is back/)).toHaveLength(1);
+});

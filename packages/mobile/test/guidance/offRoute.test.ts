@@ -212,6 +212,16 @@ describe('without a connection', () => {
     expect(walk.routeRequests).toEqual([]);
   });
 
+  test('the way back is given again to a walker who moves further away', async () => {
+    const walk = await startTestWalk(RIGHT_TURN_ROUTE);
+    walk.setOnline(false);
+    await walk.jumpTo(-40, 20, 20);
+    await walk.walkTo(-67, 20);
+    expect(walk.getSpokenTexts().at(-1)).toContain(
+      "The route is 65 metres away, 6 o'clock."
+    );
+  });
+
   test('a reroute is requested as soon as the connection is back', async () => {
     const walk = await startTestWalk(RIGHT_TURN_ROUTE);
     walk.setOnline(false);

@@ -90,3 +90,19 @@ test('Repeat gives no distance while the location is uncertain', async () => {
     'Your location is still uncertain. Weak GPS signal. Cues are paused.'
   );
 });
+
+test('a warning that a cue cut off is not repeated within the minute', async () => {
+  const walk = await startTestWalk(RIGHT_TURN_ROUTE);
+  await walk.standFor(1, POOR);
+  await walk.jumpTo(0, 100);
+  await walk.standFor(30, POOR);
+  expect(walk.findSpokenTexts(UNCERTAIN)).toHaveLength(1);
+});
+
+test('inaccurate fixes far from the route get no "Still on"', async () => {
+  const walk = await startTestWalk(STRAIGHT_ROUTE);
+  await walk.jumpTo(80, 0, 60, { accuracyM: 40 });
+  expect(walk.getSpokenTexts()).toEqual([
+    expect.stringMatching(/^GPS cannot confirm that you are on the route/),
+  ]);
+});

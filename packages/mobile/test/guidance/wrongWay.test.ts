@@ -97,3 +97,14 @@ test('a walker who turns back towards a crossing is warned before its kerb', asy
     expect.stringContaining('You are heading back to a crossing: Park Road.'),
   ]);
 });
+
+test('Repeat does not turn a walker around a second time', async () => {
+  const walk = await startWalkAt100Metres();
+  await walk.walkTo(0, 70);
+  walk.faceBearing(0);
+  walk.guidance.repeatInstruction();
+  await walk.standFor(1);
+  expect(walk.getSpokenTexts().at(-1)).toBe(
+    "You were going the wrong way. Head towards 12 o'clock."
+  );
+});

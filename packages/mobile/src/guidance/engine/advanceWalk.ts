@@ -1,6 +1,6 @@
 // Decides what an event means for the walk. Pure: time arrives with the event.
 import type { Fix } from '../../devices/sensors';
-import { updateEstimate } from '../progress/estimate';
+import { updateEstimate } from '../progress/updateEstimate';
 import { checkArrival } from './arrival';
 import { selectHapticCue } from './hapticCues';
 import { addNotice } from './notices';
@@ -8,6 +8,7 @@ import {
   acceptRerouteFailure,
   acceptRoute,
   checkOffRoute,
+  checkRouteDistance,
   reportConnectivity,
   requestReroute,
 } from './offRoute';
@@ -30,6 +31,7 @@ const MAX_EXTRAPOLATION_MS = 2000;
 const FIX_CHECKS = [
   checkOffRoute,
   checkReplacedRoute,
+  checkRouteDistance,
   checkWrongWay,
   checkArrival,
 ];

@@ -15,6 +15,7 @@ export const TURN_LEAD_M = 2;
 export const PASSED_M = 3;
 const MAX_UNCERTAINTY_M = 20;
 const LATE_CUE_M = 8;
+const RENAME_CLEARANCE_M = 5;
 const AFTER_CROSSING_M = 5;
 const CHAIN_GAP_M = 25;
 // Near its start, a step's own bearing is truer than the geometry's kinks.
@@ -102,6 +103,13 @@ export function getCuePointM(track: Track, step: RouteStep): number {
 }
 
 export function hasCueExpired(track: Track, step: RouteStep): boolean {
+  // A change of name must not delay the maneuver after it.
+  const maneuver = findManeuver(track, step.index) ?? step;
+  if (
+    maneuver !== step &&
+    getCuePointM(track, maneuver) - track.offsetM < RENAME_CLEARANCE_M
+  )
+    return true;
   // Beside the route, a corner is rounded in fewer metres than the offset gains.
   const lateM =
     LATE_CUE_M + (track.estimate.filter ? 0 : getFixDeviationM(track));

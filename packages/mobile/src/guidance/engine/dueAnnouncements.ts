@@ -2,7 +2,7 @@
 import type { SpeechPriority } from '../../speech/types';
 import { areCuesHeld, getCuePointM, isAtCrossing } from './cuePoints';
 import { getDueStepCue } from './stepSchedule';
-import type { Announcement, Walk } from './walk';
+import type { Announcement, Notice, Walk } from './walk';
 
 const REASSURANCE_DELAYS_MS = { full: 60_000, brief: 120_000 };
 // The longest optional sentence takes about this long.
@@ -60,12 +60,22 @@ export function isOptionalSpeechAllowed(walk: Walk): boolean {
   );
 }
 
+function isNoticeDeferred(walk: Walk, notice: Notice): boolean {
+  // A resumed walk has no known position until its first good fix.
+  if (notice === 'resumed')
+    return areCuesHeld(walk) || walk.deviation.contraryFixCount > 0;
+  return (
+    notice === 'online' &&
+    !walk.deviation.isOffRoute &&
+    isAtCrossing(walk.track)
+  );
+}
+
 export function listDueAnnouncements(walk: Walk): Announcement[] {
   const { conditions, signal, track } = walk;
   const isHeld = areCuesHeld(walk);
   const due: Announcement[] = walk.notices
-    // A resumed walk has no known position until its first good fix.
-    .filter(notice => notice !== 'resumed' || !isHeld)
+    .filter(notice => !isNoticeDeferred(walk, notice))
     .map(kind => ({ kind }));
 
   const stepCue = isHeld ? null : getDueStepCue(track);

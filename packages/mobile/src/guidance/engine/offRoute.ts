@@ -2,8 +2,9 @@
 import type { Route } from '@noonward/shared';
 import type { Fix } from '../../devices/sensors';
 import { isPoorFix } from '../../position/fixQuality';
-import { updateEstimate, type Estimate } from '../progress/estimate';
+import type { Estimate } from '../progress/estimate';
 import { OFF_ROUTE_M } from '../progress/matchFix';
+import { updateEstimate } from '../progress/updateEstimate';
 import { addNotice, removeNotices, reverseNotice } from './notices';
 import {
   createTrack,
@@ -16,8 +17,12 @@ import {
 const MAX_ACCURACY_M = 30;
 export const CONSECUTIVE_FIX_COUNT = 2;
 const REROUTE_INTERVAL_MS = 15_000;
+const WAY_BACK_INTERVAL_M = 25;
 
-function patchDeviation(walk: Walk, changes: Partial<DeviationState>): Walk {
+export function patchDeviation(
+  walk: Walk,
+  changes: Partial<DeviationState>
+): Walk {
   return { ...walk, deviation: { ...walk.deviation, ...changes } };
 }
 
@@ -29,7 +34,11 @@ function isFixOffRoute({ fix, routeDistanceM }: Estimate): boolean {
 }
 
 function leaveRoute(walk: Walk): Walk {
-  const next = patchDeviation(walk, { isOffRoute: true, contraryFixCount: 0 });
+  const next = patchDeviation(walk, {
+    isOffRoute: true,
+    contraryFixCount: 0,
+    announcedDistanceM: Infinity,
+  });
   return addNotice(
     removeNotices(
       next,
@@ -74,6 +83,18 @@ export function checkOffRoute(walk: Walk, fix: Fix): Walk {
   if (contraryFixCount < CONSECUTIVE_FIX_COUNT)
     return patchDeviation(walk, { contraryFixCount });
   return deviation.isOffRoute ? rejoinRoute(walk) : leaveRoute(walk);
+}
+
+/** Gives the way back again to a walker who is moving further from the route. */
+export function checkRouteDistance(walk: Walk): Walk {
+  const { deviation, track } = walk;
+  const isMovingAway =
+    deviation.isOffRoute &&
+    isReroutingUnavailable(walk) &&
+    isFixOffRoute(track.estimate) &&
+    track.estimate.routeDistanceM >=
+      deviation.announcedDistanceM + WAY_BACK_INTERVAL_M;
+  return isMovingAway ? addNotice(walk, 'routeDirection') : walk;
 }
 
 export function requestReroute(walk: Walk): Walk {
@@ -137,9 +158,9 @@ export function acceptRerouteFailure(
     isRequestPending: false,
     failureReason: reason,
   });
-  return reason === walk.deviation.failureReason
-    ? next
-    : addNotice(next, 'routeDirection');
+  const isKnown =
+    !walk.conditions.isOnline || reason === walk.deviation.failureReason;
+  return isKnown ? next : addNotice(next, 'routeDirection');
 }
 
 export function reportConnectivity(walk: Walk): Walk {

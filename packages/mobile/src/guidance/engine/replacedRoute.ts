@@ -1,7 +1,7 @@
 // Undoes a reroute that displaced fixes caused, once they return to the old route.
 import type { Fix } from '../../devices/sensors';
 import { isPoorFix } from '../../position/fixQuality';
-import { updateEstimate } from '../progress/estimate';
+import { updateEstimate } from '../progress/updateEstimate';
 import { OFF_ROUTE_M } from '../progress/matchFix';
 import { removeNotices } from './notices';
 import { CONSECUTIVE_FIX_COUNT, rejoinRoute, switchTrack } from './offRoute';

@@ -2,7 +2,7 @@
 // One that was dropped stays due, so it is made afresh while it applies.
 import { MIN_MOVING_SPEED_MPS } from '../../position/fixQuality';
 import type { SpeechOutcome } from '../../speech/types';
-import { isHazard } from './cuePoints';
+import { isHazard, isManeuver } from './cuePoints';
 import {
   ANNOUNCEMENT_PRIORITIES,
   compareAnnouncements,
@@ -10,7 +10,7 @@ import {
   listDueAnnouncements,
 } from './dueAnnouncements';
 import { addNotice, removeNotices } from './notices';
-import { isReroutingUnavailable } from './offRoute';
+import { isReroutingUnavailable, patchDeviation } from './offRoute';
 import { patchSignal } from './signal';
 import { markApproachSpoken, markStepSpoken } from './stepSchedule';
 import {
@@ -26,8 +26,8 @@ import {
 const MIN_INSTRUCTION_MS = 3000;
 // A hazard's facts follow its name, and all of them matter.
 const MIN_HAZARD_MS = 7000;
-// One stride, so that the check does not first pass beyond the step.
-const OVERDUE_LEAD_M = 1.5;
+// A cue is overdue when the walker is this near to its step.
+const OVERDUE_LEADS_M = { turn: 1.5, hazard: 4 };
 // During a phone call the speaker refuses at once.
 const RETRY_DELAY_MS = 500;
 const INSTRUCTION_KINDS: Announcement['kind'][] = [
@@ -43,6 +43,10 @@ function markNoticeSpoken(walk: Walk, notice: Notice): Walk {
       return walk.deviation.isOffRoute && isReroutingUnavailable(walk)
         ? addNotice(walk, 'routeDirection')
         : walk;
+    case 'routeDirection':
+      return patchDeviation(walk, {
+        announcedDistanceM: walk.track.estimate.routeDistanceM,
+      });
     case 'uncertain':
       return patchSignal(walk, {
         warnedAtMs: walk.conditions.timeMs,
@@ -105,10 +109,12 @@ export function recordSpeechOutcome(
 
 /** True when the walker is moving through the step and has not had its cue. */
 function isOverdue({ track }: Walk, announcement: Announcement): boolean {
+  if (announcement.kind !== 'step') return false;
+  const step = track.route.steps[announcement.stepIndex];
+  const leadM = OVERDUE_LEADS_M[isHazard(step) ? 'hazard' : 'turn'];
   return (
-    announcement.kind === 'step' &&
-    track.offsetM >=
-      track.route.steps[announcement.stepIndex].offsetM - OVERDUE_LEAD_M &&
+    isManeuver(step) &&
+    track.offsetM >= step.offsetM - leadM &&
     track.estimate.velocityMps >= MIN_MOVING_SPEED_MPS
   );
 }
@@ -166,11 +172,19 @@ function preemptForOverdueStep(
 }
 
 export function selectSpeechCue(walk: Walk): WalkUpdate {
-  const { speaking } = walk;
+  const { conditions, speaking, track } = walk;
   const next = listDueAnnouncements(walk).at(0);
-  if (!next || walk.conditions.timeMs < walk.retryAtMs)
+  if (!next || conditions.timeMs < walk.retryAtMs) return { walk, cues: [] };
+  if (!speaking) return startAnnouncement(walk, next);
+  if (next.kind === 'step' && !isManeuver(track.route.steps[next.stepIndex]))
     return { walk, cues: [] };
-  if (!speaking || canPreempt(walk, next, speaking.announcement))
-    return startAnnouncement(walk, next);
-  return preemptForOverdueStep(walk, speaking);
+
+  const current = speaking.announcement;
+  if (!canPreempt(walk, next, current))
+    return preemptForOverdueStep(walk, speaking);
+  // A warning that is cut off still counts towards its rate limit.
+  return startAnnouncement(
+    current.kind === 'uncertain' ? markSpoken(walk, current) : walk,
+    next
+  );
 }

@@ -20,25 +20,38 @@ const REPEAT_MARGIN_M = 5;
 const MIN_APPROACH_M = 2;
 const REWIND_M = 25;
 
-/** Makes the cues of the steps beyond `offsetM` due again. */
-function rewindSteps(walk: Walk, offsetM: number): Walk {
-  const { route, reachedStepIndex, cuedStepIndex, passedStepIndices } =
-    walk.track;
+/**
+ * Makes the cues of the steps beyond `offsetM` due again. A cue that was spoken
+ * also has to be `marginM` further on, so that noise does not repeat it.
+ */
+function rewindSteps(walk: Walk, offsetM: number, marginM: number): Walk {
+  const {
+    route,
+    reachedStepIndex,
+    cuedStepIndex,
+    spokenStepIndex,
+    passedStepIndices,
+  } = walk.track;
+  const isAhead = ({ index, offsetM: stepM }: RouteStep): boolean => {
+    const wasSkipped = index > spokenStepIndex && index <= cuedStepIndex;
+    return stepM > offsetM + (wasSkipped ? 0 : marginM);
+  };
   let index = reachedStepIndex;
-  while (index > 0 && route.steps[index].offsetM > offsetM) index--;
+  while (index > 0 && isAhead(route.steps[index])) index--;
   if (index === reachedStepIndex) return walk;
   return patchTrack(walk, {
     reachedStepIndex: index,
     cuedStepIndex: Math.min(cuedStepIndex, index),
+    spokenStepIndex: Math.min(spokenStepIndex, index),
     passedStepIndices: passedStepIndices.filter(passed => passed <= index),
-    announced: null,
+    announced: index < spokenStepIndex ? null : walk.track.announced,
     unalignedStepIndex: null,
   });
 }
 
 /** After walking back to `offsetM`, every threshold that is ahead again gives its cue. */
 export function restartSchedule(walk: Walk, offsetM: number): Walk {
-  const rewound = rewindSteps(walk, offsetM);
+  const rewound = rewindSteps(walk, offsetM, 0);
   const { announced, route } = rewound.track;
   if (!announced) return rewound;
   const distanceM = route.steps[announced.stepIndex].offsetM - offsetM;
@@ -65,7 +78,8 @@ export function updateSteps(walk: Walk): Walk {
   if (areCuesHeld(walk)) return walk;
   const rewound = rewindSteps(
     walk,
-    walk.track.offsetM + REWIND_M + 2 * getUncertaintyM(walk.track)
+    walk.track.offsetM,
+    REWIND_M + 2 * getUncertaintyM(walk.track)
   );
   const { track } = rewound;
   const isReached = (step?: RouteStep): boolean =>
@@ -129,12 +143,15 @@ export function markStepSpoken(walk: Walk, stepIndex: number): Walk {
     track.reachedStepIndex,
     Math.max(track.cuedStepIndex, stepIndex)
   );
+  const spokenStepIndex = Math.min(cuedStepIndex, stepIndex);
   const step = track.route.steps[stepIndex];
-  if (!isManeuver(step)) return patchTrack(walk, { cuedStepIndex });
+  if (!isManeuver(step))
+    return patchTrack(walk, { cuedStepIndex, spokenStepIndex });
 
   const chained = getChainedStep(track, step);
   return patchTrack(walk, {
     cuedStepIndex,
+    spokenStepIndex,
     // Reporting an earlier step after this one would be out of order.
     passedStepIndices: track.passedStepIndices.filter(
       index => index > stepIndex

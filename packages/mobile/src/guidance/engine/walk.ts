@@ -65,6 +65,7 @@ export interface Track {
   reachedStepIndex: number;
   /** The last step whose cue was spoken, or that was passed without it. */
   cuedStepIndex: number;
+  spokenStepIndex: number;
   /** Steps passed without their cue, until that has been said. */
   passedStepIndices: number[];
   /** The last step that was announced in advance, and its distance then. */
@@ -99,6 +100,8 @@ export interface DeviationState {
   isRequestPending: boolean;
   /** Why rerouting failed, as a sentence. */
   failureReason: string | null;
+  /** The route's distance when the way back was last spoken. */
+  announcedDistanceM: number;
 }
 
 /** The route that a reroute replaced, in case the fixes that caused it were wrong. */
@@ -150,6 +153,7 @@ export function createTrack(route: Route, offsetM: number): Track {
     offsetM,
     reachedStepIndex: 0,
     cuedStepIndex: 0,
+    spokenStepIndex: 0,
     passedStepIndices: [],
     announced: null,
     isPreviewDue: true,
@@ -183,6 +187,7 @@ export function createWalk(
       requestedAtMs: -Infinity,
       isRequestPending: false,
       failureReason: null,
+      announcedDistanceM: Infinity,
     },
     hasArrived: false,
     notices: [offsetM === undefined ? 'departure' : 'resumed'],

@@ -7,7 +7,7 @@ import { getErrorChangeRatio, type NoiseLevel } from './noiseLevel';
 export const MAX_WALKING_SPEED_MPS = 3;
 const OUTLIER_SIGMAS = 3.5;
 // A fix this much nearer to another part of the route suggests a short cut.
-const SHORT_CUT_MARGIN_M = 10;
+const SHORT_CUT_MARGIN_M = 15;
 // Reflections start with a jump and last tens of seconds. A walker leaves gradually.
 const JUMP_TIMEOUT_S = 40;
 const GRADUAL_TIMEOUT_S = 10;

@@ -7,6 +7,7 @@ import {
 } from '../engine/cuePoints';
 import { isReroutingUnavailable } from '../engine/offRoute';
 import type { Announcement, Walk } from '../engine/walk';
+import { OFF_ROUTE_M } from '../progress/matchFix';
 import {
   describeDoor,
   describeHazardBehind,
@@ -63,7 +64,19 @@ function describeHold(walk: Walk): string | null {
       isReroutingUnavailable(walk) && describeRouteDirection(walk)
     );
   }
-  return track.wrongWayAtM === null ? null : describeWrongWay(walk);
+  if (track.wrongWayAtM === null) return null;
+  // The walker may have turned around since the warning.
+  return joinSentences(
+    'you were going the wrong way',
+    describeRouteHeading(walk)
+  );
+}
+
+function describeCurrentWay({ track }: Walk): string {
+  // Inaccurate fixes do not trigger the off-route rule, but they confirm nothing either.
+  if (track.estimate.routeDistanceM > OFF_ROUTE_M)
+    return 'GPS cannot confirm that you are on the route';
+  return `still on ${getWayName(getCurrentStep(track))}`;
 }
 
 /** `introduction` precedes an approach, but never delays the cue at a step. */
@@ -125,10 +138,7 @@ export function describeAnnouncement(
     case 'reassurance':
       return (
         describeHold(walk) ??
-        describeNextManeuver(
-          walk,
-          `still on ${getWayName(getCurrentStep(track))}`
-        )
+        describeNextManeuver(walk, describeCurrentWay(walk))
       );
     case 'arrived':
       return joinSentences(

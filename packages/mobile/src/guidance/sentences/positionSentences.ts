@@ -17,10 +17,9 @@ import {
   getWayName,
   joinClauses,
   joinSentences,
-  type Arrival,
   type Point,
   type RouteStep,
-  type Units,
+  type WordingOptions,
 } from '@noonward/shared';
 import {
   getCurrentStep,
@@ -37,6 +36,8 @@ const MAX_PASSED_STEP_COUNT = 2;
 const HAZARD_BEHIND_RANGE_M = 30;
 // Nearer than this, a bearing from GPS is noise.
 const MIN_BEARING_DISTANCE_M = 3;
+// A longer detour suggests a wall or a fence on the straight line.
+const MAX_UNSTATED_DETOUR_M = 10;
 
 function describeBearing(
   { conditions: { heading, wording } }: Walk,
@@ -136,13 +137,12 @@ export function describeHazardBehind({
     : `you may be on ${hazard}`;
 }
 
-function describePlaceBeyondEnd(arrival: Arrival, units: Units): string | null {
-  const location = joinClauses(
-    arrival.placeDistanceM !== undefined &&
-      `about ${describeDistance(arrival.placeDistanceM, units)} further`,
-    arrival.placeSide && `on your ${arrival.placeSide}`
-  );
-  return arrival.endpoint === 'nearestPoint' && location
+function describePlaceBeyondEnd(
+  lastStep: RouteStep,
+  wording: WordingOptions
+): string | null {
+  const location = describeStepFacts(lastStep, wording);
+  return lastStep.arrival?.endpoint === 'nearestPoint' && location
     ? `from there the place is ${location}`
     : null;
 }
@@ -160,9 +160,14 @@ function describeHazardAhead(
 export function describeDoor(walk: Walk, position: Point): string {
   const {
     place,
-    track: { offsetM, route },
+    track: { line, offsetM, route },
   } = walk;
-  const arrival = route.steps.at(-1)?.arrival;
+  const remainingM = line.polyline.lengthM - offsetM;
+  const isIndirect =
+    remainingM - getDistanceM(position, route.destination) >
+    MAX_UNSTATED_DETOUR_M;
+  const lastStep = route.steps[route.steps.length - 1];
+  const { arrival } = lastStep;
   const name = arrival
     ? getEndpointName({
         ...arrival,
@@ -171,9 +176,11 @@ export function describeDoor(walk: Walk, position: Point): string {
     : place.name;
   return joinSentences(
     `${name} is ${describeVector(walk, position, route.destination)}`,
+    isIndirect &&
+      `by the route it is ${describeDistance(remainingM, walk.conditions.wording.units)}`,
     ...route.steps
       .filter(step => getStepEndM(step) > offsetM)
       .map(step => describeHazardAhead(walk, step)),
-    arrival && describePlaceBeyondEnd(arrival, walk.conditions.wording.units)
+    describePlaceBeyondEnd(lastStep, walk.conditions.wording)
   );
 }

@@ -17,9 +17,9 @@ import {
 } from '@noonward/shared';
 import {
   FAR_CUE_M,
+  findManeuver,
   getChainedStep,
   getFixDeviationM,
-  findManeuver,
   getStepEndM,
   isAfterCrossing,
   isHazard,
@@ -92,11 +92,7 @@ function describeApproachAction(
   wording: WordingOptions
 ): string {
   const hazard = describeHazardApproach(step, wording);
-  if (!hazard)
-    return joinClauses(
-      describeManeuver(step, wording),
-      step.arrival && describeStepFacts(step, wording)
-    );
+  if (!hazard) return describeManeuver(step, wording);
   return step.crossing
     ? `${hazard}: ${getCrossingName(step.crossing)}`
     : hazard;
