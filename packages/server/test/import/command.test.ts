@@ -121,7 +121,7 @@ test('an import that loses its connection fails with one line', async () => {
   );
 
   expect(result).toMatchObject({
-    stderr: expect.stringMatching(/^.*connection.*\n$/i),
+    stderr: expect.stringMatching(/^Cannot store .*DATABASE_URL.*\n$/),
     exitCode: 1,
   });
 });

@@ -5,23 +5,33 @@ import { writeRoutingTables } from '../routing';
 import { replaceMap } from './replaceMap';
 import { writeSearchTables, type MapCounts } from './writeSearchTables';
 
-const PROGRESS_AFTER_READING = 0.3;
-const PROGRESS_AFTER_SEARCH_TABLES = 0.7;
+/** Rough shares of an import's time. The routing tables take the rest. */
+const READING_SHARE = 0.15;
+const SEARCH_TABLES_SHARE = 0.45;
 
 export async function importMap(
   database: Database,
   filePath: string,
-  onProgress?: ProgressListener
+  onProgress: ProgressListener = () => {}
 ): Promise<MapCounts> {
   const extract = await readExtract(filePath, fraction =>
-    onProgress?.(fraction * PROGRESS_AFTER_READING)
+    onProgress(fraction * READING_SHARE)
   );
   const counts = await replaceMap(database, async (client, schema) => {
-    const searchCounts = await writeSearchTables(client, schema, extract);
-    onProgress?.(PROGRESS_AFTER_SEARCH_TABLES);
+    const searchCounts = await writeSearchTables(
+      client,
+      schema,
+      extract,
+      fraction => onProgress(READING_SHARE + fraction * SEARCH_TABLES_SHARE)
+    );
     await writeRoutingTables(client, schema, extract);
     return searchCounts;
+  }).catch((cause: Error) => {
+    throw new Error(
+      `Cannot store the map in the database at DATABASE_URL: ${cause.message}`,
+      { cause }
+    );
   });
-  onProgress?.(1);
+  onProgress(1);
   return counts;
 }

@@ -1,6 +1,7 @@
 // Derives streets, addresses and places from an extract, and writes their tables.
 import type pg from 'pg';
 import { groupByKey } from '../multimap';
+import type { ProgressListener } from '../osm/readExtract';
 import type { OsmExtract } from '../osm/types';
 import { collectAddresses, collectPlaces } from './collectPlaces';
 import { listBuildingsWithEntrances } from './entranceNodes';
@@ -81,7 +82,8 @@ function* listEntries(
 export async function writeSearchTables(
   client: pg.ClientBase,
   schema: string,
-  extract: OsmExtract
+  extract: OsmExtract,
+  onProgress: ProgressListener
 ): Promise<MapCounts> {
   const network = buildStreetNetwork(extract);
   const places = collectPlaces(extract, network);
@@ -98,12 +100,15 @@ export async function writeSearchTables(
       addresses.map(address => [address, findAddressStreet(network, address)])
     ),
   };
+  onProgress(1 / 3);
   await writeStreetTables(client, schema, extract, sources);
+  onProgress(2 / 3);
   await writePlaceTables(
     client,
     schema,
     listEntries(places, addresses, sources)
   );
+  onProgress(1);
   return {
     streetCount: network.streets.length,
     addressCount: addresses.length,
