@@ -49,8 +49,9 @@ body {
   width: 320px;
   height: 568px;
 }
-/* A screen reader's focus on static text draws no keyboard focus ring. */
-.phone [tabindex='-1']:focus {
+/* A phone draws no focus ring on static text, and a field draws its own. */
+.phone [tabindex='-1']:focus,
+.phone input:focus {
   outline: none;
 }
 dialog {
