@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import {
   applyHistoryUpdate,
   getHistoryTimestamp,
-  historyClearSchema,
+  historyDeletionSchema,
   mergeVisit,
   removeEntriesBefore,
   upsertHistoryEntry,
@@ -128,6 +128,6 @@ test('Clear History on a clock that is behind removes every entry shown', () => 
 test.each(['0000-06-01T00:00:00Z', '9999-12-31T23:59:59-12:00'])(
   '%s is refused, because its UTC year is outside 1 to 9999',
   before => {
-    expect(historyClearSchema.safeParse({ before }).success).toBe(false);
+    expect(historyDeletionSchema.safeParse({ before }).success).toBe(false);
   }
 );

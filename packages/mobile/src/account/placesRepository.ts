@@ -111,7 +111,12 @@ export function createPlacesRepository({
         places.filter(({ providerId }) => providerId !== place.providerId)
       );
       enqueueWrite(
-        { type: 'deleteHistoryEntry', id, place },
+        {
+          type: 'deleteHistoryEntry',
+          id,
+          place,
+          before: createHistoryTimestamp(),
+        },
         `Deleted ${place.name} from your history.`
       );
     },

@@ -52,7 +52,7 @@ export function createRemoteAccount(
           await placesService.deletePlace(write.id);
           return applyWrite(snapshot, write);
         case 'deleteHistoryEntry':
-          await historyService.deleteEntry(write.id);
+          await historyService.deleteEntry(write.id, write.before);
           return applyWrite(snapshot, write);
         case 'clearHistory':
           await historyService.clearHistory(write.before);

@@ -29,7 +29,12 @@ const queuedWriteSchema = z.discriminatedUnion('type', [
     completed: z.boolean(),
     visitedAt: timestamp,
   }),
-  z.object({ type: z.literal('deleteHistoryEntry'), id, place: placeSchema }),
+  z.object({
+    type: z.literal('deleteHistoryEntry'),
+    id,
+    place: placeSchema,
+    before: timestamp,
+  }),
   z.object({ type: z.literal('clearHistory'), before: timestamp }),
   z.object({
     type: z.literal('updateSettings'),

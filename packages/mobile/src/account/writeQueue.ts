@@ -4,7 +4,6 @@ import {
   resolveLabel,
   upsertHistoryEntry,
   type HistoryEntry,
-  type Place,
   type SavedPlace,
 } from '@noonward/shared';
 import type { QueuedWrite, Snapshot } from './storedState';
@@ -37,17 +36,12 @@ export function upsertSavedPlace(
   return { ...snapshot, savedPlaces };
 }
 
-function removeVisit(snapshot: Snapshot, { providerId }: Place): Snapshot {
-  const history = snapshot.history.filter(
-    ({ place }) => place.providerId !== providerId
-  );
-  return { ...snapshot, history };
-}
-
 /** Makes `entry` the one history entry of its place, whatever id that had. */
 export function upsertVisit(snapshot: Snapshot, entry: HistoryEntry): Snapshot {
-  const { history } = removeVisit(snapshot, entry.place);
-  return { ...snapshot, history: upsertHistoryEntry(history, entry) };
+  const otherEntries = snapshot.history.filter(
+    ({ place }) => place.providerId !== entry.place.providerId
+  );
+  return { ...snapshot, history: upsertHistoryEntry(otherEntries, entry) };
 }
 
 /** Predicts the account's data once the server has accepted `write`. */
@@ -89,7 +83,14 @@ export function applyWrite(snapshot: Snapshot, write: QueuedWrite): Snapshot {
       });
     }
     case 'deleteHistoryEntry':
-      return removeVisit(snapshot, write.place);
+      return {
+        ...snapshot,
+        history: removeEntriesBefore(
+          history,
+          write.before,
+          ({ place }) => place.providerId === write.place.providerId
+        ),
+      };
     case 'clearHistory':
       return {
         ...snapshot,

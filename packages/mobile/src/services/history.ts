@@ -9,8 +9,8 @@ import { noContentSchema, type ApiClient } from './apiClient';
 export interface HistoryService {
   fetchHistory: () => Promise<HistoryEntry[]>;
   recordVisit: (visit: HistoryCreation) => Promise<HistoryEntry>;
-  deleteEntry: (id: string) => Promise<void>;
-  /** Removes the entries whose `visitedAt` is earlier than `before`. */
+  /** Both deletions spare an entry whose `visitedAt` is `before` or later. */
+  deleteEntry: (id: string, before: string) => Promise<void>;
   clearHistory: (before: string) => Promise<void>;
 }
 
@@ -18,6 +18,11 @@ export function createHistoryService(
   { callApi }: ApiClient,
   token: string
 ): HistoryService {
+  function sendDeletion(pathname: string, before: string): Promise<void> {
+    const path = `${pathname}?before=${encodeURIComponent(before)}`;
+    return callApi({ method: 'DELETE', path, token }, noContentSchema);
+  }
+
   return {
     fetchHistory: () =>
       callApi(
@@ -31,14 +36,7 @@ export function createHistoryService(
         historyEntrySchema
       );
     },
-    deleteEntry: id =>
-      callApi(
-        { method: 'DELETE', path: `/history/${id}`, token },
-        noContentSchema
-      ),
-    clearHistory: before => {
-      const path = `/history?before=${encodeURIComponent(before)}`;
-      return callApi({ method: 'DELETE', path, token }, noContentSchema);
-    },
+    deleteEntry: (id, before) => sendDeletion(`/history/${id}`, before),
+    clearHistory: before => sendDeletion('/history', before),
   };
 }

@@ -79,6 +79,19 @@ describe.each([
 
     expect(getHistoryNames(app.record)).toEqual([CAFE.name]);
   });
+
+  test("a late Delete keeps another phone's newer visit to that place", async () => {
+    const app = await startSignedInProcess({ clockErrorMs });
+    await visitPlaces(app, LIBRARY);
+    app.setOnline(false);
+    app.places.deleteHistoryEntry(app.getPlacesState().history[0]);
+    await visitPlaces(await startSecondPhone(app), LIBRARY);
+
+    app.setOnline(true);
+    await app.clock.advanceTime(0);
+
+    expect(getHistoryNames(app.record)).toEqual([LIBRARY.name]);
+  });
 });
 
 test('deleting an unsent visit works after another phone cleared the old entry', async () => {

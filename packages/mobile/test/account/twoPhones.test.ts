@@ -159,13 +159,8 @@ function expectHistoryOutcome({ history }, edits, providerId) {
   );
   if (isEveryVisitRemoved) expect(entries).toEqual([]);
 
-  // Only a Delete that arrives late from the other phone can remove a newer visit.
   const lastEdit = ownEdits.at(-1);
-  const hasRacingDelete = ownEdits.some(
-    ({ type, phoneIndex }) =>
-      type === 'deleteVisit' && phoneIndex !== lastEdit.phoneIndex
-  );
-  if (lastEdit?.type === 'visit' && !hasRacingDelete) {
+  if (lastEdit?.type === 'visit') {
     expect(entries).toMatchObject([{ completed: lastEdit.value }]);
   }
 }

@@ -1,8 +1,8 @@
 // The in-memory backend's /places and /history routes.
 import {
   applyHistoryUpdate,
-  historyClearSchema,
   historyCreationSchema,
+  historyDeletionSchema,
   historyUpdateSchema,
   MAX_SAVED_PLACE_COUNT,
   mergeVisit,
@@ -79,15 +79,20 @@ function updateHistoryEntry({ account, body, parameter, now }) {
   return entry;
 }
 
-function deleteHistoryEntry({ account, parameter }) {
+function deleteHistoryEntry({ account, parameter, query }) {
   const id = validateInput(recordIdSchema, parameter);
+  const { before } = validateInput(historyDeletionSchema, query);
   const entry = findHistoryEntry(account, id);
-  account.history = account.history.filter(row => row !== entry);
+  account.history = removeEntriesBefore(
+    account.history,
+    before,
+    row => row === entry
+  );
   account.historyEntryIds.set(id, entry?.id ?? id);
 }
 
 function clearHistory({ account, query }) {
-  const { before } = validateInput(historyClearSchema, query);
+  const { before } = validateInput(historyDeletionSchema, query);
   account.history = removeEntriesBefore(account.history, before);
 }
 

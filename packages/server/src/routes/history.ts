@@ -1,7 +1,7 @@
 // /history: the signed-in account's past destinations.
 import {
-  historyClearSchema,
   historyCreationSchema,
+  historyDeletionSchema,
   historyUpdateSchema,
   recordIdSchema,
 } from '@noonward/shared';
@@ -22,7 +22,7 @@ export function buildHistoryRouter({ history, sessions }: Services): Router {
       response.status(201).json(await history.recordVisit(uid, visit));
     })
     .delete('/', async (request, response) => {
-      const { before } = parseInput(historyClearSchema, request.query);
+      const { before } = parseInput(historyDeletionSchema, request.query);
       await history.clearEntries(getCaller(response).uid, before);
       response.sendStatus(204);
     })
@@ -34,7 +34,8 @@ export function buildHistoryRouter({ history, sessions }: Services): Router {
     })
     .delete('/:id', async (request, response) => {
       const id = parseInput(recordIdSchema, request.params.id);
-      await history.deleteEntry(getCaller(response).uid, id);
+      const { before } = parseInput(historyDeletionSchema, request.query);
+      await history.deleteEntry(getCaller(response).uid, id, before);
       response.sendStatus(204);
     });
 }

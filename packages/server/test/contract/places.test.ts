@@ -139,6 +139,24 @@ describe.each(await startBackends())('$name', ({ signUp }) => {
     }
   );
 
+  test.each([
+    [2, 1],
+    [4, 0],
+  ])(
+    'after visits at minutes 1 and 3, a delete tapped at minute %i leaves %i entries',
+    async (minute, expectedCount) => {
+      const visits = [buildVisitAt('node/1', 1), buildVisitAt('node/1', 3)];
+      const { callApi, listRows } = await signUpWithRows('/history', visits);
+
+      await callApi(
+        'DELETE',
+        `/history/${visits[0].id}?before=${getTimestamp(minute)}`
+      );
+
+      expect(await listRows()).toHaveLength(expectedCount);
+    }
+  );
+
   test('history lists the newest 100 entries, newest first', async () => {
     const visits = Array.from({ length: 101 }, (_, index) =>
       buildVisitAt(`node/${index}`, index)

@@ -67,7 +67,7 @@ export const historyUpdateSchema = z.object({
 });
 export type HistoryUpdate = z.infer<typeof historyUpdateSchema>;
 
-/** The query of DELETE /history. `before` is when Clear History was tapped. */
-export const historyClearSchema = z.object({
+/** The query of both DELETE /history routes. `before` is the time of the tap. */
+export const historyDeletionSchema = z.object({
   before: timestampSchema.optional(),
 });

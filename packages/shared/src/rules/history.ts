@@ -16,7 +16,7 @@ function compareNewestFirst(first: HistoryEntry, second: HistoryEntry): number {
 }
 
 /**
- * The timestamp for a visit or a Clear History at `now`. It is later than every
+ * The timestamp for a visit or a deletion at `now`. It is later than every
  * entry, so the action takes effect even if the clock is behind.
  */
 export function getHistoryTimestamp(
@@ -85,10 +85,17 @@ export function applyHistoryUpdate(
   };
 }
 
-/** Returns the entries that remain after a Clear History tapped at `before`. */
+/**
+ * Returns the entries that remain after a deletion tapped at `before`. It applies
+ * to those that `isSelected` accepts, and spares any that was visited since.
+ */
 export function removeEntriesBefore(
   entries: HistoryEntry[],
-  before: string | undefined
+  before: string | undefined,
+  isSelected: (entry: HistoryEntry) => boolean = () => true
 ): HistoryEntry[] {
-  return before ? entries.filter(({ visitedAt }) => visitedAt >= before) : [];
+  return entries.filter(
+    entry =>
+      !isSelected(entry) || (before !== undefined && entry.visitedAt >= before)
+  );
 }

@@ -70,15 +70,23 @@ export class HistoryService {
     });
   }
 
-  deleteEntry(uid: string, visitId: string): Promise<void> {
+  deleteEntry(
+    uid: string,
+    visitId: string,
+    before: string | undefined
+  ): Promise<void> {
     return runWithAccountLock(this.db, uid, async transaction => {
       const entryId = await findEntryId(transaction, uid, visitId);
-      if (entryId) {
-        await deleteEntries(transaction, uid, [entryId]);
-      } else {
-        // The delete overtook its create, which this tombstone will refuse.
-        await insertVisitId(transaction, uid, visitId, visitId);
-      }
+      // The delete overtook its create, which this tombstone will refuse.
+      if (!entryId) return insertVisitId(transaction, uid, visitId, visitId);
+
+      const entries = await selectEntries(transaction, uid);
+      const remaining = removeEntriesBefore(
+        entries,
+        before,
+        ({ id }) => id === entryId
+      );
+      await deleteEntries(transaction, uid, getRemovedIds(entries, remaining));
     });
   }
 
