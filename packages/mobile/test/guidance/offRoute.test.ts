@@ -1,4 +1,6 @@
 // The off-route rule, rerouting, and guidance without a connection.
+import { movePoint } from '@noonward/shared';
+import { createGpsNoise } from '../../dev/walker/gpsNoise';
 import { ApiError } from '../../src/services/apiError';
 import { getPointFromStart, LIBRARY } from '../support/fixedMaps';
 import { drawRoute, RIGHT_TURN_ROUTE } from './drawnRoute';
@@ -179,6 +181,57 @@ describe('rerouting', () => {
       'Rerouting is unavailable. The server is not responding. The route is 40 metres away, east. Roads in between are unknown.',
     ]);
   });
+});
+
+describe('in town noise', () => {
+  const ACCURATE = { accuracyM: 10 };
+
+  /** Walks on along the route while the fixes are displaced 40 m to the west. */
+  async function startDisplacedWalk() {
+    const addTownNoise = createGpsNoise('Town', 1);
+    let displacementM = 0;
+    const addNoise = truth => ({
+      ...addTownNoise({ ...truth, ...movePoint(truth, displacementM, 270) }),
+      ...ACCURATE,
+    });
+    const walk = await startTestWalk(RIGHT_TURN_ROUTE, { addNoise });
+    await walk.walkTo(0, 30);
+    displacementM = 40;
+    await walk.walkTo(0, 35);
+    return walk;
+  }
+
+  async function answerLastRequest(walk) {
+    walk.routeRequests.at(-1).resolve(NEW_ROUTE);
+    await walk.clock.advanceTime(0);
+    return walk.getState().session.route;
+  }
+
+  test('a route from displaced fixes is not used while the course follows the old one', async () => {
+    expect(await answerLastRequest(await startDisplacedWalk())).toBe(
+      RIGHT_TURN_ROUTE
+    );
+  });
+
+  test('a new route is used once the fixes have stayed away for 30 s', async () => {
+    const walk = await startDisplacedWalk();
+    await answerLastRequest(walk);
+    await walk.walkTo(0, 66);
+    expect(await answerLastRequest(walk)).toBe(NEW_ROUTE);
+  });
+
+  test.each([1, 2, 3])(
+    'a walker who really turns off gets the first new route in seed %i',
+    async seed => {
+      const walk = await startTestWalk(RIGHT_TURN_ROUTE, {
+        addNoise: createGpsNoise('Town', seed),
+      });
+      await walk.walkTo(0, 30, ACCURATE);
+      for (let westM = 1; walk.routeRequests.length === 0; westM++)
+        await walk.walkTo(-westM, 30, ACCURATE);
+      expect(await answerLastRequest(walk)).toBe(NEW_ROUTE);
+    }
+  );
 });
 
 describe('without a connection', () => {

@@ -91,7 +91,6 @@ export function createTestWalker(
 
   return {
     standFor,
-    getTruePosition: () => point,
     walkTo: async (eastM, northM, overrides) => {
       const target = getPointFromStart(eastM, northM);
       bodyDeg = getBearingDeg(point, target);

@@ -4,15 +4,15 @@ import { updateEstimate } from '../progress/updateEstimate';
 import { checkArrival } from './arrival';
 import { selectHapticCue } from './hapticCues';
 import { addNotice } from './notices';
+import { checkOffRoute } from './offRoute';
+import { checkReplacedRoute } from './replacedRoute';
 import {
   acceptRerouteFailure,
   acceptRoute,
-  checkOffRoute,
   checkRouteDistance,
   reportConnectivity,
   requestReroute,
-} from './offRoute';
-import { checkReplacedRoute } from './replacedRoute';
+} from './rerouting';
 import { patchSignal, updateSignal } from './signal';
 import { recordSpeechOutcome, selectSpeechCue } from './speechCues';
 import { updateSteps } from './stepSchedule';

@@ -10,7 +10,8 @@ import {
   listDueAnnouncements,
 } from './dueAnnouncements';
 import { addNotice, removeNotices } from './notices';
-import { isReroutingUnavailable, patchDeviation } from './offRoute';
+import { patchDeviation } from './offRoute';
+import { isReroutingUnavailable } from './rerouting';
 import { patchSignal } from './signal';
 import { markApproachSpoken, markStepSpoken } from './stepSchedule';
 import {

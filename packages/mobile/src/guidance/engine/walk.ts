@@ -96,6 +96,7 @@ export interface DeviationState {
   isOffRoute: boolean;
   /** Consecutive fixes that contradict `isOffRoute`. */
   contraryFixCount: number;
+  leftAtMs: number;
   requestedAtMs: number;
   isRequestPending: boolean;
   /** Why rerouting failed, as a sentence. */
@@ -184,6 +185,7 @@ export function createWalk(
     deviation: {
       isOffRoute: false,
       contraryFixCount: 0,
+      leftAtMs: -Infinity,
       requestedAtMs: -Infinity,
       isRequestPending: false,
       failureReason: null,

@@ -16,6 +16,8 @@ export interface Estimate extends Match {
   routeDistanceM: number;
   noise: NoiseLevel;
   filter: ParticleFilter | null;
+  /** The filter's belief that the walker is moving away from the route. */
+  leavingProbability: number;
   /** How long the fixes have been too far from the estimate to be noise. */
   outlierDurationS: number;
   /** Time since a fix moved further than walking and noise can explain. */
@@ -32,6 +34,7 @@ export function createEstimate(line: RouteLine, offsetM: number): Estimate {
     routeDistanceM: 0,
     noise: INITIAL_NOISE_LEVEL,
     filter: null,
+    leavingProbability: 0,
     outlierDurationS: 0,
     sinceJumpS: Infinity,
   };

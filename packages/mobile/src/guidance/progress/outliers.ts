@@ -1,6 +1,7 @@
 // Tells fixes that reflections have displaced from a walker who is really elsewhere.
 import { getDistanceM } from '@noonward/shared';
 import type { Fix } from '../../devices/sensors';
+import type { Estimate } from './estimate';
 import { OFF_ROUTE_M } from './matchFix';
 import { getErrorChangeRatio, type NoiseLevel } from './noiseLevel';
 
@@ -11,6 +12,9 @@ const SHORT_CUT_MARGIN_M = 15;
 // Reflections start with a jump and last tens of seconds. A walker leaves gradually.
 const JUMP_TIMEOUT_S = 40;
 const GRADUAL_TIMEOUT_S = 10;
+// Reflections displace a fix by up to this multiple of its ordinary noise.
+const REFLECTION_SIGMAS = 7;
+const MAX_LEAVING_PROBABILITY = 0.3;
 
 /** `deviationM` is the fix's distance from the estimate. */
 export function isOutlying(
@@ -41,5 +45,21 @@ export function shouldTrustOutliers(
   return (
     durationS >
     (sinceJumpS <= JUMP_TIMEOUT_S ? JUMP_TIMEOUT_S : GRADUAL_TIMEOUT_S)
+  );
+}
+
+/** True when the fixes are noisy and the speed and course still follow the route. */
+export function isLikelyOnRoute({
+  filter,
+  fix,
+  leavingProbability,
+  noise,
+  routeDistanceM,
+}: Estimate): boolean {
+  return (
+    filter !== null &&
+    fix?.speedMps !== null &&
+    leavingProbability <= MAX_LEAVING_PROBABILITY &&
+    routeDistanceM <= REFLECTION_SIGMAS * noise.sigmaM
   );
 }

@@ -62,6 +62,17 @@ export function getProgressM({ segment, offsetM }: Placement): number {
   return Math.min(offsetM, segment.endM);
 }
 
+/** True when the hypothesis is walking, but not along the route. */
+export function isLeavingRoute({
+  motion,
+  offsetM,
+  segment,
+}: Particle): boolean {
+  return (
+    offsetM > segment.endM || (motion.isWalking && motion.progressSign === 0)
+  );
+}
+
 export function drawParticle(
   line: RouteLine,
   meanM: number,

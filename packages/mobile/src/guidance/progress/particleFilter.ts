@@ -11,6 +11,7 @@ import { getMedian } from './median';
 import {
   drawParticle,
   getProgressM,
+  isLeavingRoute,
   predictSuccessors,
   type Particle,
 } from './particle';
@@ -28,6 +29,7 @@ interface FilterSummary {
   offsetM: number;
   sigmaM: number;
   velocityMps: number;
+  leavingProbability: number;
 }
 
 export function createParticleFilter(
@@ -93,5 +95,6 @@ export function summarizeFilter({ particles }: ParticleFilter): FilterSummary {
     velocityMps: getMean(
       ({ paceMps, motion }) => paceMps * motion.progressSign
     ),
+    leavingProbability: getMean(particle => Number(isLeavingRoute(particle))),
   };
 }

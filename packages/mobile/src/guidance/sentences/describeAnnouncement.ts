@@ -5,7 +5,7 @@ import {
   getCurrentStep,
   getUpcomingStep,
 } from '../engine/cuePoints';
-import { isReroutingUnavailable } from '../engine/offRoute';
+import { isReroutingUnavailable } from '../engine/rerouting';
 import type { Announcement, Walk } from '../engine/walk';
 import { OFF_ROUTE_M } from '../progress/matchFix';
 import {
