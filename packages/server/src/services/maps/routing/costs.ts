@@ -15,10 +15,11 @@ const STAIRS_COST_M = 80;
 /** Paid on each way that leads into or out of a lift. */
 export const LIFT_DOOR_COST_M = 30;
 /** Added to each flight when the request avoids stairs. */
-const AVOIDED_STAIRS_COST_M = 5000;
-/** A longer trip is worth a longer detour to signals: this share of its straight distance. */
-const SIGNALS_DETOUR_SHARE = 0.15;
-const MAX_SIGNALS_DETOUR_M = 300;
+export const AVOIDED_STAIRS_COST_M = 5000;
+/** Added to each unsignalled main-road crossing, for routes within the detour below. */
+export const SIGNALS_DETOUR_COST_M = 400;
+const SIGNALS_DETOUR_SHARE = 0.2;
+const MIN_SIGNALS_DETOUR_M = 200;
 /** For each link: of two equal routes, the one that keeps to the left is always chosen. */
 export const RIGHT_SIDE_COST_M = 0.05;
 
@@ -27,9 +28,9 @@ type CrossingGrade = 'sound' | 'signals' | 'marked' | 'untyped' | 'none';
 const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 10,
   signals: 45,
-  marked: 150,
-  untyped: 170,
-  none: 260,
+  marked: 100,
+  untyped: 120,
+  none: 250,
 };
 const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 3,
@@ -52,8 +53,8 @@ export const MID_BLOCK_CROSSING_FACTOR = 3;
 
 const MAIN_ROAD_FACTORS: Record<Sidewalk, number> = {
   yes: 1,
-  unknown: 1.25,
-  path: 1.6,
+  unknown: 1.2,
+  path: 2,
   no: 10,
   median: 10,
   separate: 20,
@@ -67,17 +68,17 @@ const SIDE_ROAD_FACTORS: Record<Sidewalk, number> = {
   separate: 20,
 };
 /** For the side of a road that may have no sidewalk when the other side has one. */
-const OPPOSITE_SIDEWALK_FACTOR = 4;
+const OPPOSITE_SIDEWALK_FACTOR = 3;
 /** An open square has no edge for a cane to follow, and indoors there is no GPS. */
 const WAY_KIND_FACTORS: Partial<Record<WayFacts['kind'], number>> = {
-  cyclePath: 1.1,
-  serviceRoad: 1.15,
+  cyclePath: 1.05,
+  serviceRoad: 1.1,
   square: 1.8,
   corridor: 2,
 };
 /** GPS does not work underground. */
 const UNDERGROUND_FACTOR = 1.6;
-const LIMITED_ACCESS_FACTOR = 3;
+const LIMITED_ACCESS_FACTOR = 2;
 
 /** The costs that depend on the request, and so are not stored in the tiles. */
 export interface Surcharges {
@@ -85,17 +86,9 @@ export interface Surcharges {
   unsignalledMainRoadM: number;
 }
 
-export function getSurcharges(
-  tripDistanceM: number,
-  avoidsStairs: boolean
-): Surcharges {
-  return {
-    stairsM: avoidsStairs ? AVOIDED_STAIRS_COST_M : 0,
-    unsignalledMainRoadM: Math.min(
-      tripDistanceM * SIGNALS_DETOUR_SHARE,
-      MAX_SIGNALS_DETOUR_M
-    ),
-  };
+/** Returns how much longer a route of `lengthM` may become in order to cross at signals. */
+export function getMaxSignalsDetourM(lengthM: number): number {
+  return Math.max(lengthM * SIGNALS_DETOUR_SHARE, MIN_SIGNALS_DETOUR_M);
 }
 
 export function isUnsignalledMainRoad({
@@ -125,11 +118,12 @@ export function getWalkCostM(
   side: Side,
   lengthM: number
 ): number {
-  const factor =
-    (way.road ? getRoadFactor(way.road, side) : 1) *
-    (WAY_KIND_FACTORS[way.kind] ?? 1) *
-    (way.level === 'underground' ? UNDERGROUND_FACTOR : 1) *
-    (way.access === 'limited' ? LIMITED_ACCESS_FACTOR : 1);
+  const factor = Math.max(
+    way.road ? getRoadFactor(way.road, side) : 1,
+    WAY_KIND_FACTORS[way.kind] ?? 1,
+    way.level === 'underground' ? UNDERGROUND_FACTOR : 1,
+    way.access === 'limited' ? LIMITED_ACCESS_FACTOR : 1
+  );
   return lengthM * factor + (way.stairs ? STAIRS_COST_M : 0);
 }
 

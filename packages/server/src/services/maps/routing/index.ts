@@ -1,3 +1,4 @@
 export { listSidewalks } from './build/sidewalks';
 export { writeRoutingTables } from './build/writeRoutingTables';
-export { createRouter, type Router, type TargetPlace } from './router';
+export type { TargetPlace } from './planRoute';
+export { createRouter } from './router';

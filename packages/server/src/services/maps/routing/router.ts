@@ -1,40 +1,10 @@
-// Answers a route request from a map's routing tiles.
-import { randomUUID } from 'node:crypto';
-import {
-  DEFAULT_SETTINGS,
-  getDistanceM,
-  MAX_ROUTE_LENGTH_M,
-  toLonLat,
-  toPoint,
-  type Arrival,
-  type Point,
-  type Route,
-  type RouteRequest,
-} from '@noonward/shared';
+// The routing service: plans routes on tiles from PostgreSQL.
+import type { Route, RouteRequest } from '@noonward/shared';
 import type pg from 'pg';
-import { getBounds } from '../geometry';
-import { getSurcharges } from './costs';
-import { createTooFarError } from './refusals';
-import { findEndpoints } from './search/endpoints';
-import { findPath } from './search/findPath';
-import type { Path } from './search/moves';
-import { keepPreviousSide } from './search/previousSide';
-import type { RouteEnd } from './search/snaps';
-import { buildSteps } from './steps/buildSteps';
-import { createTrace } from './steps/trace';
-import { createTileCache, type TileLoader } from './tiles/cache';
-import { listTileKeys } from './tiles/grid';
+import { planRoute, type TargetPlace } from './planRoute';
+import { createTileCache } from './tiles/cache';
 
 const TILE_CACHE_BYTES = 128 * 1024 * 1024;
-/** The tiles round a route of up to this length are read in one query, not as the search meets them. */
-const MAX_PREFETCH_DISTANCE_M = 3000;
-const PREFETCH_MARGIN_M = 300;
-
-export interface TargetPlace {
-  name: string;
-  /** Public entrances only. */
-  entrances: (Point & { kind: Exclude<Arrival['endpoint'], 'nearestPoint'> })[];
-}
 
 export interface Router {
   /** Rejects with a 422 HttpError whose code is outside_map, no_route or too_far. */
@@ -43,64 +13,6 @@ export interface Router {
     request: RouteRequest,
     place: TargetPlace | null
   ) => Promise<Route>;
-}
-
-function createRoute(
-  path: Path,
-  request: RouteRequest,
-  placeName: string | null
-): Route {
-  const trace = createTrace(path);
-  const { vertices, lengthM } = trace.line;
-  if (lengthM > MAX_ROUTE_LENGTH_M) throw createTooFarError();
-  const steps = buildSteps(trace, path, placeName);
-  return {
-    id: randomUUID(),
-    origin: { lat: request.from.lat, lon: request.from.lon },
-    destination: toPoint(vertices[vertices.length - 1]),
-    distanceM: lengthM,
-    durationS: Math.round(lengthM / DEFAULT_SETTINGS.walkSpeedMps),
-    geometry: vertices,
-    steps,
-    hasUnavoidableStairs:
-      (request.avoidStairs && steps.some(step => step.stairs)) || undefined,
-  };
-}
-
-export async function planRoute(
-  loadTiles: TileLoader,
-  request: RouteRequest,
-  place: TargetPlace | null
-): Promise<Route> {
-  const { from, to, avoidStairs = false } = request;
-  const distanceM = getDistanceM(from, to);
-  if (distanceM > MAX_ROUTE_LENGTH_M) throw createTooFarError();
-  if (distanceM <= MAX_PREFETCH_DISTANCE_M) {
-    await loadTiles(
-      listTileKeys(getBounds([toLonLat(from), toLonLat(to)], PREFETCH_MARGIN_M))
-    );
-  }
-  const origin: RouteEnd = {
-    kind: 'origin',
-    point: await keepPreviousSide(loadTiles, request),
-    accuracyM: from.accuracyM ?? 0,
-  };
-  const endpoints = await findEndpoints(
-    loadTiles,
-    origin,
-    { kind: 'nearestPoint', point: toLonLat(to), accuracyM: 0 },
-    (place?.entrances ?? []).map(entrance => ({
-      kind: entrance.kind,
-      point: toLonLat(entrance),
-      accuracyM: 0,
-    }))
-  );
-  const path = await findPath(
-    loadTiles,
-    endpoints,
-    getSurcharges(distanceM, avoidStairs)
-  );
-  return createRoute(path, request, place?.name ?? null);
 }
 
 export function createRouter(pool: pg.Pool): Router {

@@ -1,6 +1,5 @@
 // A* over the corner graph. A state is the link just taken, so that turns can
 // be priced. It pauses when it needs a tile, and never waits itself.
-import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
 import FlatQueue from 'flatqueue';
 import { groupByKey } from '../../multimap';
 import {
@@ -38,6 +37,12 @@ interface TileState {
   sinksByCorner: Map<number, Terminal[]> | null;
 }
 
+export interface SearchOptions {
+  surcharges: Surcharges;
+  maxLengthM: number;
+  maxCostM: number;
+}
+
 export type SearchStatus =
   { type: 'done' | 'paused' } | { type: 'needsTile'; tileKey: number };
 
@@ -60,32 +65,32 @@ function claimCorner(
 }
 
 export class AStarSearch {
-  /** True once a label has been dropped for exceeding the longest allowed route. */
+  /** True once a label has been dropped for exceeding `maxLengthM`. */
   hasReachedLengthLimit = false;
 
   private readonly queue = new FlatQueue<Label>();
   private readonly statesByTileKey = new Map<number, TileState>();
-  private readonly terminals: Terminals;
-  private readonly surcharges: Surcharges;
-  private readonly bounds: GoalBounds;
+  private labelCount = 0;
   private bestCostM: number;
   private best: { label: Label; sink: Terminal } | null = null;
 
   constructor(
-    terminals: Terminals,
-    bounds: GoalBounds,
-    surcharges: Surcharges
+    private readonly terminals: Terminals,
+    private readonly bounds: GoalBounds,
+    private readonly options: SearchOptions
   ) {
-    this.terminals = terminals;
-    this.surcharges = surcharges;
-    this.bounds = bounds;
-    this.bestCostM = terminals.direct?.costM ?? Infinity;
-    terminals.sources.forEach(({ tileKey, corner, costM, bearingDeg }, via) => {
-      this.queue.push(
-        { tileKey, corner, costM, lengthM: 0, bearingDeg, parent: null, via },
-        costM
-      );
-    });
+    this.bestCostM = Math.min(
+      terminals.direct?.costM ?? Infinity,
+      options.maxCostM
+    );
+    terminals.sources.forEach(
+      ({ tileKey, corner, costM, lengthM, bearingDeg }, via) => {
+        this.queue.push(
+          { tileKey, corner, costM, lengthM, bearingDeg, parent: null, via },
+          costM
+        );
+      }
+    );
   }
 
   addTile(tile: Tile): void {
@@ -101,10 +106,10 @@ export class AStarSearch {
     });
   }
 
-  /** Expands at most `labelCount` labels. */
-  advance(labelCount: number): SearchStatus {
+  /** Pauses once the whole search has taken `labelLimit` labels from its queue. */
+  advance(labelLimit: number): SearchStatus {
     const { queue } = this;
-    for (let count = 0; count < labelCount; count++) {
+    for (; this.labelCount < labelLimit; this.labelCount++) {
       const label = queue.peek();
       const priorityM = queue.peekValue() ?? Infinity;
       if (!label || priorityM >= this.bestCostM) return { type: 'done' };
@@ -138,6 +143,8 @@ export class AStarSearch {
       start: source.snap,
       moves: [...source.moves, ...reversedMoves.reverse(), ...sink.moves],
       goal: sink.snap,
+      costM: this.bestCostM,
+      lengthM: this.best.label.lengthM + sink.lengthM,
     };
   }
 
@@ -155,7 +162,7 @@ export class AStarSearch {
     const { corners, links } = state.tile;
     if (
       label.lengthM + estimateDistanceM(this.bounds, corners, label.corner) >
-      MAX_ROUTE_LENGTH_M
+      this.options.maxLengthM
     ) {
       this.hasReachedLengthLimit = true;
       return;
@@ -166,7 +173,7 @@ export class AStarSearch {
         label.costM +
           getTurnCostM(label.bearingDeg, links.startBearingsDeg[link]) +
           links.costsM[link] +
-          getSurchargeM(links.flags[link], this.surcharges)
+          getSurchargeM(links.flags[link], this.options.surcharges)
       );
       if (costM >= state.linkCostsM[link]) continue;
       state.linkCostsM[link] = costM;

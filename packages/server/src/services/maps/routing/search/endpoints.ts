@@ -7,6 +7,7 @@ import {
   CENTRELINE_TIE_TOLERANCE_M,
   ON_WAY_M,
   selectSnaps,
+  TYPICAL_ACCURACY_M,
   type RouteEnd,
   type Snap,
 } from './snaps';
@@ -115,6 +116,11 @@ function listEntranceSnaps(
   return entrances.flatMap(snaps => snaps.get(component) ?? []);
 }
 
+/** A way beyond an obstacle serves only if the walker may really be on it already. */
+function isReachableStart({ isClear, distanceM, end }: Snap): boolean {
+  return isClear || distanceM <= Math.max(end.accuracyM, TYPICAL_ACCURACY_M);
+}
+
 interface Pairing extends Endpoints {
   rankM: number;
 }
@@ -125,6 +131,7 @@ function findBestPairing(
   entrances: SnapsByComponent[]
 ): Pairing | undefined {
   const pairings = [...origin].flatMap(([component, starts]) => {
+    if (!isReachableStart(starts[0])) return [];
     const entranceSnaps = listEntranceSnaps(entrances, component);
     if (entranceSnaps.length > 0)
       return { starts, goals: entranceSnaps, rankM: starts[0].rankM };
@@ -145,6 +152,7 @@ export async function findEndpoints(
 ): Promise<Endpoints> {
   const starts = await snapToNearest(loadTiles, origin);
   if (starts.length === 0) throw createOutsideMapError('origin');
+  if (!isReachableStart(starts[0])) throw createNoRouteError();
   const { component } = starts[0].edge;
 
   const entranceSnaps: SnapsByComponent[] = [];

@@ -46,6 +46,8 @@ export interface Path {
   start: Snap;
   moves: Move[];
   goal: Snap;
+  costM: number;
+  lengthM: number;
 }
 
 export function createWalkMove(
@@ -123,6 +125,14 @@ function getMoveCostM(move: Move, surcharges: Surcharges): number {
     : 0;
   return (
     getCrossingCostM(move.crossing) * MID_BLOCK_CROSSING_FACTOR + surchargeM
+  );
+}
+
+export function getPartialLengthM(moves: Move[]): number {
+  return moves.reduce(
+    (lengthM, move) =>
+      lengthM + (move.type === 'walk' ? measureLengthM(move.points) : 0),
+    0
   );
 }
 

@@ -21,10 +21,8 @@ import {
   projectOntoEdges,
   type EdgeProjection,
 } from './projections';
-import { ON_WAY_M } from './snaps';
+import { ON_WAY_M, TYPICAL_ACCURACY_M } from './snaps';
 
-/** Typical of a phone in a town, for a fix that reports no accuracy. */
-const DEFAULT_ACCURACY_M = 10;
 const MAX_ACCURACY_M = 50;
 const MAX_ROAD_DISTANCE_M = 25;
 const MAX_ROAD_ANGLE_DEG = 45;
@@ -64,7 +62,7 @@ export async function keepPreviousSide(
 
   const outwardDeg = reverseBearing(getSideBearing(bearingDeg, roadSide));
   const accuracyM = Math.min(
-    from.accuracyM ?? DEFAULT_ACCURACY_M,
+    from.accuracyM ?? TYPICAL_ACCURACY_M,
     MAX_ACCURACY_M
   );
   // The farthest, because a dual carriageway has two centrelines to get back over.

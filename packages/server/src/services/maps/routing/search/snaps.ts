@@ -24,6 +24,8 @@ import { getEdgeBearingDeg, type EdgeProjection } from './projections';
 
 /** Nearer than this, a point is on the way and has no side. */
 export const ON_WAY_M = 1;
+/** Of a phone's fix in a town. */
+export const TYPICAL_ACCURACY_M = 10;
 const TIE_TOLERANCE_M = 0.3;
 /** From a road's centreline, each of its sidewalks is as good as the nearest. */
 export const CENTRELINE_TIE_TOLERANCE_M = 10;
@@ -36,6 +38,7 @@ const KIND_PENALTIES_M: Partial<Record<WayFacts['kind'], number>> = {
   corridor: 25,
 };
 const CARRIAGEWAY_PENALTY_M = 30;
+const AVOIDED_STAIRS_PENALTY_M = 30;
 /** A walker cannot get over an obstacle to start, but a place is seen across one. */
 const BLOCKED_ORIGIN_PENALTY_M = 1000;
 const BLOCKED_PLACE_PENALTY_M = 60;
@@ -45,6 +48,7 @@ export interface RouteEnd {
   point: LonLat;
   /** How far `point` may be from the true position. */
   accuracyM: number;
+  avoidsStairs: boolean;
 }
 
 export interface Snap extends EdgeProjection {
@@ -90,7 +94,8 @@ function chooseSides(
 
 function getPenaltyM(
   { edge: { way }, distanceM }: EdgeProjection,
-  sides: readonly Side[]
+  sides: readonly Side[],
+  end: RouteEnd
 ): number {
   const isBesideSidewalk = sides.some(side =>
     isOneOf(way.road?.sidewalks[side], ['separate', 'path'])
@@ -98,6 +103,7 @@ function getPenaltyM(
   return (
     (KIND_PENALTIES_M[way.kind] ?? 0) +
     (isBesideSidewalk ? CARRIAGEWAY_PENALTY_M : 0) +
+    (way.stairs && end.avoidsStairs ? AVOIDED_STAIRS_PENALTY_M : 0) +
     // A bridge can be joined only at its ends, so it counts when the point is practically on it.
     (way.level === 'bridge' ? distanceM : 0)
   );
@@ -144,7 +150,8 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
     )
       continue;
     const sides = chooseSides(projection, end);
-    const rankM = distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides));
+    const rankM =
+      distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides, end));
     snaps.push({
       edge,
       segmentIndex,

@@ -15,6 +15,7 @@ import type { Endpoints } from './endpoints';
 import {
   createWalkMove,
   getPartialCostM,
+  getPartialLengthM,
   type CrossingMove,
   type Move,
   type Path,
@@ -35,6 +36,7 @@ export interface Terminal extends CornerRef {
   snap: Snap;
   moves: Move[];
   costM: number;
+  lengthM: number;
   /** The direction of travel at the corner; null when the snap is at the corner. */
   bearingDeg: number | null;
 }
@@ -43,7 +45,7 @@ export interface Terminals {
   sources: Terminal[];
   sinks: Terminal[];
   /** The best path that stays within one edge, if the two ends share one. */
-  direct: (Path & { costM: number }) | undefined;
+  direct: Path | undefined;
 }
 
 function getSnapCostM({ rankM, end }: Snap): number {
@@ -131,6 +133,7 @@ function createTerminal(
     snap,
     moves,
     costM: getSnapCostM(snap) + getPartialCostM(moves, surcharges),
+    lengthM: getPartialLengthM(moves),
     bearingDeg: getBearingAtCorner(walks.at(0), isSource),
   };
 }
@@ -158,22 +161,26 @@ function isBefore(first: Snap, second: Snap): boolean {
   );
 }
 
-function listDirectPaths(start: Snap, goal: Snap): Path[] {
+function listDirectPaths(
+  start: Snap,
+  goal: Snap,
+  surcharges: Surcharges
+): Path[] {
   const isReversed = !isBefore(start, goal);
   const [first, last] = isReversed ? [goal, start] : [start, goal];
   return listSides(start.edge.way).flatMap(side => {
     const walks = walkBetween(start.edge, first, last, side, isReversed);
-    return walks
-      ? {
-          start,
-          goal,
-          moves: [
-            ...crossAtSnap(start, side),
-            ...walks,
-            ...crossAtSnap(goal, side),
-          ],
-        }
-      : [];
+    if (!walks) return [];
+    const moves = [
+      ...crossAtSnap(start, side),
+      ...walks,
+      ...crossAtSnap(goal, side),
+    ];
+    const costM =
+      getSnapCostM(start) +
+      getPartialCostM(moves, surcharges) +
+      getSnapCostM(goal);
+    return { start, moves, goal, costM, lengthM: getPartialLengthM(moves) };
   });
 }
 
@@ -186,19 +193,11 @@ export function createTerminals(
     mainEntrances.length > 0 && surcharges.stairsM === 0
       ? mainEntrances
       : goals;
-  const directPaths = starts
-    .flatMap(start =>
-      usableGoals
-        .filter(goal => goal.edge.id === start.edge.id)
-        .flatMap(goal => listDirectPaths(start, goal))
-    )
-    .map(path => ({
-      ...path,
-      costM:
-        getSnapCostM(path.start) +
-        getPartialCostM(path.moves, surcharges) +
-        getSnapCostM(path.goal),
-    }));
+  const directPaths = starts.flatMap(start =>
+    usableGoals
+      .filter(goal => goal.edge.id === start.edge.id)
+      .flatMap(goal => listDirectPaths(start, goal, surcharges))
+  );
   return {
     sources: listTerminals(starts, surcharges),
     sinks: listTerminals(usableGoals, surcharges),

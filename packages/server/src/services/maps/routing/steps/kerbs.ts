@@ -54,6 +54,15 @@ function findMappedKerbM(
   return nearestM;
 }
 
+function isOnMappedPath(trace: Trace, offsetM: number): boolean {
+  if (offsetM < trace.startM || offsetM > trace.endM) return false;
+  const stretch = findDominant(trace.stretches, {
+    startM: offsetM,
+    endM: offsetM,
+  });
+  return stretch !== undefined && !isCarriageway(stretch.move.way);
+}
+
 function findKerb(
   trace: Trace,
   { offsetM, vertexIndex, move }: CrossingPoint,
@@ -62,14 +71,11 @@ function findKerb(
 ): Kerb {
   if (roomM < MIN_KERB_DISTANCE_M) return { distanceM: 0, bearingDeg: null };
   const estimateM = Math.min(move.crossing.lengthM / 2, roomM);
-  const besideM = offsetM + direction * MIN_KERB_DISTANCE_M;
-  const stretch = findDominant(trace.stretches, {
-    startM: besideM,
-    endM: besideM,
-  });
-  const isOnCentreline =
-    stretch !== undefined && isCarriageway(stretch.move.way);
-  const distanceM = isOnCentreline
+  const isEstimated = !isOnMappedPath(
+    trace,
+    offsetM + direction * MIN_KERB_DISTANCE_M
+  );
+  const distanceM = isEstimated
     ? estimateM
     : (findMappedKerbM(
         trace,
@@ -84,7 +90,7 @@ function findKerb(
     Math.max(offsetM, kerbM)
   );
   const runsAlongRoad =
-    isOnCentreline &&
+    isEstimated &&
     getAngleBetween(bearingDeg, move.bearingDeg) > MAX_APPROACH_ANGLE_DEG;
   return runsAlongRoad
     ? { distanceM: 0, bearingDeg: null }
@@ -97,12 +103,10 @@ export function listStages(trace: Trace): Stage[] {
   return points.map((point, index) => {
     const { offsetM, move } = point;
     const roomBeforeM =
-      index === 0
-        ? offsetM - trace.startM
-        : (offsetM - points[index - 1].offsetM) / 2;
+      index === 0 ? offsetM : (offsetM - points[index - 1].offsetM) / 2;
     const roomAfterM =
       index === points.length - 1
-        ? trace.endM - offsetM
+        ? trace.line.lengthM - offsetM
         : (points[index + 1].offsetM - offsetM) / 2;
     const near = findKerb(trace, point, -1, roomBeforeM);
     const far = findKerb(trace, point, 1, roomAfterM);

@@ -55,13 +55,15 @@ function getTurn(
     span.startBearingDeg
   );
   if (angleDeg < minAngleDeg) return null;
-  if (angleDeg > HAIRPIN_DEG && span.startM > previous.endM) {
-    return getRelativeSide(
-      previous.endBearingDeg,
-      measureChordBearingDeg(trace, previous.endM, span.startM)
-    );
-  }
-  return getRelativeSide(previous.endBearingDeg, span.startBearingDeg);
+  const towardsDeg =
+    angleDeg > HAIRPIN_DEG && !span.crossing && !previous.crossing
+      ? measureChordBearingDeg(
+          trace,
+          previous.endM - MIN_LEG_M,
+          span.startM + MIN_LEG_M
+        )
+      : span.startBearingDeg;
+  return getRelativeSide(previous.endBearingDeg, towardsDeg);
 }
 
 function describeSpan(

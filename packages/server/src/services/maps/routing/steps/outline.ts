@@ -2,15 +2,13 @@
 // between them, and the straight leg at each end.
 import { isCarriageway } from '../facts';
 import type { Path } from '../search/moves';
-import type { Snap } from '../search/snaps';
+import { isEntrance, TYPICAL_ACCURACY_M, type Snap } from '../search/snaps';
 import { listCrossingSpans } from './crossingSpans';
 import { createLeg, listLegs } from './legs';
 import { MIN_LEG_M, type Span } from './spans';
 import { listPointSpans, listStairsSpans } from './structureSpans';
 import type { Trace } from './trace';
 
-/** A fix this near a sidewalk is taken to be on it, so the walker is not first sent to it. */
-const MIN_LEAD_IN_M = 10;
 const MAX_FIX_ERROR_M = 25;
 const MIN_OPENING_LEG_M = 1;
 
@@ -60,18 +58,26 @@ function createOpeningLeg(trace: Trace, next: Span | undefined): Span {
   };
 }
 
+/** A fix within its error of a sidewalk is taken to be on it, so the walker is not first sent to it. */
+function needsLeadIn(start: Snap): boolean {
+  const errorM = Math.min(
+    Math.max(start.end.accuracyM, TYPICAL_ACCURACY_M),
+    MAX_FIX_ERROR_M
+  );
+  return getOffWayDistanceM(start) >= errorM;
+}
+
 export function listSpans(trace: Trace, { start, goal }: Path): Span[] {
   const spans = listMappedSpans(trace);
-  const minLeadInM = Math.max(
-    MIN_LEAD_IN_M,
-    Math.min(start.end.accuracyM, MAX_FIX_ERROR_M)
-  );
-  if (getOffWayDistanceM(start) >= minLeadInM)
-    spans.unshift(createLeg(trace, 0, trace.startM));
-  const { lengthM } = trace.line;
-  if (lengthM > trace.endM && getOffWayDistanceM(goal) >= MIN_LEG_M)
-    spans.push(createLeg(trace, trace.endM, lengthM));
-  if (spans.at(0)?.type !== 'leg')
+  // A crossing at either end has a kerb on the straight leg.
+  const leadInEndM = Math.min(trace.startM, spans.at(0)?.startM ?? Infinity);
+  const leadOutStartM = Math.max(trace.endM, spans.at(-1)?.endM ?? 0);
+  if (needsLeadIn(start)) spans.unshift(createLeg(trace, 0, leadInEndM));
+  if (isEntrance(goal.end) && getOffWayDistanceM(goal) >= MIN_LEG_M) {
+    spans.push(createLeg(trace, leadOutStartM, trace.line.lengthM));
+  }
+  if (spans.at(0)?.type !== 'leg') {
     spans.unshift(createOpeningLeg(trace, spans.at(0)));
+  }
   return spans;
 }

@@ -1,0 +1,145 @@
+// Where a route ends, and how the last step says so.
+import { toLonLat } from '@noonward/shared';
+import { expect, test } from 'vitest';
+import {
+  drawNode,
+  drawRectangle,
+  drawWay,
+  toMapPoint,
+} from '../../dev/mapDrawing';
+import {
+  drawPath,
+  findDrawnRoute,
+  listCrossingSteps,
+  listPositions,
+  MILL_STREET,
+  toRoundedXY,
+} from './support';
+
+/** A path round three sides of a library that is centred on (100, 50). */
+const PATH = drawPath([-100, 0], [160, 0], [160, 120], [0, 120]);
+const MAIN_DOOR = [100, 115];
+const SIDE_DOOR = [80, 5];
+
+function createLibrary(entrances) {
+  return {
+    name: 'Central Library',
+    entrances: Object.entries(entrances).map(([kind, position]) => ({
+      kind,
+      ...toMapPoint(position),
+    })),
+  };
+}
+
+async function walkToLibrary(entrances, features = [PATH], options = {}) {
+  const route = await findDrawnRoute(features, [-100, 0], [100, 50], {
+    place: createLibrary(entrances),
+    ...options,
+  });
+  return {
+    route,
+    end: toRoundedXY(toLonLat(route.destination)),
+    instruction: route.steps.at(-1).instruction,
+  };
+}
+
+test('the main entrance is chosen over a nearer one', async () => {
+  expect(
+    await walkToLibrary({ entrance: SIDE_DOOR, mainEntrance: MAIN_DOOR })
+  ).toMatchObject({
+    end: MAIN_DOOR,
+    instruction:
+      'Arrive at the main entrance of Central Library, on your left.',
+  });
+});
+
+test.each([
+  ['entrance', 'Arrive at an entrance of Central Library, on your left.'],
+  ['gate', 'Arrive at a gate of Central Library, on your left.'],
+])(
+  'with no main entrance, another %s is named as such',
+  async (kind, instruction) => {
+    expect(await walkToLibrary({ [kind]: SIDE_DOOR })).toMatchObject({
+      end: SIDE_DOOR,
+      instruction,
+    });
+  }
+);
+
+test('with no entrance, the walk ends at the nearest point and says how far the place is', async () => {
+  expect(await walkToLibrary({})).toMatchObject({
+    end: [100, 0],
+    instruction:
+      'Arrive at the nearest reachable point to Central Library, about 50 metres away, on your left.',
+  });
+});
+
+test('a main entrance behind a locked gate gives way to another', async () => {
+  const features = [
+    PATH,
+    drawPath([100, 120], [100, 110], [100, 95]),
+    drawNode({ barrier: 'gate', locked: 'yes' }, [100, 110]),
+  ];
+  const { end } = await walkToLibrary(
+    { entrance: SIDE_DOOR, mainEntrance: [100, 95] },
+    features
+  );
+  expect(end).toEqual(SIDE_DOOR);
+});
+
+test('a main entrance up stairs gives way to a level one when stairs are avoided', async () => {
+  const features = [PATH, drawWay({ highway: 'steps' }, [100, 120], MAIN_DOOR)];
+  const { end } = await walkToLibrary(
+    { entrance: SIDE_DOOR, mainEntrance: MAIN_DOOR },
+    features,
+    { avoidStairs: true }
+  );
+  expect(end).toEqual(SIDE_DOOR);
+});
+
+test('the leg to an entrance never crosses water', async () => {
+  const moat = drawRectangle({ waterway: 'canal' }, [50, 3], [150, 117]);
+  const { route } = await walkToLibrary({ mainEntrance: MAIN_DOOR }, [
+    PATH,
+    moat,
+  ]);
+  expect(route.steps.at(-1).arrival.endpoint).toBe('nearestPoint');
+});
+
+test('the leg to an entrance does not pass through its building', async () => {
+  const door = [145, 40];
+  const features = [
+    PATH,
+    drawRectangle({ building: 'yes' }, [145, 20], [155, 60]),
+    drawNode({ entrance: 'main' }, door),
+    drawPath([120, 0], [120, 80]),
+  ];
+  const { route } = await walkToLibrary({ mainEntrance: door }, features);
+  expect(listPositions(route).slice(-2)).toEqual([[120, 40], door]);
+});
+
+test('a long leg to an entrance is a step', async () => {
+  const { route } = await walkToLibrary({ mainEntrance: [80, 25] });
+  expect(route.steps.at(-2).instruction).toBe(
+    "Turn left, 9 o'clock, towards Central Library."
+  );
+});
+
+test('a place on the far side of a centreline is reached by a crossing', async () => {
+  const place = createLibrary({ mainEntrance: [100, -8] });
+  const route = await findDrawnRoute(
+    [drawWay(MILL_STREET, [0, 0], [200, 0])],
+    [10, 5],
+    [100, -20],
+    { place }
+  );
+  expect(listCrossingSteps(route)).toHaveLength(1);
+});
+
+test('a cut-off path beside the place is passed over', async () => {
+  const { end } = await walkToLibrary({}, [
+    PATH,
+    drawPath([90, 48], [110, 48]),
+  ]);
+  expect(end).toEqual([100, 0]);
+});

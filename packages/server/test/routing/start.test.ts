@@ -1,0 +1,155 @@
+// Where a route starts, and which side a reroute keeps.
+import { describe, expect, test } from 'vitest';
+import { drawRectangle, drawWay, toMapPoint } from '../../dev/mapDrawing';
+import { drawCrossing } from '../../dev/sampleTown/drawing';
+import {
+  drawParkRoadWithSidewalks,
+  drawPath,
+  findDrawnRoute,
+  FOOTWAY,
+  listManeuverTypes,
+  listPositions,
+  MILL_STREET,
+  SIGNALS,
+} from './support';
+
+describe('the first leg', () => {
+  const path = drawPath([-200, 30], [200, 30]);
+
+  /** Returns where a walker at (0, 0) joins the network. */
+  async function findJoin(...features) {
+    return listPositions(
+      await findDrawnRoute([path, ...features], [0, 0], [200, 30])
+    )[1];
+  }
+
+  function drawNearerWay(tags) {
+    return drawWay(tags, [-100, -10], [100, -10], [100, 30]);
+  }
+
+  test('goes to the nearest point of the nearest way', async () => {
+    expect(await findJoin(drawNearerWay(FOOTWAY))).toEqual([0, -10]);
+  });
+
+  test.each([
+    ['a tunnel', { ...FOOTWAY, tunnel: 'yes' }],
+    ['a basement passage', { ...FOOTWAY, level: '-1' }],
+    ['a private path', { ...FOOTWAY, access: 'private' }],
+  ])('passes over %s', async (_, tags) => {
+    expect(await findJoin(drawNearerWay(tags))).toEqual([0, 30]);
+  });
+
+  test('passes over a cut-off scrap of path', async () => {
+    expect(await findJoin(drawPath([-10, 2], [10, 2]))).toEqual([0, 30]);
+  });
+
+  test.each([
+    ['a road', drawWay({ highway: 'motorway' }, [-90, -5], [90, -5])],
+    ['a railway', drawWay({ railway: 'rail' }, [-90, -5], [90, -5])],
+    ['a stream', drawWay({ waterway: 'stream' }, [-90, -5], [90, -5])],
+    ['a pond', drawRectangle({ natural: 'water' }, [-90, -7], [90, -3])],
+  ])('never crosses %s', async (_, obstacle) => {
+    expect(await findJoin(drawNearerWay(FOOTWAY), obstacle)).toEqual([0, 30]);
+  });
+
+  test('may pass above a culvert', async () => {
+    const culvert = drawWay(
+      { waterway: 'stream', tunnel: 'culvert' },
+      [-90, -5],
+      [90, -5]
+    );
+    expect(await findJoin(drawNearerWay(FOOTWAY), culvert)).toEqual([0, -10]);
+  });
+
+  test('is refused when a river lies between the walker and every way', async () => {
+    const river = drawWay({ waterway: 'river' }, [-900, 15], [900, 15]);
+    await expect(findJoin(river)).rejects.toMatchObject({ code: 'no_route' });
+  });
+
+  test('is left out when the fix is within its accuracy of a way beyond the water', async () => {
+    const river = drawWay({ waterway: 'river' }, [-900, 25], [900, 25]);
+    const route = await findDrawnRoute([path, river], [0, 20], [200, 30], {
+      accuracyM: 15,
+    });
+    expect(listPositions(route)[0]).toEqual([0, 30]);
+  });
+});
+
+describe('the first step', () => {
+  const street = drawWay(MILL_STREET, [-200, 0], [200, 0]);
+
+  test('leads a walker in a building to the street, and states the side', async () => {
+    const { steps } = await findDrawnRoute([street], [0, 30], [150, 5]);
+    expect(steps[0].instruction).toBe(
+      'Head south. Walk to Mill Street, then keep the road on your right. This assumes you are on the north side of the street.'
+    );
+    expect(steps[1].turn).toBe('left');
+  });
+
+  test('takes a fix within its accuracy of the street to be on it', async () => {
+    const route = await findDrawnRoute([street], [0, 20], [150, 5], {
+      accuracyM: 20,
+    });
+    expect(listManeuverTypes(route)).toEqual(['depart', 'arrive']);
+  });
+
+  test('does not slip across the street to a path that joins opposite', async () => {
+    const route = await findDrawnRoute(
+      [street, drawPath([0, 0], [0, -100])],
+      [0, 4],
+      [0, -100]
+    );
+    expect(route.steps.slice(0, 2).map(step => step.instruction)).toEqual([
+      'Head south. Start facing Mill Street. This assumes you are on the north side of the street.',
+      'Cross Mill Street.',
+    ]);
+  });
+
+  test('is followed only by the arrival when the walker is already there', async () => {
+    const route = await findDrawnRoute([street], [0, 0], [0, 0]);
+    expect(listManeuverTypes(route)).toEqual(['depart', 'arrive']);
+  });
+});
+
+describe.each([
+  ['a centreline', [drawWay(MILL_STREET, [-500, 0], [500, 0])], 0],
+  [
+    'mapped sidewalks',
+    [
+      ...drawParkRoadWithSidewalks(),
+      ...drawCrossing(SIGNALS, [200, -8], [200, 8]),
+    ],
+    8,
+  ],
+])(
+  'a reroute on %s, with a fix 7 m on the other side',
+  (_, features, previousY) => {
+    const previous = {
+      ...toMapPoint([-20, previousY]),
+      bearingDeg: 90,
+      roadSide: 'right',
+    };
+
+    async function findAssumedSideDeg(options) {
+      const { steps } = await findDrawnRoute(
+        features,
+        [0, -7],
+        [300, 8],
+        options
+      );
+      return steps[0].assumedSideDeg;
+    }
+
+    test('keeps the previous side when the accuracy allows it', async () => {
+      expect(await findAssumedSideDeg({ previous, accuracyM: 15 })).toBe(0);
+    });
+
+    test('changes side when the accuracy rules it out', async () => {
+      expect(await findAssumedSideDeg({ previous, accuracyM: 3 })).toBe(180);
+    });
+
+    test("takes the fix's side when there was no previous route", async () => {
+      expect(await findAssumedSideDeg({ accuracyM: 15 })).toBe(180);
+    });
+  }
+);
