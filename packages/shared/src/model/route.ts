@@ -125,7 +125,7 @@ export const routeSchema = z.object({
   distanceM: z.number(),
   durationS: z.number(),
   geometry: z.array(lonLatSchema).min(2),
-  steps: z.array(routeStepSchema).min(1),
+  steps: z.array(routeStepSchema).min(2),
   /** Set when the request asked to avoid stairs and every route has them. */
   hasUnavoidableStairs: z.boolean().optional(),
 });

@@ -32,13 +32,9 @@ export const CENTRELINE_TIE_TOLERANCE_M = 10;
 /** A leg is tested to a point this far inside the edge and beside it, clear of junctions. */
 const LEG_END_INSET_M = 0.4;
 
-const KIND_PENALTIES_M: Partial<Record<WayFacts['kind'], number>> = {
-  crossing: 3,
-  stairs: 3,
-  corridor: 25,
-};
-const CARRIAGEWAY_PENALTY_M = 30;
-const AVOIDED_STAIRS_PENALTY_M = 30;
+/** For a way that a walker may be on but should not be left on: a crossing, stairs or a carriageway. */
+const UNSUITABLE_WAY_PENALTY_M = 30;
+const UNLIKELY_START_PENALTY_M = 3;
 /** A walker cannot get over an obstacle to start, but a place is seen across one. */
 const BLOCKED_ORIGIN_PENALTY_M = 1000;
 const BLOCKED_PLACE_PENALTY_M = 60;
@@ -92,20 +88,33 @@ function chooseSides(
     : [side];
 }
 
-function getPenaltyM(
+function getWayPenaltyM(
+  way: WayFacts,
+  sides: readonly Side[],
+  end: RouteEnd
+): number {
+  if (way.kind === 'crossing' || way.stairs) {
+    const mayStartOnIt =
+      end.kind === 'origin' && !(way.stairs && end.avoidsStairs);
+    return mayStartOnIt ? UNLIKELY_START_PENALTY_M : UNSUITABLE_WAY_PENALTY_M;
+  }
+  const isBesideSidewalk = sides.some(side =>
+    isOneOf(way.road?.sidewalks[side], ['separate', 'path'])
+  );
+  return isBesideSidewalk || way.kind === 'corridor'
+    ? UNSUITABLE_WAY_PENALTY_M
+    : 0;
+}
+
+function getRankM(
   { edge: { way }, distanceM }: EdgeProjection,
   sides: readonly Side[],
   end: RouteEnd
 ): number {
-  const isBesideSidewalk = sides.some(side =>
-    isOneOf(way.road?.sidewalks[side], ['separate', 'path'])
-  );
+  // A bridge can be joined only at its ends, so it counts when the point is practically on it.
   return (
-    (KIND_PENALTIES_M[way.kind] ?? 0) +
-    (isBesideSidewalk ? CARRIAGEWAY_PENALTY_M : 0) +
-    (way.stairs && end.avoidsStairs ? AVOIDED_STAIRS_PENALTY_M : 0) +
-    // A bridge can be joined only at its ends, so it counts when the point is practically on it.
-    (way.level === 'bridge' ? distanceM : 0)
+    distanceM * (way.level === 'bridge' ? 2 : 1) +
+    getWayPenaltyM(way, sides, end)
   );
 }
 
@@ -144,14 +153,15 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
   for (const projection of projections) {
     const { edge, segmentIndex, point, distanceM } = projection;
     const isOnOwnWay = isEntrance(end) && distanceM < ON_WAY_M;
+    const { access, level, onlyDirection } = edge.way;
     if (
-      edge.way.access === 'none' ||
-      (edge.way.level === 'underground' && !isOnOwnWay)
-    )
+      access === 'none' ||
+      (!isOnOwnWay && (level === 'underground' || onlyDirection))
+    ) {
       continue;
+    }
     const sides = chooseSides(projection, end);
-    const rankM =
-      distanceM + (isOnOwnWay ? 0 : getPenaltyM(projection, sides, end));
+    const rankM = isOnOwnWay ? distanceM : getRankM(projection, sides, end);
     snaps.push({
       edge,
       segmentIndex,

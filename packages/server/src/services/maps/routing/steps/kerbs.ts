@@ -30,6 +30,9 @@ interface Kerb {
   bearingDeg: number | null;
 }
 
+/** On a centreline that runs along the crossed road, the kerb is not on the geometry. */
+const NO_KERB: Kerb = { distanceM: 0, bearingDeg: null };
+
 /** Without a kerb node, the footway's next node is taken as where it leaves the sidewalk. */
 function findMappedKerbM(
   { line, featuresByVertex }: Trace,
@@ -69,7 +72,7 @@ function findKerb(
   direction: Direction,
   roomM: number
 ): Kerb {
-  if (roomM < MIN_KERB_DISTANCE_M) return { distanceM: 0, bearingDeg: null };
+  if (roomM < MIN_KERB_DISTANCE_M) return NO_KERB;
   const estimateM = Math.min(move.crossing.lengthM / 2, roomM);
   const isEstimated = !isOnMappedPath(
     trace,
@@ -92,9 +95,9 @@ function findKerb(
   const runsAlongRoad =
     isEstimated &&
     getAngleBetween(bearingDeg, move.bearingDeg) > MAX_APPROACH_ANGLE_DEG;
-  return runsAlongRoad
-    ? { distanceM: 0, bearingDeg: null }
-    : { distanceM, bearingDeg };
+  if (runsAlongRoad) return NO_KERB;
+  const isOnStraightLeg = kerbM < trace.startM || kerbM > trace.endM;
+  return { distanceM, bearingDeg: isOnStraightLeg ? null : bearingDeg };
 }
 
 /** Stages never overlap: each takes at most half of the gap to its neighbour. */
