@@ -64,8 +64,9 @@ test('an expired account sees the expiry message on Ahead of Me', async ({
 test('auto-announce speaks passing places during a walk, with the phone in a pocket', async ({
   app,
 }) => {
-  await authenticate(app, 'Create Account', createLogin());
   await app.openTab('Explore');
+  await app.pressButton('Create Account');
+  await submitLogin(app, createLogin());
   await app.openTab('Points of Interest');
   await app.phone.getByRole('switch', { name: 'Auto-announce' }).click();
   await app.openTab('Navigate');

@@ -14,7 +14,13 @@ test('Navigate, Results and Route Preview are accessible', async ({ app }) => {
   await auditWhenShown(app, /Nearest cross street/, 'navigate');
 });
 
-test('empty, offline and permission states are accessible', async ({ app }) => {
+test('loading, empty, offline and permission states are accessible', async ({
+  app,
+}) => {
+  await app.page.route('**/maps/geocode', () => {}, { times: 1 });
+  await app.searchFor('library');
+  await auditWhenShown(app, 'Searching', 'results-loading');
+  await app.pressButton('Back');
   await app.searchFor('qqqzzz');
   await auditWhenShown(
     app,

@@ -1,5 +1,5 @@
 // Text in one of the theme's sizes and colours. The OS scales it.
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePalette } from '../hooks/usePalette';
@@ -12,7 +12,6 @@ interface AppTextProps {
   isCentered?: boolean;
   isHeading?: boolean;
   style?: StyleProp<TextStyle>;
-  ref?: Ref<Text>;
 }
 
 // As in the system's own type ramps, display sizes grow less than body text.
@@ -30,7 +29,6 @@ export function AppText({
   isCentered,
   isHeading,
   style,
-  ref,
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const isVeryLarge = useIsLargeText('veryLarge');
@@ -38,7 +36,6 @@ export function AppText({
     (isVeryLarge && VERY_LARGE_TEXT_VARIANTS[variant]) || variant;
   return (
     <Text
-      ref={ref}
       accessibilityRole={isHeading ? 'header' : undefined}
       style={[
         styles.text,

@@ -33,7 +33,11 @@ export function ChoiceRows<Value>({
   onChange,
 }: ChoiceRowsProps<Value>): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label}>
+    <View
+      collapsable={false}
+      accessibilityRole="radiogroup"
+      accessibilityLabel={label}
+    >
       <Card>
         {choices.map(choice => {
           const isChosen = choice.value === value;

@@ -1,6 +1,7 @@
 // The base of every pressable: a label, a role, a hint and a 48 pt target.
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type AccessibilityState,
@@ -48,7 +49,10 @@ export function Control({
     <Pressable
       ref={ref}
       accessibilityLabel={label}
-      accessibilityRole={role}
+      // 'tab' has no trait on iOS, where a tab is a button inside a tab bar.
+      accessibilityRole={
+        role === 'tab' && Platform.OS === 'ios' ? 'button' : role
+      }
       accessibilityHint={hint}
       accessibilityState={state}
       {...getActionProps(actions)}

@@ -1,13 +1,9 @@
 // What ScreenFrame and ListFrame share: safe areas, keyboard avoidance, focus,
 // and a header and footer that are either fixed or handed to the scrolling body.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useContext, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  type Text,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusScopeContext } from '../context/FocusScopeContext';
 import { useFocusScope } from '../hooks/useFocusScope';
@@ -38,10 +34,11 @@ export function FrameShell({
   hasFooterDivider,
   renderBody,
 }: FrameShellProps): ReactElement {
+  const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const titleRef = useRef<Text>(null);
+  const titleRef = useRef<View>(null);
   const focusScope = useFocusScope(titleRef);
   // With large text, fixed bars would leave a small phone no room for content.
   const isLargeText = useIsLargeText();
@@ -59,6 +56,8 @@ export function FrameShell({
   return (
     <FocusScopeContext value={focusScope}>
       <View
+        collapsable={false}
+        onAccessibilityEscape={hasBack ? () => navigation.goBack() : undefined}
         style={[styles.fill, safeArea, { backgroundColor: palette.ground }]}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>

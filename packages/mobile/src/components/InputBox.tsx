@@ -1,4 +1,5 @@
 // The filled, outlined text input that form fields and the search field share.
+import { joinSentences } from '@noonward/shared';
 import {
   useContext,
   useImperativeHandle,
@@ -8,7 +9,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { FocusScopeContext } from '../context/FocusScopeContext';
 import { usePalette } from '../hooks/usePalette';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TYPE_SCALE } from '../theme/tokens';
@@ -44,6 +51,11 @@ export function InputBox({
     () => inputRef.current,
     []
   );
+  // TalkBack reads the text or placeholder in place of the label, except in a password field.
+  const isLabelMasked =
+    Platform.OS === 'android' &&
+    !inputProps.secureTextEntry &&
+    Boolean(inputProps.value || inputProps.placeholder);
   const validBorderColor = isFocused ? palette.action : palette.outline;
   return (
     <View
@@ -60,7 +72,7 @@ export function InputBox({
         {...inputProps}
         ref={inputRef}
         accessibilityLabel={label}
-        accessibilityHint={hint}
+        accessibilityHint={isLabelMasked ? joinSentences(label, hint) : hint}
         placeholderTextColor={palette.secondaryText}
         onFocus={() => {
           setIsFocused(true);

@@ -11,7 +11,7 @@ import { Row } from './Row';
 
 interface PlaceRowProps {
   place: Place;
-  detail: string;
+  detail?: string;
   viewpoint: Viewpoint | null;
   hint: string;
   hasAutoFocus: boolean;

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.m,
     paddingVertical: SPACING.s,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1, minWidth: '40%' },
 });

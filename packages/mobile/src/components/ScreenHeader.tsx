@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type Text } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 interface ScreenHeaderProps {
   title: string;
   hasBack?: boolean;
-  titleRef: Ref<Text>;
+  titleRef: Ref<View>;
 }
 
 export function ScreenHeader({
@@ -20,41 +20,44 @@ export function ScreenHeader({
   titleRef,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
-  if (!hasBack) {
-    return (
-      <AppText ref={titleRef} variant="title" isHeading>
-        {title}
-      </AppText>
-    );
-  }
+  const isCentered = !useIsLargeText() && hasBack;
+  // Neither platform can move screen-reader focus to a Text, so a View wraps it.
   return (
-    <View style={[styles.bar, !isLargeText && styles.centeredBar]}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Back"
-        hint="Returns to the previous screen"
-        onPress={() => navigation.goBack()}
-      />
-      <AppText
+    <View
+      style={[
+        styles.bar,
+        hasBack && styles.backBar,
+        isCentered && styles.centeredBar,
+      ]}
+    >
+      {hasBack && (
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          hint="Returns to the previous screen"
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <View
         ref={titleRef}
-        variant="subheading"
-        isHeading
-        isCentered={!isLargeText}
+        accessible
+        accessibilityRole="header"
         style={styles.title}
       >
-        {title}
-      </AppText>
+        <AppText
+          variant={hasBack ? 'subheading' : 'title'}
+          isCentered={isCentered}
+        >
+          {title}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -SPACING.s,
-  },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  backBar: { marginHorizontal: -SPACING.s },
   centeredBar: { paddingRight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
 });

@@ -8,5 +8,8 @@ const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 export function TabList(
   props: Pick<ViewProps, 'children' | 'style'>
 ): ReactElement {
-  return <View accessibilityRole={TAB_LIST_ROLE} {...props} />;
+  // A flattened view would not be the native parent of its tabs.
+  return (
+    <View collapsable={false} accessibilityRole={TAB_LIST_ROLE} {...props} />
+  );
 }

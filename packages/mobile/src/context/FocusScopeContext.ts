@@ -7,7 +7,7 @@ export type FocusTarget = RefObject<HostInstance | null>;
 export interface FocusScope {
   /** Focuses `target` in place of the screen's title. */
   requestFocus: (target: FocusTarget) => void;
-  /** Cancels a pending move. If the user left the screen, focus returns to `target`. */
+  /** Focus stays on `target`, or returns to it with the user, unless it unmounts. */
   reportInteraction: (target: FocusTarget) => void;
 }
 

@@ -21,6 +21,8 @@ import {
 } from './passingSpeaker';
 
 const STATUS_KEY = 'autoAnnounceStatus';
+// Long enough to outlast a phone call.
+const STATUS_TIMEOUT_MS = 600_000;
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
 const ACCESS_LOSS_MESSAGES: Record<Exclude<ExploreAccess, 'active'>, string> = {
   guest: 'Points of Interest is off.',
@@ -51,12 +53,15 @@ export function createPlaceAnnouncer(
   let endSession: (() => void) | null = null;
 
   function announceStatus(text: string): Promise<unknown> {
-    return speech.enqueueUntilSpoken({
-      text,
-      priority: 'status',
-      key: STATUS_KEY,
-      isInterruptible: true,
-    });
+    return speech.enqueueUntilSpoken(
+      {
+        text,
+        priority: 'status',
+        key: STATUS_KEY,
+        isInterruptible: true,
+      },
+      STATUS_TIMEOUT_MS
+    );
   }
 
   /** Follows the walker until the returned function is called. */

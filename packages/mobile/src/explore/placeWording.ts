@@ -37,12 +37,19 @@ export function describeRelativePosition(
   };
 }
 
+function normalizeWords(text: string): string {
+  return ` ${text} `
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replaceAll('-', ' ')
+    .toLowerCase();
+}
+
 /** Returns null when the name already has the kind, as in "Riverside Pharmacy". */
 export function getDistinctKind({ name, kind }: Place): string | null {
-  if (!kind) return null;
-  return ` ${name} `.toLowerCase().includes(` ${kind} `.toLowerCase())
-    ? null
-    : kind;
+  return kind && !normalizeWords(name).includes(normalizeWords(kind))
+    ? kind
+    : null;
 }
 
 /** Returns "Corner Beans, Cafe, 20 metres, 3 o'clock". */

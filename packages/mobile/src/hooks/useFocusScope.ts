@@ -15,14 +15,18 @@ export function useFocusScope(titleRef?: FocusTarget): FocusScope {
   const nextTarget = useRef<FocusTarget>(null);
   const cancelMove = useRef<CancelTimer>(null);
 
-  const scheduleMove = useCallback(() => {
-    cancelMove.current?.();
-    cancelMove.current = clock.startTimeout(() => {
-      const view = nextTarget.current?.current ?? titleRef?.current;
-      nextTarget.current = null;
-      if (view) screenReader.moveFocus(view);
-    }, FOCUS_DELAY_MS);
-  }, [clock, screenReader, titleRef]);
+  // With `currentTarget`, focus moves only if that view has unmounted by then.
+  const scheduleMove = useCallback(
+    (currentTarget?: FocusTarget) => {
+      cancelMove.current?.();
+      cancelMove.current = clock.startTimeout(() => {
+        const view = nextTarget.current?.current ?? titleRef?.current;
+        nextTarget.current = null;
+        if (view && !currentTarget?.current) screenReader.moveFocus(view);
+      }, FOCUS_DELAY_MS);
+    },
+    [clock, screenReader, titleRef]
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -39,8 +43,9 @@ export function useFocusScope(titleRef?: FocusTarget): FocusScope {
         scheduleMove();
       },
       reportInteraction: target => {
-        cancelMove.current?.();
-        nextTarget.current = navigation.isFocused() ? null : target;
+        const hasLeftScreen = !navigation.isFocused();
+        nextTarget.current = hasLeftScreen ? target : null;
+        if (!hasLeftScreen) scheduleMove(target);
       },
     }),
     [navigation, scheduleMove]

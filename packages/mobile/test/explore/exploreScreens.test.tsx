@@ -9,7 +9,7 @@ import {
 import { getButtonLabels, openApp } from '../support/screenActions';
 
 const PLACE_ROW = /metres, /;
-const CAFE_ROW = "Millstone Cafe, 120 metres, 12 o'clock";
+const CAFE_ROW = "Millstone Cafe, Cafe, 120 metres, 12 o'clock";
 const BAKERY = createPlace('Crumbs', 0, 200, {
   category: 'food',
   kind: 'Bakery',
@@ -104,7 +104,9 @@ describe('Around Me', () => {
     const app = await openExplore();
     await app.pressButton('Food');
     await app.pressButton('Read nearest');
-    expect(app.getSpokenTexts().at(-1)).toBe(`${CAFE_ROW}.`);
+    expect(app.getSpokenTexts().at(-1)).toBe(
+      "Millstone Cafe, 120 metres, 12 o'clock."
+    );
   });
 });
 
@@ -125,9 +127,34 @@ describe('Ahead of Me', () => {
     await app.openTab('Ahead of Me');
     await turnWalker(app, { ...getPointFromStart(0, 180), bearingDeg: 90 });
     expect(getButtonLabels(PLACE_ROW)).toEqual([
-      "Millstone Cafe, 60 metres, 3 o'clock",
+      "Millstone Cafe, Cafe, 60 metres, 3 o'clock",
       "Crumbs, Bakery, 20 metres, 9 o'clock",
     ]);
+  });
+
+  test("uses the wearable's heading in place of the phone's compass", async () => {
+    const app = await openExplore();
+    await app.openTab('Device');
+    await app.applyChange(() =>
+      app.wearable.store.setState({ isPoweredOn: true })
+    );
+    await app.pressButton(/^Scan/);
+    await app.pressButton(/NW\d+/);
+    await app.setPhoneState({ compassDeg: 180 });
+    await app.openTab('Explore');
+    await app.openTab('Ahead of Me');
+    expect(getButtonLabels(PLACE_ROW)).toEqual([CAFE_ROW]);
+  });
+
+  test('is complete in a dense centre, however many nearer places lie behind', async () => {
+    const placesBehind = Array.from({ length: 1500 }, (_, index) =>
+      createPlace(`Shop ${index}`, 0, -10 - index / 20)
+    );
+    const app = await openExplore({
+      maps: createFixedMaps([...placesBehind, CAFE]),
+    });
+    await app.openTab('Ahead of Me');
+    expect(getButtonLabels(PLACE_ROW)).toEqual([CAFE_ROW]);
   });
 
   test('Refresh lists what is ahead after a turn', async () => {

@@ -44,7 +44,8 @@ export async function openApp(options) {
     pressButton,
     searchFor,
     previewRoute,
-    openTab: name => pressControl('tab', name),
+    // Jest runs as iOS, where a tab has the button role.
+    openTab: pressButton,
     startGuidance: async () => {
       await previewRoute();
       await pressButton('Start');
@@ -61,10 +62,10 @@ export async function openApp(options) {
     },
     setPhoneState: state =>
       app.applyChange(() => app.phone.store.setState(state)),
-    /** Returns the label, or else the text, of the view that was last given focus. */
+    /** Returns the label, or a title's text, of the view that was last given focus. */
     getFocusedLabel: () => {
       const { accessibilityLabel, children } = focusedViews.at(-1).props;
-      return accessibilityLabel ?? children;
+      return accessibilityLabel ?? children.props.children;
     },
     getRequests: path =>
       app.backend.requests.filter(request => request.path === path),

@@ -21,10 +21,7 @@ import { RequestStatus } from '../../components/RequestStatus';
 import { EmptyState } from '../../components/StateViews';
 import { getExploreAccess } from '../../explore/access';
 import type { NearbyList, NearbyScope } from '../../explore/nearbyPlaces';
-import {
-  describeNearbyPlace,
-  getDistinctKind,
-} from '../../explore/placeWording';
+import { describeNearbyPlace } from '../../explore/placeWording';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import { useSettings } from '../../hooks/useSettings';
@@ -134,7 +131,7 @@ export function NearbyListFrame({
       renderItem={(place, index) => (
         <PlaceRow
           place={place}
-          detail={getDistinctKind(place) ?? ''}
+          detail={place.kind === place.name ? undefined : place.kind}
           viewpoint={viewpoint}
           hint="Shows the details, Go and Save"
           hasAutoFocus={index === 0}

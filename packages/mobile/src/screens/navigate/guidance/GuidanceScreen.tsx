@@ -107,6 +107,8 @@ export function GuidanceScreen({
       <FocusScopeContext value={focusScope}>
         <StatusBar barStyle="light-content" />
         <View
+          collapsable={false}
+          onAccessibilityEscape={() => navigation.goBack()}
           style={[
             styles.screen,
             {
