@@ -6,6 +6,7 @@ import {
   getVibrationPatterns,
   SETTLE_MS,
   startPairedRuntime,
+  startWalk,
 } from './support';
 
 const REPORT_INTERVAL_MS = 250;
@@ -19,7 +20,7 @@ async function reportDistances({ wearable, clock }, bearingDeg, distancesM) {
 }
 
 describe('wording', () => {
-  it.each([
+  test.each([
     [0, 2, "Object at 12 o'clock, 2 metres."],
     [60, 1, "Object at 2 o'clock, 1 metre."],
     [-30, 0.4, "Object at 11 o'clock, very close."],
@@ -33,14 +34,14 @@ describe('wording', () => {
     }
   );
 
-  it('follows the units setting', async () => {
+  test('follows the units setting', async () => {
     const app = await startPairedRuntime();
     app.runtime.settings.updateSettings({ units: 'imperial' });
     await reportDistances(app, 0, [1]);
     expect(app.getSpokenTexts()).toEqual(["Object at 12 o'clock, 3 feet."]);
   });
 
-  it('puts the side of the body before the compass point in the cardinal style', async () => {
+  test('puts the side of the body before the compass point in the cardinal style', async () => {
     const app = await startPairedRuntime();
     app.runtime.settings.updateSettings({ directionStyle: 'cardinal' });
     app.walker.setPose({ bearingDeg: 180 });
@@ -50,7 +51,7 @@ describe('wording', () => {
     ]);
   });
 
-  it('gives no compass point while the body heading is unknown', async () => {
+  test('gives no compass point while the body heading is unknown', async () => {
     const app = await startPairedRuntime();
     app.runtime.settings.updateSettings({ directionStyle: 'cardinal' });
     app.wearable.store.setState({ headingDeg: null });
@@ -60,14 +61,14 @@ describe('wording', () => {
 });
 
 describe('delivery', () => {
-  it('works with no route and the screen locked', async () => {
+  test('works with no route and the screen locked', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isInPocket: true });
     await reportDistances(app, 0, [2]);
     expect(app.getSpokenTexts()).toEqual(["Object at 12 o'clock, 2 metres."]);
   });
 
-  it('cuts off a turn cue', async () => {
+  test('cuts off a turn cue', async () => {
     const app = await startPairedRuntime();
     const cueOutcome = app.runtime.speech.enqueueSpeech({
       text: 'In 50 metres, turn right',
@@ -79,7 +80,7 @@ describe('delivery', () => {
     expect(app.getSpokenTexts().at(-1)).toMatch(/^Object/);
   });
 
-  it('cuts off the alert for a farther object elsewhere', async () => {
+  test('cuts off the alert for a farther object elsewhere', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 90, [2]);
     await reportDistances(app, 0, [1, 1, 1]);
@@ -89,14 +90,14 @@ describe('delivery', () => {
     ]);
   });
 
-  it('vibrates the wearable without the phone', async () => {
+  test('vibrates the wearable without the phone', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { radioState: 'off' });
     await reportDistances(app, 0, [2]);
     expect(getVibrationPatterns(app)).toEqual(['obstacle']);
   });
 
-  it.each([
+  test.each([
     ['alerts are off', { objectAlerts: false }],
     ['the object is beyond the alert distance', { objectAlertDistanceM: 1 }],
   ])(
@@ -109,7 +110,7 @@ describe('delivery', () => {
     }
   );
 
-  it('says nothing when the object has gone', async () => {
+  test('says nothing when the object has gone', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, [2]);
     await app.clock.advanceTime(SETTLE_MS);
@@ -117,8 +118,53 @@ describe('delivery', () => {
   });
 });
 
+describe('during guidance', () => {
+  test('a tree every 6 m beside the path silences no turn or crossing cue', async () => {
+    const app = await startPairedRuntime();
+    await startWalk(app);
+    app.walker.store.setState({ motion: 'forwards' });
+
+    for (let treeCount = 0; treeCount < 38; treeCount++) {
+      await reportDistances(app, 40, [1.9, 1.7]);
+      await reportDistances(app, 75, [1.4, 1.3, 1.2]);
+      await app.clock.advanceTime(3750);
+    }
+
+    const finishedTexts = app.phone.store
+      .getState()
+      .utterances.filter(({ result }) => result === 'finished')
+      .map(({ text }) => text);
+    expect(finishedTexts.join(' ')).toMatch(
+      /In 50 metres, turn.*In 15 metres, turn.*Now turn right.*Crossing ahead/
+    );
+  });
+
+  test.each([
+    ['in the path', 5000, 0, 'interrupted'],
+    ['beside the path', 5000, 60, 'spoken'],
+    ['beside the path', 15_000, 60, 'interrupted'],
+  ])(
+    'an object %s, %d ms after an alert and at %d degrees, leaves a cue %s',
+    async (_position, intervalMs, bearingDeg, expectedOutcome) => {
+      const app = await startPairedRuntime();
+      await startWalk(app);
+      await reportDistances(app, -90, [2]);
+      await app.clock.advanceTime(intervalMs);
+      const cueOutcome = app.runtime.speech.enqueueSpeech({
+        text: 'In 50 metres, turn right',
+        priority: 'maneuver',
+      });
+      await app.clock.advanceTime(100);
+
+      await reportDistances(app, bearingDeg, Array(12).fill(2));
+
+      expect(await cueOutcome).toBe(expectedOutcome);
+    }
+  );
+});
+
 describe('age', () => {
-  it.each([
+  test.each([
     [900, 1],
     [1100, 0],
   ])(
@@ -132,7 +178,7 @@ describe('age', () => {
     }
   );
 
-  it('drops an event that has waited over 1 s for its turn', async () => {
+  test('drops an event that has waited over 1 s for its turn', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, [1]);
     await reportDistances(app, 90, [2]);
@@ -142,13 +188,13 @@ describe('age', () => {
 });
 
 describe('repeats', () => {
-  it('merges them while the object stays at the same distance', async () => {
+  test('merges them while the object stays at the same distance', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, Array(20).fill([1.9, 1.7, 2]).flat());
     expect(app.getSpokenTexts()).toHaveLength(1);
   });
 
-  it('speaks the latest distance when the object comes closer', async () => {
+  test('speaks the latest distance when the object comes closer', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, [2, 1.8, 1.6, 1.4, 1.3, 1.2, 1.1, 1, 1, 1]);
     await app.clock.advanceTime(SETTLE_MS);
@@ -158,7 +204,7 @@ describe('repeats', () => {
     ]);
   });
 
-  it('does not let one cut off other speech', async () => {
+  test('does not let one cut off other speech', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, Array(12).fill(2));
     const cueOutcome = app.runtime.speech.enqueueSpeech({
@@ -169,7 +215,7 @@ describe('repeats', () => {
     expect(await cueOutcome).toBe('spoken');
   });
 
-  it('speaks two objects once each, the nearer first', async () => {
+  test('speaks two objects once each, the nearer first', async () => {
     const app = await startPairedRuntime();
     for (let reportCount = 0; reportCount < 40; reportCount++) {
       app.wearable.reportObstacle({ bearingDeg: 60, distanceM: 2 });
@@ -181,7 +227,14 @@ describe('repeats', () => {
     ]);
   });
 
-  it('speaks at most one whole alert for each of any set of still objects', async () => {
+  test('speaks an object in the path before a nearer one beside it', async () => {
+    const app = await startPairedRuntime();
+    app.wearable.reportObstacle({ bearingDeg: 90, distanceM: 1 });
+    await reportDistances(app, 0, [2]);
+    expect(app.getSpokenTexts()).toEqual(["Object at 12 o'clock, 2 metres."]);
+  });
+
+  test('speaks at most one whole alert for each of any set of still objects', async () => {
     const obstacle = fc.record({
       bearingDeg: fc.nat(359),
       distanceM: fc
@@ -209,7 +262,7 @@ describe('repeats', () => {
     );
   });
 
-  it('speaks an object again when the user turns to face it', async () => {
+  test('speaks an object again when the user turns to face it', async () => {
     const app = await startPairedRuntime();
     for (let bearingDeg = 30; bearingDeg >= 0; bearingDeg -= 2)
       await reportDistances(app, bearingDeg, [1]);
@@ -219,7 +272,7 @@ describe('repeats', () => {
     ]);
   });
 
-  it('treats an object that returns later as new', async () => {
+  test('treats an object that returns later as new', async () => {
     const app = await startPairedRuntime();
     await reportDistances(app, 0, [2]);
     await app.clock.advanceTime(6000);
@@ -227,7 +280,7 @@ describe('repeats', () => {
     expect(app.getSpokenTexts()).toHaveLength(2);
   });
 
-  it('does not merge into an alert that a phone call silenced', async () => {
+  test('does not merge into an alert that a phone call silenced', async () => {
     const app = await startPairedRuntime();
     app.phone.store.setState({ isInCall: true });
     await reportDistances(app, 0, [2, 2]);
@@ -238,7 +291,7 @@ describe('repeats', () => {
 });
 
 describe('a sensor fault', () => {
-  it('is spoken as the loss of alerts, and so is its end', async () => {
+  test('is spoken as the loss of alerts, and so is its end', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isObjectSensorWorking: false });
     await changeWearable(app, { isObjectSensorWorking: true });
@@ -248,7 +301,7 @@ describe('a sensor fault', () => {
     ]);
   });
 
-  it('stops a reconnection from claiming that alerts are on', async () => {
+  test('stops a reconnection from claiming that alerts are on', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isPoweredOn: false });
     await changeWearable(app, {

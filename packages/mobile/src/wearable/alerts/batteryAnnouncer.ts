@@ -4,7 +4,7 @@ import type { Stores } from '../../stores';
 import { watchDerivedValue } from '../watchDerivedValue';
 
 const THRESHOLDS_PERCENT = [20, 10, 5];
-// A reading that wavers around a threshold must not repeat the warning.
+// A reading that oscillates around a threshold must not repeat the warning.
 const HYSTERESIS_PERCENT = 5;
 
 interface BatteryDependencies {
