@@ -19,7 +19,7 @@ const SUPERVISION_TIMEOUT_MS = 5000;
 interface SimulatedRadio {
   link: WearableLink;
   getConnection: () => GattConnection | null;
-  /** `createTable` runs for each connection. Null takes the wearable off the air. */
+  /** `createTable` runs for each connection. Null disconnects and stops advertising. */
   setPeripheral: (createTable: (() => GattTable) | null) => void;
   dropConnection: () => void;
 }

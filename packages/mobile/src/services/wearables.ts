@@ -1,4 +1,4 @@
-// The backend's records of an account's wearables.
+// The /wearables routes of the account that `token` belongs to.
 import {
   wearableSchema,
   type Wearable,
@@ -8,33 +8,27 @@ import {
 import { noContentSchema, type ApiClient } from './apiClient';
 
 export interface WearablesService {
-  registerWearable: (
-    token: string,
-    registration: WearableRegistration
-  ) => Promise<Wearable>;
-  updateWearable: (
-    token: string,
-    serial: string,
-    update: WearableUpdate
-  ) => Promise<Wearable>;
-  unlinkWearable: (token: string, serial: string) => Promise<unknown>;
+  registerWearable: (registration: WearableRegistration) => Promise<Wearable>;
+  updateWearable: (serial: string, update: WearableUpdate) => Promise<Wearable>;
+  unlinkWearable: (serial: string) => Promise<void>;
 }
 
-export function createWearablesService({
-  callApi,
-}: ApiClient): WearablesService {
+export function createWearablesService(
+  { callApi }: ApiClient,
+  token: string
+): WearablesService {
   return {
-    registerWearable: (token, body) =>
+    registerWearable: body =>
       callApi(
         { method: 'POST', path: '/wearables', body, token },
         wearableSchema
       ),
-    updateWearable: (token, serial, body) =>
+    updateWearable: (serial, body) =>
       callApi(
         { method: 'PUT', path: `/wearables/${serial}`, body, token },
         wearableSchema
       ),
-    unlinkWearable: (token, serial) =>
+    unlinkWearable: serial =>
       callApi(
         { method: 'DELETE', path: `/wearables/${serial}`, token },
         noContentSchema

@@ -8,10 +8,9 @@ import {
   renderPairedDeviceTab,
 } from './screenSupport';
 
-it('pairing while signed in registers the wearable, with a warranty and three months of access', async () => {
+test('pairing while signed in registers the wearable, with a warranty and three months of access', async () => {
   const app = await renderDeviceTab();
-  const account = app.backend.seedAccount();
-  await app.applyChange(() => app.runtime.account.signIn(account));
+  const account = await app.signIn();
 
   await pairOnScreen(app);
 
@@ -25,7 +24,7 @@ it('pairing while signed in registers the wearable, with a warranty and three mo
   );
 });
 
-it('switching the wearable off during guidance announces the fallback to phone heading', async () => {
+test('switching the wearable off during guidance announces the fallback to phone heading', async () => {
   const app = await renderPairedDeviceTab();
   await app.applyChange(() =>
     app.runtime.guidance.startGuidance(LIBRARY, createFixedRoute())

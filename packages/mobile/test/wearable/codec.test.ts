@@ -60,7 +60,7 @@ const IDENTITY_PACKETS = {
 };
 
 describe('the documented examples', () => {
-  it('decodes a heading', () => {
+  test('decodes a heading', () => {
     expect(decodeHeading(hexToBytes('01e8030000282301'))).toEqual({
       uptimeMs: 1000,
       magneticDeg: 90,
@@ -68,7 +68,7 @@ describe('the documented examples', () => {
     });
   });
 
-  it('decodes an object event', () => {
+  test('decodes an object event', () => {
     expect(decodeObjectEvent(hexToBytes('01e8030000e8809600'))).toEqual({
       uptimeMs: 1000,
       bearingDeg: 330,
@@ -76,7 +76,7 @@ describe('the documented examples', () => {
     });
   });
 
-  it('encodes the settings', () => {
+  test('encodes the settings', () => {
     const packet = encodeSettings({
       hapticLevel: 3,
       objectAlerts: true,
@@ -87,7 +87,7 @@ describe('the documented examples', () => {
 });
 
 describe('round trips', () => {
-  it.each([
+  test.each([
     ['heading', heading, encodeHeading, decodeHeading],
     ['object event', objectEvent, encodeObjectEvent, decodeObjectEvent],
     ['settings record', settings, encodeSettings, decodeSettings],
@@ -120,24 +120,24 @@ describe.each([
   const [value] = fc.sample(values, PROPERTY_OPTIONS);
   const packet = encode(value);
 
-  it('is ignored when cut short at any byte', () => {
+  test('is ignored when cut short at any byte', () => {
     const results = Array.from(packet, (_, length) =>
       decode(packet.subarray(0, length))
     );
     expect(results.filter(result => result !== null)).toEqual([]);
   });
 
-  it('is ignored when its format is unknown', () => {
+  test('is ignored when its format is unknown', () => {
     expect(decode(Uint8Array.of(2, ...packet.subarray(1)))).toBeNull();
   });
 
-  it('is read when later firmware appends a field', () => {
+  test('is read when later firmware appends a field', () => {
     expect(decode(Uint8Array.of(...packet, 9, 9))).toEqual(value);
   });
 });
 
 describe('random bytes', () => {
-  it.each([
+  test.each([
     [
       'heading',
       decodeHeading,
@@ -172,7 +172,7 @@ describe('random bytes', () => {
 });
 
 describe('the identity', () => {
-  it('gives the proof in hex', () => {
+  test('gives the proof in hex', () => {
     expect(decodeIdentity(IDENTITY_PACKETS)).toEqual({
       serial: 'NW000001',
       firmware: '1.2.0',
@@ -180,7 +180,7 @@ describe('the identity', () => {
     });
   });
 
-  it('is rejected when the proof is short', () => {
+  test('is rejected when the proof is short', () => {
     expect(
       decodeIdentity({
         ...IDENTITY_PACKETS,

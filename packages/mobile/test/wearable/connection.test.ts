@@ -16,7 +16,7 @@ const DROP_TEXT = 'Wearable disconnected. Object alerts are off.';
 const RECOVERY_TEXT = 'Wearable reconnected. Object alerts are on.';
 
 describe('a drop', () => {
-  it.each([
+  test.each([
     ['the wearable is switched off', { isPoweredOn: false }],
     ['Bluetooth is switched off', { radioState: 'off' }],
   ])('is spoken at once when %s', async (_cause, changes) => {
@@ -25,7 +25,7 @@ describe('a drop', () => {
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT]);
   });
 
-  it.each([
+  test.each([
     ['goes silent, before the OS reports it', { isInRange: false }],
     ['is too slow to carry fresh alerts', { notificationDelayMs: 1500 }],
   ])('is spoken within 2 s when the link %s', async (_cause, changes) => {
@@ -34,7 +34,7 @@ describe('a drop', () => {
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT]);
   });
 
-  it('is spoken after the phone call that it happened in', async () => {
+  test('is spoken after the phone call that it happened in', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isInCall: true });
     await changeWearable(app, { isPoweredOn: false }, 120_000);
@@ -42,21 +42,21 @@ describe('a drop', () => {
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT]);
   });
 
-  it('is not reported for a gap of one second', async () => {
+  test('is not reported for a gap of one second', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isInRange: false }, 1000);
     await changeWearable(app, { isInRange: true });
     expect(app.getSpokenTexts()).toEqual([]);
   });
 
-  it('is not reported at launch when the wearable is off', async () => {
+  test('is not reported at launch when the wearable is off', async () => {
     const { storedItems } = await startPairedRuntime();
     const app = await startTestRuntime({ storedItems });
     await app.clock.advanceTime(SETTLE_MS);
     expect(app.getSpokenTexts()).toEqual([]);
   });
 
-  it('that happened before launch is spoken when a walk starts', async () => {
+  test('that happened before launch is spoken when a walk starts', async () => {
     const { storedItems } = await startPairedRuntime();
     const app = await startTestRuntime({ storedItems });
     await startWalk(app);
@@ -67,7 +67,7 @@ describe('a drop', () => {
 });
 
 describe('recovery', () => {
-  it('is spoken only once the link has held for 5 s', async () => {
+  test('is spoken only once the link has held for 5 s', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isPoweredOn: false });
     await changeWearable(app, { isPoweredOn: true }, 5000);
@@ -76,7 +76,7 @@ describe('recovery', () => {
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT, RECOVERY_TEXT]);
   });
 
-  it('follows a single drop notice when the link is unsteady', async () => {
+  test('follows a single drop notice when the link is unsteady', async () => {
     const app = await startPairedRuntime();
     for (let dropCount = 0; dropCount < 10; dropCount++) {
       app.wearable.dropConnection();
@@ -86,14 +86,14 @@ describe('recovery', () => {
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT, RECOVERY_TEXT]);
   });
 
-  it('happens when Bluetooth is switched on again', async () => {
+  test('happens when Bluetooth is switched on again', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { radioState: 'off' });
     await changeWearable(app, { radioState: 'on' });
     expect(app.getSpokenTexts()).toEqual([DROP_TEXT, RECOVERY_TEXT]);
   });
 
-  it('backs off to low-power attempts while connecting keeps failing', async () => {
+  test('backs off to low-power attempts while connecting keeps failing', async () => {
     const app = await startPairedRuntime();
     const connectToDevice = jest
       .spyOn(app.wearable.link, 'connectToDevice')
@@ -109,7 +109,7 @@ describe('recovery', () => {
   });
 });
 
-it('ends on a true statement about object alerts after any sequence of faults', async () => {
+test('ends on a true statement about object alerts after any sequence of faults', async () => {
   const change = fc.oneof(
     fc.record({ isPoweredOn: fc.boolean() }),
     fc.record({ isInRange: fc.boolean() }),
@@ -139,7 +139,7 @@ it('ends on a true statement about object alerts after any sequence of faults', 
   );
 });
 
-it('stays connected and silent through random packets on every characteristic', async () => {
+test('stays connected and silent through random packets on every characteristic', async () => {
   const app = await startPairedRuntime();
   // A format byte of 1, or a lone byte, could make a valid packet.
   const packets = fc.sample(
@@ -162,7 +162,7 @@ it('stays connected and silent through random packets on every characteristic', 
 });
 
 describe('the foreground service', () => {
-  it('keeps running after a drop, so that the drop and the recovery are heard', async () => {
+  test('keeps running after a drop, so that the drop and the recovery are heard', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isInPocket: true });
     await changeWearable(app, { isPoweredOn: false }, 60_000);
@@ -171,7 +171,7 @@ describe('the foreground service', () => {
     });
   });
 
-  it('stops after an hour in the background without the wearable', async () => {
+  test('stops after an hour in the background without the wearable', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isInPocket: true });
     await changeWearable(app, { isPoweredOn: false }, 3_600_000);
@@ -187,7 +187,7 @@ describe('low battery', () => {
     return app.getSpokenTexts();
   }
 
-  it('is spoken at 20, 10 and 5 percent', async () => {
+  test('is spoken at 20, 10 and 5 percent', async () => {
     expect(await getWarnings([21, 20, 19, 11, 10, 6, 5, 4])).toEqual([
       'Wearable battery low, 20 percent.',
       'Wearable battery low, 10 percent.',
@@ -195,15 +195,15 @@ describe('low battery', () => {
     ]);
   });
 
-  it('is not repeated when the reading oscillates', async () => {
+  test('is not repeated when the reading oscillates', async () => {
     expect(await getWarnings([20, 21, 20, 22, 19])).toHaveLength(1);
   });
 
-  it('is spoken again after a charge', async () => {
+  test('is spoken again after a charge', async () => {
     expect(await getWarnings([20, 80, 20])).toHaveLength(2);
   });
 
-  it('is spoken when the wearable connects already low', async () => {
+  test('is spoken when the wearable connects already low', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isPoweredOn: false });
     await changeWearable(app, { isPoweredOn: true, batteryPercent: 8 });

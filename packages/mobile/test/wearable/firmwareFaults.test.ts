@@ -12,7 +12,12 @@ import {
   waitForStatus,
   waitForUpdate,
 } from './firmwareSupport';
-import { changeWearable, pairWearable, startPairedRuntime } from './support';
+import {
+  changeWearable,
+  cycleWearablePower,
+  pairWearable,
+  startPairedRuntime,
+} from './support';
 
 const IMAGE = buildSampleFirmware('1.3.0', 1200);
 
@@ -41,7 +46,7 @@ async function installWithCuts(image, cutIndexes, mtu = 185) {
 }
 
 describe('a lost link', () => {
-  it('resumes to an identical image when cut at each packet in turn', async () => {
+  test('resumes to an identical image when cut at each packet in turn', async () => {
     const { packetCount } = await installWithCuts(IMAGE, []);
     expect(packetCount).toBeGreaterThan(20);
     for (let index = 0; index < packetCount; index++) {
@@ -50,7 +55,7 @@ describe('a lost link', () => {
     }
   });
 
-  it('resumes to an identical image for any size, MTU and set of cuts', async () => {
+  test('resumes to an identical image for any size, MTU and set of cuts', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.integer({ min: 1, max: 5000 }),
@@ -66,7 +71,7 @@ describe('a lost link', () => {
     );
   });
 
-  it('does not send the uploaded part again', async () => {
+  test('does not send the uploaded part again', async () => {
     const image = buildSampleFirmware('1.3.0');
     const uncut = await installWithCuts(image, []);
     const cut = await installWithCuts(image, [
@@ -77,16 +82,15 @@ describe('a lost link', () => {
 });
 
 describe('lost power', () => {
-  it('restarts the upload when the wearable is switched on again', async () => {
+  test('restarts the upload when the wearable is switched on again', async () => {
     const app = await startPairedRuntime();
     await startUpdate(app, IMAGE);
     await waitForUpdate(app, ({ percent }) => percent > 50);
-    await changeWearable(app, { isPoweredOn: false });
-    await changeWearable(app, { isPoweredOn: true });
+    await cycleWearablePower(app);
     expectConfirmedImage(app, IMAGE);
   });
 
-  it('says what to do when the wearable does not come back', async () => {
+  test('says what to do when the wearable does not come back', async () => {
     const app = await startPairedRuntime();
     await startUpdate(app, IMAGE);
     await waitForStatus(app, 'restarting');
@@ -95,7 +99,7 @@ describe('lost power', () => {
     expect(app.getSpokenTexts().at(-1)).toMatch('has not come back');
   });
 
-  it('confirms an image that a killed app left unconfirmed', async () => {
+  test('confirms an image that a killed app left unconfirmed', async () => {
     const { storedItems } = await startPairedRuntime();
     const app = await startTestRuntime({ storedItems });
     app.wearable.flash.setState({
@@ -117,7 +121,7 @@ describe('the old firmware keeps running', () => {
     });
   }
 
-  it('when the download does not have the offered hash', async () => {
+  test('when the download does not have the offered hash', async () => {
     const app = await startPairedRuntime();
     app.backend.seedFirmware(IMAGE);
     await checkForUpdate(app);
@@ -126,7 +130,7 @@ describe('the old firmware keeps running', () => {
     await expectFailure(app, 'The download was damaged');
   });
 
-  it.each([
+  test.each([
     ['body', 100],
     ['signature', IMAGE.length - 40],
   ])('when the bootloader finds a changed %s', async (_part, index) => {
@@ -135,14 +139,14 @@ describe('the old firmware keeps running', () => {
     await expectFailure(app, 'Its old firmware is still running');
   });
 
-  it('when the new image crashes at start', async () => {
+  test('when the new image crashes at start', async () => {
     const app = await startPairedRuntime();
     app.wearable.store.setState({ isNextImageFaulty: true });
     await startUpdate(app, IMAGE);
     await expectFailure(app, 'Its old firmware is still running');
   });
 
-  it.each([
+  test.each([
     [
       'a chunk is corrupted on the way',
       packet => (packet.length > 150 ? flipByte(packet, 150) : packet),

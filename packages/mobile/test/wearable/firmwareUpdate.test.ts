@@ -11,6 +11,7 @@ import {
 import {
   changePhone,
   changeWearable,
+  cycleWearablePower,
   getWearableState,
   SETTLE_MS,
   startPairedRuntime,
@@ -27,7 +28,7 @@ async function startHalfUploadedRuntime() {
 }
 
 describe('Check for Update', () => {
-  it.each([
+  test.each([
     ['1.10.0', 'Firmware 1.10.0 is available.'],
     ['1.2.0', 'The firmware is up to date.'],
     ['1.1.9', 'The firmware is up to date.'],
@@ -41,13 +42,13 @@ describe('Check for Update', () => {
     }
   );
 
-  it('is up to date when nothing has been published', async () => {
+  test('is up to date when nothing has been published', async () => {
     const app = await startPairedRuntime();
     await checkForUpdate(app);
     expect(getUpdate(app).status).toBe('upToDate');
   });
 
-  it('says "No connection" offline', async () => {
+  test('says "No connection" offline', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isOnline: false });
     await checkForUpdate(app);
@@ -56,7 +57,7 @@ describe('Check for Update', () => {
 });
 
 describe('an install', () => {
-  it('leaves the exact image running and confirmed', async () => {
+  test('leaves the exact image running and confirmed', async () => {
     const app = await startPairedRuntime();
     await startUpdate(app, IMAGE);
     await waitForStatus(app, 'installed');
@@ -64,7 +65,7 @@ describe('an install', () => {
     expect(getWearableState(app).pairing.identity.firmware).toBe('1.3.0');
   });
 
-  it('speaks its progress, the restart and the new version', async () => {
+  test('speaks its progress, the restart and the new version', async () => {
     const app = await startPairedRuntime();
     await startUpdate(app, buildSampleFirmware('1.3.0', 64 * 1024));
     await waitForStatus(app, 'installed');
@@ -81,7 +82,7 @@ describe('an install', () => {
     ]);
   });
 
-  it('reports the new version to the server', async () => {
+  test('reports the new version to the server', async () => {
     const app = await startPairedRuntime();
     const account = app.backend.seedAccount();
     await app.runtime.account.signIn(account);
@@ -90,7 +91,7 @@ describe('an install', () => {
     expect(account.wearables).toMatchObject([{ firmware: '1.3.0' }]);
   });
 
-  it('is not restarted by another check', async () => {
+  test('is not restarted by another check', async () => {
     const app = await startHalfUploadedRuntime();
     app.runtime.wearable.checkForUpdate();
     expect(getUpdate(app).status).toBe('uploading');
@@ -98,7 +99,7 @@ describe('an install', () => {
 });
 
 describe('refusals', () => {
-  it('refuses at 29% battery, saying why', async () => {
+  test('refuses at 29% battery, saying why', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { batteryPercent: 29 });
     await startUpdate(app, IMAGE);
@@ -108,7 +109,7 @@ describe('refusals', () => {
     ]);
   });
 
-  it('installs at 30% battery', async () => {
+  test('installs at 30% battery', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { batteryPercent: 30 });
     await startUpdate(app, IMAGE);
@@ -116,7 +117,7 @@ describe('refusals', () => {
     expectConfirmedImage(app, IMAGE);
   });
 
-  it('refuses during guidance that began after the check, saying why', async () => {
+  test('refuses during guidance that began after the check, saying why', async () => {
     const app = await startPairedRuntime();
     app.backend.seedFirmware(IMAGE);
     await checkForUpdate(app);
@@ -130,7 +131,7 @@ describe('refusals', () => {
 });
 
 describe('pauses', () => {
-  it('holds the upload while a walk is in progress', async () => {
+  test('holds the upload while a walk is in progress', async () => {
     const app = await startHalfUploadedRuntime();
     await startWalk(app);
     expect(getUpdate(app)).toEqual({
@@ -140,7 +141,7 @@ describe('pauses', () => {
     });
   });
 
-  it('resumes from the same offset when the walk stops', async () => {
+  test('resumes from the same offset when the walk stops', async () => {
     const app = await startHalfUploadedRuntime();
     await startWalk(app);
     app.runtime.guidance.stopGuidance();
@@ -148,7 +149,7 @@ describe('pauses', () => {
     expect(getUpdate(app).percent).toBeGreaterThan(55);
   });
 
-  it('says that it is paused when the battery falls below 30%', async () => {
+  test('says that it is paused when the battery falls below 30%', async () => {
     const app = await startHalfUploadedRuntime();
     await changeWearable(app, { batteryPercent: 29 });
     expect(app.getSpokenTexts().at(-1)).toBe(
@@ -156,14 +157,22 @@ describe('pauses', () => {
     );
   });
 
-  it('does not restart the wearable in a walk that began at the last chunk', async () => {
+  test('does not restart the wearable in a walk that began at the last chunk', async () => {
     const app = await startHalfUploadedRuntime();
     await waitForUpdate(app, ({ percent }) => percent === 100);
     await startWalk(app);
     expect(app.wearable.store.getState().firmwareVersion).toBe('1.2.0');
   });
 
-  it('confirms the new image in a walk that began during the restart', async () => {
+  test('confirms an image that a power cycle boots during the pause', async () => {
+    const app = await startHalfUploadedRuntime();
+    await waitForUpdate(app, ({ percent }) => percent === 100);
+    await startWalk(app);
+    await cycleWearablePower(app);
+    expectConfirmedImage(app, IMAGE);
+  });
+
+  test('confirms the new image in a walk that began during the restart', async () => {
     const app = await startHalfUploadedRuntime();
     await waitForStatus(app, 'restarting');
     await startWalk(app);
@@ -172,16 +181,15 @@ describe('pauses', () => {
 });
 
 describe('cancelling', () => {
-  it('keeps the old firmware, also after a power cycle', async () => {
+  test('keeps the old firmware, also after a power cycle', async () => {
     const app = await startHalfUploadedRuntime();
     app.runtime.wearable.cancelUpdate();
     await app.clock.advanceTime(SETTLE_MS);
-    await changeWearable(app, { isPoweredOn: false });
-    await changeWearable(app, { isPoweredOn: true });
+    await cycleWearablePower(app);
     expect(app.wearable.store.getState().firmwareVersion).toBe('1.2.0');
   });
 
-  it('a paused update stops it from resuming', async () => {
+  test('a paused update stops it from resuming', async () => {
     const app = await startHalfUploadedRuntime();
     await changeWearable(app, { batteryPercent: 29 });
     app.runtime.wearable.cancelUpdate();
@@ -189,7 +197,18 @@ describe('cancelling', () => {
     expect(app.wearable.store.getState().firmwareVersion).toBe('1.2.0');
   });
 
-  it('follows Unpair', async () => {
+  test('is not reported once the image is marked for the next boot', async () => {
+    const app = await startHalfUploadedRuntime();
+    await waitForUpdate(
+      app,
+      () => app.wearable.flash.getState().swapType === 'test'
+    );
+    app.runtime.wearable.cancelUpdate();
+    await app.clock.advanceTime(SETTLE_MS);
+    expect(getUpdate(app).status).toBe('installed');
+  });
+
+  test('follows Unpair', async () => {
     const app = await startHalfUploadedRuntime();
     app.runtime.wearable.unpairDevice();
     await app.clock.advanceTime(SETTLE_MS);

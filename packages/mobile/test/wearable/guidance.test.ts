@@ -76,7 +76,7 @@ async function recordWalk(app, bearingDeg) {
 }
 
 describe("while the phone's compass turns at random", () => {
-  it.each([
+  test.each([
     [25, 'locked'],
     [115, 'locked'],
     [235, 'locked'],
@@ -93,7 +93,7 @@ describe("while the phone's compass turns at random", () => {
     }
   );
 
-  it('an unlocked phone without the wearable gets some wrong', async () => {
+  test('an unlocked phone without the wearable gets some wrong', async () => {
     const { spoken, expected } = await recordWalk(
       await startTestRuntime(),
       185
@@ -103,7 +103,7 @@ describe("while the phone's compass turns at random", () => {
 });
 
 describe('the heading', () => {
-  it.each([
+  test.each([
     ['2 s after the link goes silent', { isInRange: false }, 2000],
     ['at once when the wearable is switched off', { isPoweredOn: false }, 0],
     ["while the wearable's compass is uncalibrated", { headingDeg: null }, 0],
@@ -117,7 +117,7 @@ describe('the heading', () => {
 });
 
 describe('haptic cues', () => {
-  it('mark the turn, facing the new leg, the crossing and the arrival', async () => {
+  test('mark the turn, facing the new leg, the crossing and the arrival', async () => {
     const app = await startPairedRuntime();
     await startWalk(app);
     app.wearable.store.setState({ vibrations: [] });
@@ -130,7 +130,7 @@ describe('haptic cues', () => {
     ]);
   });
 
-  it('mark leaving the route', async () => {
+  test('mark leaving the route', async () => {
     const app = await startPairedRuntime();
     await startWalk(app);
     app.walker.leaveRoute(40);
@@ -140,7 +140,7 @@ describe('haptic cues', () => {
 });
 
 describe('the button', () => {
-  it('repeats the instruction during guidance', async () => {
+  test('repeats the instruction during guidance', async () => {
     const app = await startPairedRuntime();
     app.runtime.guidance.startGuidance(LIBRARY, createFixedRoute());
     await app.clock.advanceTime(30_000);
@@ -152,7 +152,7 @@ describe('the button', () => {
     ]);
   });
 
-  it('speaks My Location when idle, with the phone in a pocket', async () => {
+  test('speaks My Location when idle, with the phone in a pocket', async () => {
     const app = await startPairedRuntime();
     await changePhone(app, { isInPocket: true });
     app.wearable.pressButton();

@@ -13,7 +13,7 @@ function estimateLastAgeMs(packets) {
     .at(-1);
 }
 
-it('measures how much later than usual a packet arrives', () => {
+test('measures how much later than usual a packet arrives', () => {
   expect(
     estimateLastAgeMs([
       [0, 5000],
@@ -22,7 +22,7 @@ it('measures how much later than usual a packet arrives', () => {
   ).toBeCloseTo(1500, -2);
 });
 
-it('corrects itself when the first packet was the late one', () => {
+test('corrects itself when the first packet was the late one', () => {
   expect(
     estimateLastAgeMs([
       [900, 0],
@@ -32,7 +32,7 @@ it('corrects itself when the first packet was the late one', () => {
   ).toBeCloseTo(1500, -2);
 });
 
-it('is unaffected when the uptime wraps', () => {
+test('is unaffected when the uptime wraps', () => {
   expect(
     estimateLastAgeMs([
       [0, 2 ** 32 - 100],
@@ -41,7 +41,7 @@ it('is unaffected when the uptime wraps', () => {
   ).toBe(0);
 });
 
-it('does not accumulate a day of oscillator drift', () => {
+test('does not accumulate a day of oscillator drift', () => {
   const packets = Array.from({ length: 86_400 }, (_, second) => [
     second * 1000,
     Math.round(second * 999.5),
@@ -49,7 +49,7 @@ it('does not accumulate a day of oscillator drift', () => {
   expect(estimateLastAgeMs(packets)).toBe(0);
 });
 
-it('treats a stamp from the far future as corrupt', () => {
+test('treats a stamp from the far future as corrupt', () => {
   expect(
     estimateLastAgeMs([
       [0, 0],
@@ -58,7 +58,7 @@ it('treats a stamp from the far future as corrupt', () => {
   ).toBe(Infinity);
 });
 
-it('does not let a corrupt stamp age the packets after it', () => {
+test('does not let a corrupt stamp age the packets after it', () => {
   expect(
     estimateLastAgeMs([
       [0, 0],

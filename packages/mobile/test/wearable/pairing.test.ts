@@ -4,6 +4,7 @@ import { CHARACTERISTICS } from '../../src/wearable/protocol/characteristics';
 import { startTestRuntime } from '../support/testRuntime';
 import {
   changeWearable,
+  cycleWearablePower,
   getWearableState,
   interceptConnections,
   pairWearable,
@@ -14,13 +15,13 @@ import {
 } from './support';
 
 describe('scanning', () => {
-  it('does not touch Bluetooth before a scan, since that prompts on iOS', async () => {
+  test('does not touch Bluetooth before a scan, since that prompts on iOS', async () => {
     const app = await startTestRuntime();
     await app.clock.advanceTime(1000);
     expect(getWearableState(app).radioState).toBeNull();
   });
 
-  it('lists and speaks a wearable once, however often it advertises', async () => {
+  test('lists and speaks a wearable once, however often it advertises', async () => {
     const app = await startTestRuntime();
     app.wearable.store.setState({ isPoweredOn: true });
     await scanForWearable(app);
@@ -29,7 +30,7 @@ describe('scanning', () => {
     expect(app.getSpokenTexts()).toEqual(['Found Noonward NW000001.']);
   });
 
-  it('says what to do when nothing is found', async () => {
+  test('says what to do when nothing is found', async () => {
     const app = await startTestRuntime();
     await scanForWearable(app);
     await app.clock.advanceTime(SETTLE_MS);
@@ -38,7 +39,7 @@ describe('scanning', () => {
     ]);
   });
 
-  it('says that a scan failed', async () => {
+  test('says that a scan failed', async () => {
     const app = await startTestRuntime();
     app.wearable.link.scanForDevices = (_uuid, _onFound, onError) =>
       app.clock.startTimeout(onError, 10);
@@ -49,7 +50,7 @@ describe('scanning', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['off', /^Bluetooth is off/],
     ['unauthorized', /^Noonward needs Bluetooth/],
     ['unsupported', /does not have Bluetooth Low Energy/],
@@ -60,7 +61,7 @@ describe('scanning', () => {
     expect(app.getSpokenTexts()).toEqual([expect.stringMatching(expected)]);
   });
 
-  it('explains why it needs Bluetooth when the prompt is refused', async () => {
+  test('explains why it needs Bluetooth when the prompt is refused', async () => {
     const app = await startTestRuntime({
       phoneState: { promptAnswer: 'denied' },
     });
@@ -73,7 +74,7 @@ describe('scanning', () => {
 });
 
 describe('pairing', () => {
-  it('reads the serial, firmware version and battery', async () => {
+  test('reads the serial, firmware version and battery', async () => {
     const app = await startPairedRuntime();
     expect(getWearableState(app)).toMatchObject({
       connection: 'connected',
@@ -82,7 +83,7 @@ describe('pairing', () => {
     });
   });
 
-  it('turns object alerts on by default, and says so', async () => {
+  test('turns object alerts on by default, and says so', async () => {
     const app = await startTestRuntime();
     await pairWearable(app);
     expect(app.getSpokenTexts()).toContain(
@@ -90,7 +91,7 @@ describe('pairing', () => {
     );
   });
 
-  it('fails when the bond is refused', async () => {
+  test('fails when the bond is refused', async () => {
     const app = await startTestRuntime();
     app.wearable.store.setState({ acceptsBonding: false });
     await pairWearable(app);
@@ -98,7 +99,7 @@ describe('pairing', () => {
     expect(app.getSpokenTexts().at(-1)).toMatch(/^Pairing did not finish/);
   });
 
-  it('fails for a device whose identity is malformed', async () => {
+  test('fails for a device whose identity is malformed', async () => {
     const app = await startTestRuntime();
     interceptConnections(app, () => ({
       readValue: async () => Uint8Array.of(1),
@@ -107,7 +108,7 @@ describe('pairing', () => {
     expect(getWearableState(app).discovery.status).toBe('pairingFailed');
   });
 
-  it('times out when the wearable has been switched off, and does not pair later', async () => {
+  test('times out when the wearable has been switched off, and does not pair later', async () => {
     const app = await startTestRuntime();
     app.runtime.wearable.pairDevice(`simulated-${SERIAL}`);
     await app.clock.advanceTime(15_000);
@@ -118,7 +119,7 @@ describe('pairing', () => {
     });
   });
 
-  it('cannot read the proof without a bond', async () => {
+  test('cannot read the proof without a bond', async () => {
     const { wearable } = await startTestRuntime();
     wearable.store.setState({ isPoweredOn: true, acceptsBonding: false });
     const connection = await wearable.link.connectToDevice(
@@ -138,7 +139,7 @@ describe('settings', () => {
     objectAlertDistanceM: 4,
   };
 
-  it('plays each haptic level as it is chosen', async () => {
+  test('plays each haptic level as it is chosen', async () => {
     const app = await startPairedRuntime();
     app.runtime.wearable.updateSettings({ hapticLevel: 4 });
     app.runtime.wearable.updateSettings({ hapticLevel: 5 });
@@ -149,15 +150,14 @@ describe('settings', () => {
     ]);
   });
 
-  it('sends them again after the wearable restarts', async () => {
+  test('sends them again after the wearable restarts', async () => {
     const app = await startPairedRuntime();
     app.runtime.wearable.updateSettings(CHANGED_SETTINGS);
-    await changeWearable(app, { isPoweredOn: false });
-    await changeWearable(app, { isPoweredOn: true });
+    await cycleWearablePower(app);
     expect(app.wearable.store.getState().settings).toEqual(CHANGED_SETTINGS);
   });
 
-  it('sends them again after the app restarts', async () => {
+  test('sends them again after the app restarts', async () => {
     const first = await startPairedRuntime();
     first.runtime.wearable.updateSettings(CHANGED_SETTINGS);
     const app = await startTestRuntime({ storedItems: first.storedItems });
@@ -165,7 +165,7 @@ describe('settings', () => {
     expect(app.wearable.store.getState().settings).toEqual(CHANGED_SETTINGS);
   });
 
-  it('sends them again after a failed write', async () => {
+  test('sends them again after a failed write', async () => {
     const app = await startPairedRuntime();
     app.runtime.wearable.updateSettings(CHANGED_SETTINGS);
     await changeWearable(app, { isInRange: false }, 100);
@@ -173,7 +173,7 @@ describe('settings', () => {
     expect(app.wearable.store.getState().settings).toEqual(CHANGED_SETTINGS);
   });
 
-  it('says when they cannot be stored', async () => {
+  test('says when they cannot be stored', async () => {
     const app = await startPairedRuntime();
     jest
       .spyOn(app.phone.devices.storage, 'setItem')
@@ -194,29 +194,29 @@ describe('Unpair', () => {
     return app;
   }
 
-  it('disconnects and does not reconnect', async () => {
+  test('disconnects and does not reconnect', async () => {
     const app = await startUnpairedRuntime();
     expect(app.wearable.store.getState().isConnected).toBe(false);
   });
 
-  it('says that object alerts are off', async () => {
+  test('says that object alerts are off', async () => {
     const app = await startUnpairedRuntime();
     expect(app.getSpokenTexts()).toEqual([
       'Wearable unpaired. Object alerts are off.',
     ]);
   });
 
-  it('removes the wearable from storage', async () => {
+  test('removes the wearable from storage', async () => {
     const app = await startUnpairedRuntime();
     expect(app.storedItems.get('wearable')).not.toContain(SERIAL);
   });
 
-  it('stops the foreground service', async () => {
+  test('stops the foreground service', async () => {
     const app = await startUnpairedRuntime();
     expect(app.phone.store.getState().notification).toBeNull();
   });
 
-  it('cancels a pending reconnection', async () => {
+  test('cancels a pending reconnection', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isPoweredOn: false });
     app.runtime.wearable.unpairDevice();

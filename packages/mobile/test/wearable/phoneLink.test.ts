@@ -69,11 +69,11 @@ async function createConnection() {
 }
 
 describe('the radio', () => {
-  it('is not opened until it is used, since that prompts on iOS', () => {
+  test('is not opened until it is used, since that prompts on iOS', () => {
     expect(createLink().native.createClient).not.toHaveBeenCalled();
   });
 
-  it('reports each state but the initial Unknown', async () => {
+  test('reports each state but the initial Unknown', async () => {
     const { link, emit, advanceTime } = createLink();
     const states = [];
     link.watchRadioState(state => states.push(state));
@@ -90,7 +90,7 @@ describe('the radio', () => {
 });
 
 describe('a scan', () => {
-  it('filters by service and reports the advertised name', () => {
+  test('filters by service and reports the advertised name', () => {
     const { link, native, emit } = createLink();
     const onFound = jest.fn();
     link.scanForDevices('service', onFound, jest.fn());
@@ -105,7 +105,7 @@ describe('a scan', () => {
     });
   });
 
-  it('reports an error event', () => {
+  test('reports an error event', () => {
     const { link, emit } = createLink();
     const onError = jest.fn();
     link.scanForDevices('service', jest.fn(), onError);
@@ -113,7 +113,7 @@ describe('a scan', () => {
     expect(onError).toHaveBeenCalled();
   });
 
-  it('reports a rejected start', async () => {
+  test('reports a rejected start', async () => {
     const { link, native, advanceTime } = createLink();
     native.startDeviceScan.mockRejectedValue(new Error(NATIVE_ERROR));
     const onError = jest.fn();
@@ -124,7 +124,7 @@ describe('a scan', () => {
 });
 
 describe('connecting', () => {
-  it.each([
+  test.each([
     ['fast', false],
     ['lowPower', true],
   ])(
@@ -138,7 +138,7 @@ describe('connecting', () => {
     }
   );
 
-  it.each([
+  test.each([
     [23, 20],
     [185, 182],
     [527, 512],
@@ -151,14 +151,14 @@ describe('connecting', () => {
 });
 
 describe('a connection', () => {
-  it('reads base64 as bytes', async () => {
+  test('reads base64 as bytes', async () => {
     const { connection } = await createConnection();
     expect(await connection.readValue(heading)).toEqual(
       Uint8Array.of(1, 2, 255)
     );
   });
 
-  it.each([
+  test.each([
     ['writeValue', true],
     ['writeWithoutResponse', false],
   ])('sends %s as base64, with response %s', async (method, hasResponse) => {
@@ -174,7 +174,7 @@ describe('a connection', () => {
     );
   });
 
-  it('delivers a notification as bytes', async () => {
+  test('delivers a notification as bytes', async () => {
     const { connection, emitNotification } = await createConnection();
     const listener = jest.fn();
     connection.watchValue(heading, listener);
@@ -182,7 +182,7 @@ describe('a connection', () => {
     expect(listener).toHaveBeenCalledWith(Uint8Array.of(1, 2, 255));
   });
 
-  it('fails when a subscription fails, so that alerts are not lost silently', async () => {
+  test('fails when a subscription fails, so that alerts are not lost silently', async () => {
     const { connection, emitNotification, onFailure } =
       await createConnection();
     connection.watchValue(heading, jest.fn());
@@ -190,7 +190,7 @@ describe('a connection', () => {
     expect(onFailure).toHaveBeenCalled();
   });
 
-  it('does not fail when a subscription is removed', async () => {
+  test('does not fail when a subscription is removed', async () => {
     const { connection, advanceTime, onFailure } = await createConnection();
     const unsubscribe = connection.watchValue(heading, jest.fn());
     unsubscribe();
@@ -198,7 +198,7 @@ describe('a connection', () => {
     expect(onFailure).not.toHaveBeenCalled();
   });
 
-  it('fails when the device disconnects', async () => {
+  test('fails when the device disconnects', async () => {
     const { emit, onFailure } = await createConnection();
     emit('DisconnectionEvent', [null, DEVICE]);
     expect(onFailure).toHaveBeenCalled();

@@ -5,6 +5,7 @@ import { startTestRuntime } from '../support/testRuntime';
 import {
   changePhone,
   changeWearable,
+  cycleWearablePower,
   getWearableState,
   interceptConnections,
   pairWearable,
@@ -54,13 +55,13 @@ async function startRegisteredRuntime() {
 }
 
 describe('registering', () => {
-  it('makes no call for a guest', async () => {
+  test('makes no call for a guest', async () => {
     const app = await startPairedRuntime();
     await unpair(app);
     expect(app.backend.requests).toEqual([]);
   });
 
-  it('happens when the guest signs in, even with the wearable off', async () => {
+  test('happens when the guest signs in, even with the wearable off', async () => {
     const app = await startPairedRuntime();
     await changeWearable(app, { isPoweredOn: false });
     const account = app.backend.seedAccount();
@@ -68,7 +69,7 @@ describe('registering', () => {
     expect(getSerials(account)).toEqual([SERIAL]);
   });
 
-  it('happens when the phone is back online', async () => {
+  test('happens when the phone is back online', async () => {
     const app = await startSignedInRuntime();
     await changePhone(app, { isOnline: false });
     await pairWearable(app);
@@ -76,14 +77,14 @@ describe('registering', () => {
     expect(getSerials(app.owner)).toEqual([SERIAL]);
   });
 
-  it('is not spoken during a walk', async () => {
+  test('is not spoken during a walk', async () => {
     const app = await startPairedRuntime();
     await startWalk(app);
     await signIn(app, app.backend.seedAccount());
     expect(app.getSpokenTexts()).not.toContain('Wearable registered.');
   });
 
-  it('is retried while the server is unavailable', async () => {
+  test('is retried while the server is unavailable', async () => {
     const app = await startSignedInRuntime();
     app.backend.setFailureMode('unavailable');
     await pairWearable(app);
@@ -92,7 +93,7 @@ describe('registering', () => {
     expect(getSerials(app.owner)).toEqual([SERIAL]);
   });
 
-  it('waits for a new sign-in when the token is rejected', async () => {
+  test('waits for a new sign-in when the token is rejected', async () => {
     const app = await startSignedInRuntime();
     app.backend.setFailureMode('not_signed_in', isWearableRequest);
     await pairWearable(app);
@@ -101,13 +102,13 @@ describe('registering', () => {
     expect(getSerials(app.owner)).toEqual([SERIAL]);
   });
 
-  it('restores access to an account whose trial has ended', async () => {
+  test('restores access to an account whose trial has ended', async () => {
     const app = await startPairedRuntime();
     await signIn(app, app.backend.seedAccount({ isExpired: true }));
     expect(app.runtime.stores.account.getState().profile.entitled).toBe(true);
   });
 
-  it('explains a wrong proof and does not retry it', async () => {
+  test('explains a wrong proof and does not retry it', async () => {
     const app = await startSignedInRuntime();
     interceptConnections(app, ({ readValue }) => ({
       readValue: async characteristic => {
@@ -123,7 +124,7 @@ describe('registering', () => {
     expect(app.backend.requests.filter(isWearableRequest)).toHaveLength(1);
   });
 
-  it("keeps the server's record of the settings and battery current", async () => {
+  test("keeps the server's record of the settings and battery current", async () => {
     const app = await startRegisteredRuntime();
     app.runtime.wearable.updateSettings({ hapticLevel: 5 });
     await app.clock.advanceTime(1000);
@@ -134,7 +135,7 @@ describe('registering', () => {
 });
 
 describe('another account', () => {
-  it('finds the wearable still working and still linked after a sign-out', async () => {
+  test('finds the wearable still working and still linked after a sign-out', async () => {
     const app = await startRegisteredRuntime();
     await signOut(app);
     await signIn(app, app.other);
@@ -142,12 +143,11 @@ describe('another account', () => {
     expect([app.owner, app.other].map(getSerials)).toEqual([[SERIAL], []]);
   });
 
-  it("is told once that the wearable is someone else's", async () => {
+  test("is told once that the wearable is someone else's", async () => {
     const app = await startRegisteredRuntime();
     await signOut(app);
     await signIn(app, app.other);
-    await changeWearable(app, { isPoweredOn: false });
-    await changeWearable(app, { isPoweredOn: true });
+    await cycleWearablePower(app);
     expect(
       app
         .getSpokenTexts()
@@ -155,17 +155,16 @@ describe('another account', () => {
     ).toHaveLength(1);
   });
 
-  it('registers at the next connection after the owner has unlinked', async () => {
+  test('registers at the next connection after the owner has unlinked', async () => {
     const app = await startRegisteredRuntime();
     await signOut(app);
     await signIn(app, app.other);
     app.owner.wearables = [];
-    await changeWearable(app, { isPoweredOn: false });
-    await changeWearable(app, { isPoweredOn: true });
+    await cycleWearablePower(app);
     expect(getSerials(app.other)).toEqual([SERIAL]);
   });
 
-  it("registers after the owner's account is deleted", async () => {
+  test("registers after the owner's account is deleted", async () => {
     const app = await startRegisteredRuntime();
     await app.runtime.account.deleteAccount();
     await signIn(app, app.other);
@@ -173,20 +172,20 @@ describe('another account', () => {
   });
 });
 
-it("removes a deleted account's registration from the phone", async () => {
+test("removes a deleted account's registration from the phone", async () => {
   const app = await startRegisteredRuntime();
   await app.runtime.account.deleteAccount();
   expect(app.storedItems.get('wearable')).not.toContain(app.owner.uid);
 });
 
 describe('unlinking', () => {
-  it('follows Unpair', async () => {
+  test('follows Unpair', async () => {
     const app = await startRegisteredRuntime();
     await unpair(app);
     expect(getSerials(app.owner)).toEqual([]);
   });
 
-  it('follows an offline Unpair, even after the app restarts', async () => {
+  test('follows an offline Unpair, even after the app restarts', async () => {
     const app = await startRegisteredRuntime();
     await changePhone(app, { isOnline: false });
     await unpair(app);
@@ -198,7 +197,7 @@ describe('unlinking', () => {
     expect(getSerials(app.owner)).toEqual([]);
   });
 
-  it('is dropped when the same wearable is paired again first', async () => {
+  test('is dropped when the same wearable is paired again first', async () => {
     const app = await startRegisteredRuntime();
     await changePhone(app, { isOnline: false });
     await unpair(app);
@@ -209,7 +208,7 @@ describe('unlinking', () => {
     );
   });
 
-  it('waits for the owner to sign in when Unpair was made signed out', async () => {
+  test('waits for the owner to sign in when Unpair was made signed out', async () => {
     const app = await startRegisteredRuntime();
     await signOut(app);
     await unpair(app);
@@ -218,7 +217,7 @@ describe('unlinking', () => {
     expect(getSerials(app.owner)).toEqual([]);
   });
 
-  it('covers a registration whose response was lost', async () => {
+  test('covers a registration whose response was lost', async () => {
     const app = await startSignedInRuntime();
     app.backend.setFailureMode(
       'lostResponse',
@@ -230,7 +229,7 @@ describe('unlinking', () => {
     expect(getSerials(app.owner)).toEqual([]);
   });
 
-  it('made on another phone is undone while this phone holds the wearable', async () => {
+  test('made on another phone is undone while this phone holds the wearable', async () => {
     const app = await startRegisteredRuntime();
     await changePhone(app, { isOnline: false });
     app.owner.wearables = [];
@@ -238,7 +237,7 @@ describe('unlinking', () => {
     expect(getSerials(app.owner)).toEqual([SERIAL]);
   });
 
-  it('made on another phone stands while this phone does not hold the wearable', async () => {
+  test('made on another phone stands while this phone does not hold the wearable', async () => {
     const app = await startRegisteredRuntime();
     await changeWearable(app, { isPoweredOn: false });
     await changePhone(app, { isOnline: false });

@@ -15,7 +15,7 @@ import {
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 200 };
 
 describe('frames', () => {
-  it('encodes a version 2 request for the image state', () => {
+  test('encodes a version 2 request for the image state', () => {
     const frame = encodeSmpFrame({
       ...SMP_COMMANDS.readImageState,
       sequenceNumber: 0x42,
@@ -24,7 +24,7 @@ describe('frames', () => {
     expect(bytesToHex(frame)).toBe('0800000100014200a0');
   });
 
-  it('decodes a response whose CBOR map has an indefinite length', () => {
+  test('decodes a response whose CBOR map has an indefinite length', () => {
     const addPacket = createSmpReassembler();
     expect(addPacket(hexToBytes('0b00000900010701bf636f6666190200ff'))).toEqual(
       {
@@ -37,7 +37,7 @@ describe('frames', () => {
     );
   });
 
-  it('round-trips through packets of any size', () => {
+  test('round-trips through packets of any size', () => {
     const frames = fc.record({
       operation: fc.nat(3),
       groupId: fc.nat(0xffff),
@@ -64,7 +64,7 @@ describe('frames', () => {
     );
   });
 
-  it('reads the frame that follows one with a random body', () => {
+  test('reads the frame that follows one with a random body', () => {
     const frame = { ...SMP_COMMANDS.reset, sequenceNumber: 1, body: {} };
     fc.assert(
       fc.property(fc.uint8Array({ maxLength: 255, size: 'max' }), body => {
@@ -106,20 +106,20 @@ describe('the client', () => {
     return { client, clock, notifications, result, sendResponse };
   }
 
-  it('ignores a response with another sequence number', async () => {
+  test('ignores a response with another sequence number', async () => {
     const { result, sendResponse } = await startRequest();
     sendResponse(9, { off: 1 });
     sendResponse(0, { off: 2 });
     expect(await result).toEqual({ off: 2 });
   });
 
-  it('accepts an rc of 0, as older servers send', async () => {
+  test('accepts an rc of 0, as older servers send', async () => {
     const { result, sendResponse } = await startRequest();
     sendResponse(0, { rc: 0, off: 2 });
     expect(await result).toEqual({ off: 2 });
   });
 
-  it.each([{ rc: 6 }, { err: { group: 1, rc: 6 } }])(
+  test.each([{ rc: 6 }, { err: { group: 1, rc: 6 } }])(
     'rejects on %j',
     async body => {
       const { result, sendResponse } = await startRequest();
@@ -128,7 +128,7 @@ describe('the client', () => {
     }
   );
 
-  it('repeats a request whose response was garbled', async () => {
+  test('repeats a request whose response was garbled', async () => {
     const { clock, notifications, result, sendResponse } = await startRequest();
     notifications.emit(hexToBytes('deadbeef'));
     sendResponse(0, { off: 1 });
@@ -137,13 +137,13 @@ describe('the client', () => {
     expect(await result).toEqual({ off: 2 });
   });
 
-  it('rejects after three timeouts', async () => {
+  test('rejects after three timeouts', async () => {
     const { clock, result } = await startRequest();
     await clock.advanceTime(30_000);
     expect(await result).toMatch('got no response');
   });
 
-  it('rejects at once when it is closed', async () => {
+  test('rejects at once when it is closed', async () => {
     const { client, result } = await startRequest();
     client.closeClient();
     expect(await result).toMatch('got no response');

@@ -40,6 +40,11 @@ export async function changeWearable(
   await clock.advanceTime(durationMs);
 }
 
+export async function cycleWearablePower(app) {
+  await changeWearable(app, { isPoweredOn: false });
+  await changeWearable(app, { isPoweredOn: true });
+}
+
 export async function changePhone({ phone, clock }, changes) {
   phone.store.setState(changes);
   await clock.advanceTime(SETTLE_MS);

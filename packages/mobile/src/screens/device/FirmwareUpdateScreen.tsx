@@ -15,7 +15,7 @@ export function FirmwareUpdateScreen(): ReactElement {
     <ScreenFrame
       title="Firmware update"
       hasBack
-      footer={<UpdateButton status={update.status} />}
+      footer={<UpdateButton update={update} />}
     >
       <UpdateStatus update={update} />
       {identity && (

@@ -4,54 +4,52 @@ import { Button } from '../../components/Button';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
 import type { FirmwareUpdate } from '../../stores/wearable';
+import { isCancellable } from '../../wearable/firmware/updater';
 
 interface UpdateButtonProps {
-  status: FirmwareUpdate['status'];
+  update: FirmwareUpdate;
 }
 
-export function UpdateButton({ status }: UpdateButtonProps): ReactElement {
+export function UpdateButton({ update }: UpdateButtonProps): ReactElement {
   const { wearable } = useRuntime();
   const navigation = useScreenNavigation();
 
-  switch (status) {
-    case 'available':
-      return (
-        <Button
-          label="Install Update"
-          hint="Sends the new firmware to the wearable"
-          onPress={wearable.installUpdate}
-        />
-      );
-    case 'downloading':
-    case 'uploading':
-    case 'paused':
-      return (
-        <Button
-          label="Cancel Update"
-          hint="Stops the update and keeps the current firmware"
-          variant="secondary"
-          isLarge
-          onPress={wearable.cancelUpdate}
-        />
-      );
-    case 'cancelled':
-    case 'failed':
-      return (
-        <Button
-          label="Try Again"
-          hint="Checks for an update again"
-          onPress={wearable.checkForUpdate}
-        />
-      );
-    default:
-      return (
-        <Button
-          label="Close"
-          hint="Returns to the Device screen"
-          variant="secondary"
-          isLarge
-          onPress={() => navigation.goBack()}
-        />
-      );
+  if (update.status === 'available') {
+    return (
+      <Button
+        label="Install Update"
+        hint="Sends the new firmware to the wearable"
+        onPress={wearable.installUpdate}
+      />
+    );
   }
+  if (isCancellable(update)) {
+    return (
+      <Button
+        label="Cancel Update"
+        hint="Stops the update and keeps the current firmware"
+        variant="secondary"
+        isLarge
+        onPress={wearable.cancelUpdate}
+      />
+    );
+  }
+  if (update.status === 'cancelled' || update.status === 'failed') {
+    return (
+      <Button
+        label="Try Again"
+        hint="Checks for an update again"
+        onPress={wearable.checkForUpdate}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Close"
+      hint="Returns to the Device screen"
+      variant="secondary"
+      isLarge
+      onPress={() => navigation.goBack()}
+    />
+  );
 }

@@ -23,7 +23,7 @@ const RESET_TIMEOUT_MS = 10_000;
 const RESTART_TIMEOUT_MS = 120_000;
 const MAX_STALL_COUNT = 3;
 
-/** 'reverted': the old firmware came back. 'unreachable': nothing came back. */
+/** 'reverted': the old image booted. 'unreachable': no reconnection after the reset. */
 type InstallOutcome = 'installed' | 'reverted' | 'unreachable' | 'cancelled';
 
 interface InstallOptions {
@@ -47,6 +47,10 @@ export async function installImage({
 }: InstallOptions): Promise<InstallOutcome> {
   let percent = 0;
   let isResetRequested = false;
+
+  function isConnected(): boolean {
+    return getSession() !== null;
+  }
 
   function canProceed(): boolean {
     return !isCancelled() && !getUpdateBlocker(stores);
@@ -126,12 +130,12 @@ export async function installImage({
 
   while (true) {
     // Confirming does not wait for a walk to end: an unconfirmed image reverts.
-    if (isResetRequested)
-      await waitUntil(() => getSession() !== null, RESTART_TIMEOUT_MS);
-    else await waitWhileBlocked();
+    if (!isResetRequested) await waitWhileBlocked();
+    else if (!(await waitUntil(isConnected, RESTART_TIMEOUT_MS)))
+      return 'unreachable';
     if (isCancelled()) return 'cancelled';
     const session = getSession();
-    if (!session) return 'unreachable';
+    if (!session) continue;
     try {
       const outcome = await runPass(session);
       if (outcome) return outcome;

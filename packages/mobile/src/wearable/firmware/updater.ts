@@ -28,6 +28,7 @@ export interface FirmwareUpdater {
   checkForUpdate: () => void;
   /** Installs the release that the last check found. */
   installUpdate: () => void;
+  /** Does nothing unless the update `isCancellable`. */
   cancelUpdate: () => void;
 }
 
@@ -44,6 +45,13 @@ type UpdateTask = (isCancelled: () => boolean) => Promise<FirmwareUpdate>;
 
 export function isInstalling({ status }: FirmwareUpdate): boolean {
   return ['downloading', 'uploading', 'paused', 'restarting'].includes(status);
+}
+
+/** A fully uploaded image may be marked for the next boot, which cannot be undone. */
+export function isCancellable(update: FirmwareUpdate): boolean {
+  return 'percent' in update
+    ? update.percent < 100
+    : update.status === 'downloading';
 }
 
 export function createFirmwareUpdater({
@@ -132,12 +140,11 @@ export function createFirmwareUpdater({
     if (previous.pairing && !pairing) endTask({ status: 'idle' });
   });
 
-  // The app may have been killed between the restart and the confirmation.
+  // A new image also boots unconfirmed after a kill, or a power cycle in a pause.
   watchConnected(stores.wearable, () => {
     const session = supervisor.getSession();
     // On failure the next connection tries again, or the bootloader reverts.
-    if (session && !runningTask)
-      confirmRunningImage(session.smp).catch(() => {});
+    if (session) confirmRunningImage(session.smp).catch(() => {});
   });
 
   return {
@@ -147,6 +154,9 @@ export function createFirmwareUpdater({
       if (update.status !== 'available') return;
       void runTask(isCancelled => installRelease(update.release, isCancelled));
     },
-    cancelUpdate: () => endTask({ status: 'cancelled' }),
+    cancelUpdate: () => {
+      if (isCancellable(stores.wearable.getState().firmwareUpdate))
+        endTask({ status: 'cancelled' });
+    },
   };
 }

@@ -21,7 +21,7 @@ export function getBluetoothState(
 
 /**
  * Returns a function that starts watching the radio and resolves once its state
- * is known. Watching prompts on iOS, so it waits until a wearable is wanted.
+ * is known. Watching prompts on iOS, so it waits for a scan or a stored pairing.
  */
 export function createRadioMonitor(
   wearableLink: WearableLink,

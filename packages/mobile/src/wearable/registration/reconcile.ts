@@ -1,4 +1,4 @@
-// Brings one account's wearables on the server into line with this phone's pairing.
+// Reconciles one account's wearables on the server with this phone's pairing.
 import { ApiError } from '../../services/apiError';
 import type { WearablesService } from '../../services/wearables';
 import type { Stores } from '../../stores';
@@ -18,7 +18,6 @@ const RESULTS_BY_ERROR_CODE = new Map<string | null, RegistrationResult>([
 
 interface AccountContext {
   uid: string;
-  token: string;
   service: WearablesService;
   store: Stores['wearable'];
   /** Not called when a refusal only repeats. */
@@ -43,7 +42,7 @@ async function registerPairing(
   context: AccountContext,
   pairing: Pairing
 ): Promise<void> {
-  const { uid, token, service, store, onResult } = context;
+  const { uid, service, store, onResult } = context;
   const previous: Registration = {
     uid,
     serial: pairing.identity.serial,
@@ -53,10 +52,7 @@ async function registerPairing(
   // Recorded first, so that Unpair also unlinks if the response is lost.
   saveRegistration(store, previous);
   try {
-    const { warrantyEndsAt } = await service.registerWearable(
-      token,
-      pairing.identity
-    );
+    const { warrantyEndsAt } = await service.registerWearable(pairing.identity);
     saveRegistration(store, {
       ...previous,
       status: 'registered',
@@ -75,11 +71,11 @@ async function reportPairing(
   context: AccountContext,
   pairing: Pairing
 ): Promise<void> {
-  const { token, service, store } = context;
+  const { service, store } = context;
   const { serial, firmware } = pairing.identity;
   const battery = store.getState().batteryPercent ?? undefined;
   try {
-    await service.updateWearable(token, serial, {
+    await service.updateWearable(serial, {
       ...pairing.settings,
       firmware,
       battery,
@@ -93,7 +89,6 @@ async function reportPairing(
 
 async function unlinkUnpaired({
   uid,
-  token,
   service,
   store,
 }: AccountContext): Promise<void> {
@@ -102,7 +97,7 @@ async function unlinkUnpaired({
     entry => entry.uid === uid && entry.serial !== pairing?.identity.serial
   );
   for (const entry of unpaired) {
-    await service.unlinkWearable(token, entry.serial);
+    await service.unlinkWearable(entry.serial);
     deleteRegistration(store, entry);
   }
 }

@@ -42,14 +42,13 @@ export function startRegistrationSync({
   getToken,
   onRegistered,
 }: RegistrationDependencies): () => void {
-  const service = createWearablesService(api);
   let syncQueue = Promise.resolve();
   let isSyncQueued = false;
   let cancelRetry: CancelTimer | undefined;
 
   function handleResult(result: RegistrationResult): void {
     if (result === 'registered') onRegistered();
-    // On a walk the user may be at a kerb, and this news can wait on the screen.
+    // On a walk the user may be at a kerb, so `result` is only shown.
     if (stores.guidance.getState().session) return;
     speakResult(speech, 'wearableRegistration', REGISTRATION_RESULTS[result]);
   }
@@ -63,8 +62,7 @@ export function startRegistrationSync({
     try {
       await reconcileAccount({
         uid,
-        token,
-        service,
+        service: createWearablesService(api, token),
         store: stores.wearable,
         onResult: handleResult,
       });
