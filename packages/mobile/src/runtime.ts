@@ -113,6 +113,11 @@ export function buildRuntime({
   const { account, places } = createAccount({
     ...core,
     onSettingsReceived: settings.replaceSettings,
+    // The cards of an ended walk can name one of the account's saved places.
+    onAccountRemoved: () => {
+      guidance.discardStoredWalk();
+      guidance.dismissArrival();
+    },
     onAccountDeleted: uid => wearable.handleAccountDeleted(uid),
   });
   const locationAnnouncer = createLocationAnnouncer(core);

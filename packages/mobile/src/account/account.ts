@@ -28,6 +28,8 @@ type AccountDependencies = AccountCallbacks &
   CurrentPlaceDependencies & {
     devices: Pick<Devices, 'keychain' | 'storage'>;
     speech: SpeechQueue;
+    /** After a sign-out, a deletion, or a sign-in that replaces another account. */
+    onAccountRemoved: () => void;
   };
 
 export function createAccount(dependencies: AccountDependencies): {
@@ -42,6 +44,9 @@ export function createAccount(dependencies: AccountDependencies): {
   function publishState(state: LocalState): void {
     sync.setToken(state.token);
     const { account, places } = deriveAccountView(state);
+    const previousUid = stores.account.getState().profile?.uid;
+    if (previousUid && previousUid !== account.profile?.uid)
+      dependencies.onAccountRemoved();
     stores.places.setState(places);
     if (!shallow(account, stores.account.getState()))
       stores.account.setState(account);
@@ -78,7 +83,7 @@ export function createAccount(dependencies: AccountDependencies): {
     account: {
       ...createAuthActions({
         ...dependencies,
-        auth: addRetryRecovery(createAuthService(api)),
+        auth: addRetryRecovery(createAuthService(api), devices.clock),
         local,
         announcer,
       }),

@@ -38,11 +38,6 @@ export function createAuthActions({
   let sessionVersion = 0;
   let isDeleting = false;
 
-  function revokeToken(token: string): void {
-    // On failure the token expires unused: the phone no longer has it.
-    auth.revokeToken(token).catch(() => {});
-  }
-
   async function startSession(
     requestSession: () => Promise<Session>,
     applySession: typeof applySignIn
@@ -53,11 +48,11 @@ export function createAuthActions({
     });
     const session = await requestSession();
     if (version !== sessionVersion) {
-      revokeToken(session.token);
+      void auth.revokeToken(session.token);
       throw new Error('A later sign-in or sign-out superseded this sign-in.');
     }
     const previous = local.getState();
-    if (previous.token) revokeToken(previous.token);
+    if (previous.token) void auth.revokeToken(previous.token);
     await local.updateState(
       applySession(previous, session, stores.settings.getState().settings)
     );
@@ -97,7 +92,7 @@ export function createAuthActions({
     },
     signOut: () => {
       const { token } = local.getState();
-      if (token) revokeToken(token);
+      if (token) void auth.revokeToken(token);
       return removeAccount('Signed out.');
     },
     deleteAccount: async () => {

@@ -1,14 +1,31 @@
-// Makes sign-up and account deletion safe to retry. If the first attempt succeeded
-// but its response was lost, the server refuses the second; this recognises that.
-import { ApiError } from '../services/apiError';
+// Retries of account requests. If a sign-up or deletion succeeded but its response
+// was lost, the server refuses the user's second attempt; this recognises that.
+import type { Clock } from '../devices/clock';
+import { ApiError, isRefusal } from '../services/apiError';
 import type { AuthService } from '../services/auth';
 
-export function addRetryRecovery(auth: AuthService): AuthService {
+const REVOCATION_RETRY_DELAY_MS = 10_000;
+
+export function addRetryRecovery(auth: AuthService, clock: Clock): AuthService {
   let unconfirmedSignUpEmail: string | null = null;
   let unconfirmedDeletionToken: string | null = null;
 
+  /** Sign-out removes `token` from the keychain, so retries end with the process. */
+  async function revokeToken(token: string): Promise<void> {
+    try {
+      await auth.revokeToken(token);
+    } catch (error) {
+      if (isRefusal(error)) return;
+      clock.startTimeout(
+        () => void revokeToken(token),
+        REVOCATION_RETRY_DELAY_MS
+      );
+    }
+  }
+
   return {
     ...auth,
+    revokeToken,
     signUp: async credentials => {
       const isRetry = credentials.email === unconfirmedSignUpEmail;
       try {

@@ -16,7 +16,7 @@ const CLOCK_OFFSET_TOLERANCE_MS = 10_000;
 const STORAGE_FAILURE_MESSAGE =
   'The phone could not store that change, and may be out of space. Keep Noonward open until it has synced.';
 
-export interface SyncController {
+interface SyncController {
   /** Replaces the worker when `token` differs from the current one. */
   setToken: (token: string | null) => void;
   /** `confirmation` is spoken once `write` is stored. Does nothing for a guest. */

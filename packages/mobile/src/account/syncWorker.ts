@@ -1,7 +1,7 @@
 // Sends the queue in order, then refreshes the snapshot. It does one thing at a
 // time, so a fetched list can never predate a write that has left the queue.
 import type { CancelTimer, Clock } from '../devices/clock';
-import { ApiError } from '../services/apiError';
+import { ApiError, isRefusal } from '../services/apiError';
 import type { LocalStore } from './localStore';
 import type { RemoteAccount } from './remoteAccount';
 import type { AccountCache, QueuedWrite } from './storedState';
@@ -26,7 +26,7 @@ interface SyncWorkerDependencies {
 }
 
 function catchRefusal(error: unknown): ApiError {
-  if (error instanceof ApiError && error.kind === 'refused') return error;
+  if (isRefusal(error)) return error;
   throw error;
 }
 

@@ -12,7 +12,7 @@ import type { Stores } from '../stores';
 
 const BATCH_DELAY_MS = 30_000;
 
-export interface Diagnostics {
+interface Diagnostics {
   /** Records the start of the app, once the settings have been restored. */
   restoreState: () => Promise<void>;
   /** Does nothing while diagnostics are off. */

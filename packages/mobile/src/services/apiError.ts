@@ -4,7 +4,7 @@
  * 'offline': the phone has no connection. 'unavailable': no response, 429 or
  * 5xx, so a retry can succeed. 'refused': any other 4xx.
  */
-export type ApiErrorKind = 'offline' | 'unavailable' | 'refused';
+type ApiErrorKind = 'offline' | 'unavailable' | 'refused';
 
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;
@@ -24,6 +24,10 @@ export class ApiError extends Error {
     this.status = status;
     this.code = code;
   }
+}
+
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.kind === 'refused';
 }
 
 export function describeError(error: unknown): string {

@@ -6,7 +6,7 @@ import {
 } from '@noonward/shared';
 import { noContentSchema, type ApiClient } from './apiClient';
 
-export interface HistoryService {
+interface HistoryService {
   fetchHistory: () => Promise<HistoryEntry[]>;
   recordVisit: (visit: HistoryCreation) => Promise<HistoryEntry>;
   /** Both deletions spare an entry whose `visitedAt` is `before` or later. */

@@ -6,7 +6,7 @@ import {
 } from '@noonward/shared';
 import { noContentSchema, type ApiClient } from './apiClient';
 
-export interface PlacesService {
+interface PlacesService {
   fetchPlaces: () => Promise<SavedPlace[]>;
   createPlace: (creation: SavedPlaceCreation) => Promise<SavedPlace>;
   renamePlace: (id: string, label: string) => Promise<SavedPlace>;

@@ -6,7 +6,7 @@ import {
 } from '@noonward/shared';
 import type { ApiClient } from './apiClient';
 
-export interface ProfileService {
+interface ProfileService {
   fetchProfile: () => Promise<UserProfile>;
   updateSettings: (settings: Partial<Settings>) => Promise<UserProfile>;
 }

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../devices/storage';
 
 const FORMAT_VERSION = 1;
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** Resolves null when nothing is stored or the stored value is invalid. */
   readValue: () => Promise<Value | null>;
   writeValue: (value: Value) => Promise<void>;

@@ -120,6 +120,27 @@ test('"Save where I am" adds a row for the current position', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the location stays current while "Save where I am" is shown', async () => {
+  const app = await openMyPlaces();
+
+  await app.advanceTime(5000);
+
+  expect(app.runtime.stores.position.getState().fix).not.toBeNull();
+});
+
+test('signing out closes the route to a saved place', async () => {
+  const app = await openMyPlaces();
+  await pressLibraryAction(app, 'Go');
+  await app.openTab('Settings');
+  await app.pressButton(/^Account/);
+  await app.pressButton('Sign Out');
+  await app.answerDialog(true);
+
+  await app.openTab('My Places');
+
+  expectScreenTitle('My Places');
+});
+
 describe('Rename', () => {
   async function openRename() {
     const app = await openMyPlaces();

@@ -124,6 +124,42 @@ describe('signing out', () => {
     expect(app.record.tokens.size).toBe(0);
   });
 
+  test('while offline revokes the token once the connection returns', async () => {
+    const app = await startSignedInProcess();
+    app.setOnline(false);
+    await app.account.signOut();
+    await app.clock.advanceTime(SYNC_DURATION_MS);
+
+    app.setOnline(true);
+    await app.clock.advanceTime(SYNC_DURATION_MS);
+
+    expect(app.record.tokens.size).toBe(0);
+  });
+
+  test('does not retry revoking a token that the server rejects', async () => {
+    const app = await startSignedInProcess();
+    app.record.tokens.clear();
+    app.backend.requests.length = 0;
+
+    await app.account.signOut();
+    await app.clock.advanceTime(SYNC_DURATION_MS);
+
+    expect(app.backend.requests).toHaveLength(1);
+  });
+
+  test('discards an interrupted walk, which can name a saved place', async () => {
+    const app = await startSignedInProcess();
+    app.guidance.startGuidance(LIBRARY, createFixedRoute());
+    const restarted = await app.restart();
+    expect(restarted.stores.guidance.getState().resumablePlace).toEqual(
+      LIBRARY
+    );
+
+    await restarted.account.signOut();
+
+    expect(restarted.stores.guidance.getState().resumablePlace).toBeNull();
+  });
+
   test('leaves nothing of the account on the phone, even offline', async () => {
     const app = await startSignedInProcess();
     app.places.savePlace(LIBRARY);

@@ -37,7 +37,7 @@ export interface BackendData {
   diagnosticsReports: DiagnosticsReport[];
 }
 
-export interface RequestContext {
+interface RequestContext {
   data: BackendData;
   maps: MapsService;
   now: Date;

@@ -64,5 +64,5 @@ export function getAddressDetail({
 }: Pick<Place, 'name' | 'address'>): string {
   const prefix = `${name}, `;
   if (address.startsWith(prefix)) return address.slice(prefix.length);
-  return address === name ? '' : address;
+  return name.endsWith(address) ? '' : address;
 }

@@ -16,6 +16,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { RequestButton } from './RequestButton';
 import { SignInBanner } from './SignInBanner';
 
+// Every tab starts afresh, since one may be showing the route to a saved place.
+const SIGNED_OUT_STATE = {
+  routes: [{ name: 'Tabs' as const, params: { screen: 'SettingsTab' } }],
+};
+
 const DELETE_CONFIRMATION: Confirmation = {
   title: 'Delete your account?',
   message:
@@ -50,7 +55,7 @@ export function AccountScreen({
 
   useFocusEffect(
     useCallback(() => {
-      if (!profile) navigation.goBack();
+      if (!profile) navigation.reset(SIGNED_OUT_STATE);
     }, [navigation, profile])
   );
 

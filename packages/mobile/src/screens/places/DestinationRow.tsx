@@ -1,5 +1,5 @@
 // What saved places and history entries share: Go, Delete and the pending mark.
-import { joinClauses, type Place } from '@noonward/shared';
+import { getAddressDetail, joinClauses, type Place } from '@noonward/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
@@ -11,7 +11,8 @@ import { useConfirmedDeletion } from './useConfirmedDeletion';
 interface DestinationRowProps {
   id: string;
   place: Place;
-  detailLines: string[];
+  /** Shown under the address. */
+  note?: string;
   icon: LucideIcon;
   /** Completes "will be removed from ...". */
   listName: string;
@@ -24,7 +25,7 @@ interface DestinationRowProps {
 export function DestinationRow({
   id,
   place,
-  detailLines,
+  note,
   listName,
   extraActions = [],
   onDelete,
@@ -53,6 +54,7 @@ export function DestinationRow({
     isDestructive: true,
     onPress: confirmDeletion,
   };
+  const detailLines = [getAddressDetail(place), note];
   const pendingMark = isPending ? 'Waiting to sync' : undefined;
 
   return (

@@ -23,10 +23,7 @@ export const HistoryRow = memo(function HistoryRow({
     <DestinationRow
       id={id}
       place={place}
-      detailLines={[
-        place.address,
-        `${completed ? 'Arrived' : 'Searched'} ${describeDate(visitedAt)}`,
-      ]}
+      note={`${completed ? 'Arrived' : 'Searched'} ${describeDate(visitedAt)}`}
       icon={completed ? Flag : History}
       listName="your history"
       hasAutoFocus={hasAutoFocus}

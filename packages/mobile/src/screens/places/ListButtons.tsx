@@ -2,6 +2,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTransition, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { useForegroundSensors } from '../../hooks/useForegroundSensors';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useConfirmedDeletion } from './useConfirmedDeletion';
 
@@ -12,6 +13,8 @@ interface ClearHistoryButtonProps {
 export function SavePositionButton(): ReactElement {
   const { places } = useRuntime();
   const [isSaving, startSaving] = useTransition();
+  // A receiver's first fix is its least accurate, so it starts before the press.
+  useForegroundSensors();
   return (
     <Button
       label="Save where I am"

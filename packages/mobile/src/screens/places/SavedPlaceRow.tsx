@@ -25,7 +25,6 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
       id={id}
       // The route and the arrival use the user's own name for the place.
       place={{ ...place, name: label }}
-      detailLines={label.includes(place.address) ? [] : [place.address]}
       icon={Star}
       listName="My Places"
       extraActions={[
