@@ -1,6 +1,6 @@
 import {
-  answerDialog,
   authenticate,
+  confirmAccountAction,
   createLogin,
   getField,
   submitLogin,
@@ -19,13 +19,6 @@ async function readResetCode(stack, email) {
       ?.match(/\b\d{8}\b/)?.[0];
   await expect.poll(findCode).toBeDefined();
   return findCode();
-}
-
-async function confirmAccountAction(app, buttonName) {
-  await app.openTab('Settings');
-  await app.pressButton(/^Account/);
-  await app.pressButton(buttonName);
-  await answerDialog(app, buttonName);
 }
 
 test('a saved place appears in My Places after signing in on a second phone', async ({

@@ -1,3 +1,4 @@
+import { REFUSALS } from '@noonward/shared';
 import {
   authenticate,
   createLogin,
@@ -63,14 +64,29 @@ test('the history is accessible', async ({ app }) => {
   await auditWhenShown(app, 'Clear History', 'history');
 });
 
+test('a refused write is accessible', async ({ app }) => {
+  await authenticate(app, 'Create Account', createLogin());
+  const code = 'too_many_places';
+  const { status, message } = REFUSALS[code];
+  await app.page.route('**/api/places', route =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status, json: { error: { code, message } } })
+      : route.continue()
+  );
+  await app.pressButton('Save where I am');
+  await auditWhenShown(app, 'Could not save', 'places-refused');
+});
+
 test('My Places is accessible when it cannot sync', async ({ app, stack }) => {
   const login = createLogin();
   const response = await app.page.request.post(`${stack.apiUrl}/auth/signup`, {
     data: login,
   });
   const { token } = await response.json();
-  await app.page.route('**/api/places', route => route.abort());
+  // The request gets no response, so it times out.
+  await app.page.route('**/api/places', () => {});
   await authenticate(app, 'Sign In', login);
+  await auditWhenShown(app, 'Loading your places', 'places-loading');
   await auditWhenShown(app, 'Not loaded yet', 'places-unavailable');
 
   await app.page.request.delete(`${stack.apiUrl}/account`, {

@@ -1,8 +1,24 @@
 // The accessibility audit of the Device tab's screens and states.
-import { authenticate, createLogin } from '../support/accountFlows';
+import {
+  authenticate,
+  confirmAccountAction,
+  createLogin,
+} from '../support/accountFlows';
 import { auditWhenShown } from '../support/audit';
 import { test } from '../support/fixtures';
 import { pairWearable, scanForWearable } from '../support/wearableFlows';
+
+/** Holds the restarting state. It runs in the page, because a restart takes 3 s. */
+async function leaveRangeAtRestart({ page, simulator }) {
+  await page.waitForFunction(
+    checkbox => {
+      const isRestarting = document.body.textContent.includes('is restarting');
+      if (isRestarting) checkbox.click();
+      return isRestarting;
+    },
+    await simulator.getByLabel('In range').elementHandle()
+  );
+}
 
 test('finding a wearable is accessible', async ({ app }) => {
   await app.openTab('Device');
@@ -39,6 +55,16 @@ test('a paired wearable is accessible', async ({ app }) => {
   await auditWhenShown(app, 'Unpair this wearable?', 'device-unpair');
 });
 
+test("another account's wearable is accessible", async ({ app }) => {
+  await authenticate(app, 'Create Account', createLogin());
+  await pairWearable(app);
+  await app.phone.getByText(/^Warranty until/).waitFor();
+  await confirmAccountAction(app, 'Sign Out');
+  await authenticate(app, 'Create Account', createLogin());
+  await app.openTab('Device');
+  await auditWhenShown(app, 'another account', 'device-other-account');
+});
+
 test('the firmware update is accessible', async ({ app }) => {
   await pairWearable(app);
   await app.simulator.getByLabel('Wearable battery').fill('25');
@@ -50,9 +76,25 @@ test('the firmware update is accessible', async ({ app }) => {
   await app.pressButton('Install Update');
   await app.simulator.getByLabel('Wearable battery').fill('25');
   await auditWhenShown(app, 'Update paused', 'firmware-paused');
+  await app.pressButton('Cancel Update');
+  await auditWhenShown(app, 'Update cancelled', 'firmware-cancelled');
   await app.simulator.getByLabel('Wearable battery').fill('80');
+  await app.pressButton('Try Again');
+  await app.pressButton('Install Update');
   await auditWhenShown(app, 'Updating', 'firmware-uploading');
+});
+
+test('the end of a firmware update is accessible', async ({ app }) => {
+  await pairWearable(app);
+  await app.pressButton(/^Check for Update/);
+  await app.pressButton('Install Update');
+  await leaveRangeAtRestart(app);
+  await auditWhenShown(app, 'is restarting', 'firmware-restarting');
+  await app.simulator.getByLabel('In range').check();
   await auditWhenShown(app, 'Updated to 1.3.0', 'firmware-installed');
+  await app.pressButton('Close');
+  await app.pressButton(/^Check for Update/);
+  await auditWhenShown(app, 'is up to date', 'firmware-up-to-date');
 });
 
 test('Calls and messages is accessible', async ({ app }) => {

@@ -33,3 +33,11 @@ export function answerDialog({ phone }, buttonName) {
     .getByRole('button', { name: buttonName })
     .click();
 }
+
+/** `buttonName` is "Sign Out" or "Delete Account". */
+export async function confirmAccountAction(app, buttonName) {
+  await app.openTab('Settings');
+  await app.pressButton(/^Account/);
+  await app.pressButton(buttonName);
+  await answerDialog(app, buttonName);
+}
