@@ -112,7 +112,6 @@ function getRoadFactor(
   return isWorseSide ? Math.max(factor, OPPOSITE_SIDEWALK_FACTOR) : factor;
 }
 
-/** Never less than `lengthM`, which the search's distance estimate relies on. */
 export function getWalkCostM(
   way: WayFacts,
   side: Side,

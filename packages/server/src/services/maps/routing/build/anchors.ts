@@ -2,13 +2,20 @@
 // inequality these bound the cost between any two corners, which guides the
 // search much better than distance does (the ALT method of Goldberg and Harrelson).
 import FlatQueue from 'flatqueue';
-import { ANCHOR_COUNT, type TileData } from '../tiles/format';
+import { SIGNALS_DETOUR_COST_M } from '../costs';
+import {
+  ANCHOR_COUNT,
+  LINK_FLAGS,
+  type CostProfile,
+  type TileData,
+} from '../tiles/format';
 
 /** The whole graph, with its corners numbered consecutively across tiles. */
 interface JoinedGraph {
   firstLinks: Int32Array;
   targets: Int32Array;
   costsM: Float32Array;
+  flags: Uint8Array;
   lons: Int32Array;
   lats: Int32Array;
 }
@@ -27,6 +34,7 @@ function joinTiles(tiles: Map<number, TileData>): JoinedGraph {
     firstLinks: new Int32Array(cornerCount + 1),
     targets: new Int32Array(linkCount),
     costsM: new Float32Array(linkCount),
+    flags: new Uint8Array(linkCount),
     lons: new Int32Array(cornerCount),
     lats: new Int32Array(cornerCount),
   };
@@ -47,6 +55,7 @@ function joinTiles(tiles: Map<number, TileData>): JoinedGraph {
       firstLink
     );
     graph.costsM.set(links.costsM, firstLink);
+    graph.flags.set(links.flags, firstLink);
     firstLink += links.costsM.length;
   }
   return graph;
@@ -120,25 +129,49 @@ function measureCostsFrom(
   return totalsM;
 }
 
+function addDetourSurcharge(graph: JoinedGraph): JoinedGraph {
+  const costsM = graph.costsM.map((costM, link) =>
+    graph.flags[link] & LINK_FLAGS.unsignalledMainRoad
+      ? costM + SIGNALS_DETOUR_COST_M
+      : costM
+  );
+  return { ...graph, costsM };
+}
+
+function storeAnchorCosts(
+  tiles: Map<number, TileData>,
+  profile: CostProfile,
+  anchorIndex: number,
+  totalsM: Float64Array
+): void {
+  let corner = 0;
+  for (const { corners } of tiles.values()) {
+    const costsM = corners.anchorCostsM[profile];
+    for (
+      let index = anchorIndex;
+      index < costsM.length;
+      index += ANCHOR_COUNT
+    ) {
+      costsM[index] = totalsM[corner++];
+    }
+  }
+}
+
 /** Fills in every tile's `corners.anchorCostsM`. */
 export function addAnchorCosts(tiles: Map<number, TileData>): void {
   const graph = joinTiles(tiles);
+  const detourGraph = addDetourSurcharge(graph);
   const components = [...listComponents(graph)];
-  for (let anchorIndex = 0; anchorIndex < ANCHOR_COUNT; anchorIndex++) {
-    const totalsM = measureCostsFrom(
-      graph,
-      components.map(component => selectAnchor(graph, component, anchorIndex))
+  for (let index = 0; index < ANCHOR_COUNT; index++) {
+    const anchors = components.map(component =>
+      selectAnchor(graph, component, index)
     );
-    let corner = 0;
-    for (const {
-      corners: { anchorCostsM },
-    } of tiles.values()) {
-      for (
-        let index = anchorIndex;
-        index < anchorCostsM.length;
-        index += ANCHOR_COUNT
-      )
-        anchorCostsM[index] = totalsM[corner++];
-    }
+    storeAnchorCosts(tiles, 'base', index, measureCostsFrom(graph, anchors));
+    storeAnchorCosts(
+      tiles,
+      'detour',
+      index,
+      measureCostsFrom(detourGraph, anchors)
+    );
   }
 }

@@ -145,7 +145,10 @@ export function buildNetwork(edges: Line[], nodes: OsmNodes): Network {
   for (const edge of edges.filter(isNetworkLine)) {
     armsByEdge.set(edge, [addArm(edge, false), addArm(edge, true)]);
   }
-  const junctions = [...junctionsByNode.values()];
+  // In order of latitude, corners that a search visits together are near in memory.
+  const junctions = [...junctionsByNode.values()].sort(
+    (first, second) => first.point[1] - second.point[1]
+  );
   numberCorners(junctions);
   return { nodes, junctions, armsByEdge };
 }

@@ -39,10 +39,14 @@ interface ValueTable<Value> {
 function createValueTable<Value>(): ValueTable<Value> {
   const values: Value[] = [];
   const indexesByJson = new Map<string, number>();
+  const indexesByValue = new Map<Value, number>();
   function intern(value: Value): number {
+    const knownIndex = indexesByValue.get(value);
+    if (knownIndex !== undefined) return knownIndex;
     const json = JSON.stringify(value);
     const index = indexesByJson.get(json) ?? values.push(value) - 1;
     indexesByJson.set(json, index);
+    indexesByValue.set(value, index);
     return index;
   }
   return { values, intern };
@@ -135,7 +139,10 @@ function packCorners(junctions: Junction[], links: Link[]): CornerTable {
     firstLinks: accumulateOffsets(linkCounts),
     lons,
     lats,
-    anchorCostsM: new Float32Array(cornerCount * ANCHOR_COUNT),
+    anchorCostsM: {
+      base: new Float32Array(cornerCount * ANCHOR_COUNT),
+      detour: new Float32Array(cornerCount * ANCHOR_COUNT),
+    },
   };
 }
 
@@ -176,16 +183,23 @@ function packEdges(
 }
 
 function packVertices({ nodes }: Graph, edges: Line[]): TileData['vertices'] {
-  const points = edges.flatMap(edge => edge.points);
-  const features = edges
-    .flatMap(edge => edge.nodeIndexes)
-    .map(nodeIndex => parseVertexFeature(getNodeTags(nodes, nodeIndex)));
+  const lons: number[] = [];
+  const lats: number[] = [];
+  const features: number[] = [];
+  for (const { points, nodeIndexes } of edges) {
+    points.forEach((point, index) => {
+      lons.push(toStoredUnits(point[0]));
+      lats.push(toStoredUnits(point[1]));
+      const feature = parseVertexFeature(
+        getNodeTags(nodes, nodeIndexes[index])
+      );
+      features.push(VERTEX_FEATURES.indexOf(feature));
+    });
+  }
   return {
-    lons: new Int32Array(points.map(([lon]) => toStoredUnits(lon))),
-    lats: new Int32Array(points.map(([, lat]) => toStoredUnits(lat))),
-    features: new Uint8Array(
-      features.map(feature => VERTEX_FEATURES.indexOf(feature))
-    ),
+    lons: new Int32Array(lons),
+    lats: new Int32Array(lats),
+    features: new Uint8Array(features),
   };
 }
 

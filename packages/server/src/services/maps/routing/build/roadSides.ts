@@ -2,9 +2,16 @@
 // separately mapped sidewalk, along a central reservation or inside a roundabout.
 import { getTurnAngle, type Side } from '@noonward/shared';
 import { appendToMultimap } from '../../multimap';
-import { getOppositeSide, isCarriageway, SIDES, type Sidewalk } from '../facts';
+import {
+  getOppositeSide,
+  isCarriageway,
+  orientSide,
+  SIDES,
+  type Sidewalk,
+} from '../facts';
 import {
   getAngleBetween,
+  getBounds,
   measureBearingDeg,
   measureDistanceM,
   measureLengthM,
@@ -19,11 +26,12 @@ import {
   indexSegments,
   listSegments,
   type Neighbour,
+  type Segment,
   type SegmentIndex,
 } from './segments';
 
 const MIN_FLANKED_SHARE = 0.6;
-const MAX_CARRIAGEWAY_GAP_M = 25;
+
 /** Sidewalks stop short of a junction's centre by up to this much. */
 const MAX_JUNCTION_STUB_M = 20;
 
@@ -36,35 +44,44 @@ function setSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
   };
 }
 
+function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
+  if (edge.facts.road?.sidewalks[side] === 'unknown')
+    setSidewalk(edge, side, sidewalk);
+}
+
+function findNearbySegments(
+  edge: Line,
+  search: SegmentIndex,
+  accepts: (line: Line) => boolean
+): Segment[] {
+  return search(getBounds(edge.points, SIDEWALK_RADIUS_M)).filter(
+    ({ line }) => isSameStorey(line.facts, edge.facts) && accepts(line)
+  );
+}
+
 /** Returns the sides of `edge` that have an accepted neighbour for most of its length. */
 function findFlankedSides(
   edge: Line,
-  search: SegmentIndex,
-  radiusM: number,
-  accepts: (neighbour: Neighbour, isOpposed: boolean) => boolean
+  candidates: Segment[],
+  accepts: (neighbour: Neighbour, headingDeg: number) => boolean = () => true
 ): Side[] {
+  if (candidates.length === 0) return [];
   const flankedM = { left: 0, right: 0 };
   for (const { start, end } of listSegments(edge)) {
     const headingDeg = measureBearingDeg(start, end);
     const samples = sampleSegment(start, end, SAMPLE_SPACING_M);
     const sampleLengthM = measureDistanceM(start, end) / samples.length;
     for (const point of samples) {
-      const neighbours = findParallelNeighbours(
-        search,
+      const sides = findParallelNeighbours(
+        candidates,
         point,
         headingDeg,
-        radiusM
-      ).filter(
-        neighbour =>
-          isSameStorey(neighbour.line.facts, edge.facts) &&
-          accepts(
-            neighbour,
-            getAngleBetween(neighbour.bearingDeg, headingDeg) > 90
-          )
-      );
+        SIDEWALK_RADIUS_M
+      )
+        .filter(neighbour => accepts(neighbour, headingDeg))
+        .map(neighbour => neighbour.side);
       for (const side of SIDES) {
-        if (neighbours.some(neighbour => neighbour.side === side))
-          flankedM[side] += sampleLengthM;
+        if (sides.includes(side)) flankedM[side] += sampleLengthM;
       }
     }
   }
@@ -72,19 +89,23 @@ function findFlankedSides(
   return SIDES.filter(side => flankedM[side] > lengthM * MIN_FLANKED_SHARE);
 }
 
+/** True when the sidewalk's road lies towards the edge, not beyond it. */
+function facesEdge(
+  { line, side, bearingDeg }: Neighbour,
+  headingDeg: number
+): boolean {
+  const isOpposed = getAngleBetween(bearingDeg, headingDeg) > 90;
+  return line.facts.roadSide === orientSide(getOppositeSide(side), isOpposed);
+}
+
 function findSidewalkSides(edge: Line, sidewalks: SegmentIndex): Side[] {
-  return findFlankedSides(
+  const candidates = findNearbySegments(
     edge,
     sidewalks,
-    SIDEWALK_RADIUS_M,
-    ({ line: { facts, tags }, side }, isOpposed) => {
-      const facesEdge =
-        facts.roadSide === (isOpposed ? side : getOppositeSide(side));
-      return (
-        facesEdge && (tags.name !== undefined || facts.name === edge.facts.name)
-      );
-    }
+    ({ tags, facts }) =>
+      tags.name !== undefined || facts.name === edge.facts.name
   );
+  return findFlankedSides(edge, candidates, facesEdge);
 }
 
 function findInsideOfCurve({ points }: Line): Side[] {
@@ -102,9 +123,11 @@ function findMedianSides(edge: Line, roads: SegmentIndex): Side[] {
   if (!road?.isOneWay || !name) return [];
   return findFlankedSides(
     edge,
-    roads,
-    MAX_CARRIAGEWAY_GAP_M,
-    ({ line }) => line.facts.name === name && line.tags !== edge.tags
+    findNearbySegments(
+      edge,
+      roads,
+      ({ tags, facts }) => facts.name === name && tags !== edge.tags
+    )
   );
 }
 
@@ -136,11 +159,6 @@ function markJunctionStubs(roadEdges: Line[]): void {
       continue;
     for (const side of SIDES) setUnknownSidewalk(edge, side, 'separate');
   }
-}
-
-function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
-  if (edge.facts.road?.sidewalks[side] === 'unknown')
-    setSidewalk(edge, side, sidewalk);
 }
 
 /** Replaces the facts of the affected `edges`. */

@@ -5,7 +5,6 @@ import {
   getAxisAngle,
   getBounds,
   getRelativeSide,
-  measureBearingDeg,
 } from '../../geometry';
 import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';
 import type { Line } from './lines';
@@ -33,14 +32,12 @@ export interface Neighbour {
 }
 
 export function listSegments(line: Line): Segment[] {
-  return line.points
-    .slice(1)
-    .map((end, vertexIndex) => ({
-      line,
-      vertexIndex,
-      start: line.points[vertexIndex],
-      end,
-    }));
+  return line.points.slice(1).map((end, vertexIndex) => ({
+    line,
+    vertexIndex,
+    start: line.points[vertexIndex],
+    end,
+  }));
 }
 
 export function indexSegments(lines: Line[]): SegmentIndex {
@@ -59,19 +56,17 @@ export function findIntersectedSegments(
   );
 }
 
-/** Returns the lines that run beside `point`, parallel to `headingDeg`, nearest first. */
+/** Returns the `candidates` that run beside `point`, parallel to `headingDeg`, nearest first. */
 export function findParallelNeighbours(
-  search: SegmentIndex,
+  candidates: Segment[],
   point: LonLat,
   headingDeg: number,
   radiusM: number
 ): Neighbour[] {
   const ruler = createRuler(point[1]);
   const neighbours: Neighbour[] = [];
-  for (const { line, start, end } of search(
-    ruler.bufferPoint(point, radiusM)
-  )) {
-    const bearingDeg = measureBearingDeg(start, end);
+  for (const { line, start, end } of candidates) {
+    const bearingDeg = ruler.bearing(start, end);
     if (getAxisAngle(bearingDeg, headingDeg) > MAX_PARALLEL_ANGLE_DEG) continue;
     const { point: foot, dist: distanceM } = ruler.pointOnLine(
       [start, end],

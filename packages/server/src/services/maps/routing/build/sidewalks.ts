@@ -3,6 +3,7 @@ import type { LonLat, Side } from '@noonward/shared';
 import type { OsmExtract } from '../../osm/types';
 import { isCarriageway, type WayFacts } from '../facts';
 import {
+  getBounds,
   measureBearingDeg,
   measureDistanceM,
   sampleSegment,
@@ -54,7 +55,7 @@ export function isSameStorey(first: WayFacts, second: WayFacts): boolean {
 }
 
 function matchSample(
-  roads: SegmentIndex,
+  roads: Segment[],
   { facts }: Line,
   point: LonLat,
   headingDeg: number
@@ -75,8 +76,9 @@ function matchSegment(
   { line, vertexIndex, start, end }: Segment
 ): Run {
   const headingDeg = measureBearingDeg(start, end);
+  const nearbyRoads = roads(getBounds([start, end], SIDEWALK_RADIUS_M));
   const matches = sampleSegment(start, end, SAMPLE_SPACING_M).map(point =>
-    matchSample(roads, line, point, headingDeg)
+    matchSample(nearbyRoads, line, point, headingDeg)
   );
   const found = matches.filter(match => match !== null);
   const lengthM = measureDistanceM(start, end);

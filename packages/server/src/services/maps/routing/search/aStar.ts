@@ -8,7 +8,7 @@ import {
   TURN_COST_M,
   type Surcharges,
 } from '../costs';
-import { LINK_FLAGS, type Tile } from '../tiles/format';
+import { LINK_FLAGS, type CostProfile, type Tile } from '../tiles/format';
 import {
   estimateCostM,
   estimateDistanceM,
@@ -31,6 +31,7 @@ interface Label {
 
 interface TileState {
   tile: Tile;
+  anchorCostsM: Float32Array;
   /** The lowest cost so far at the end of each link, and at each corner. */
   linkCostsM: Float32Array;
   cornerCostsM: Float32Array;
@@ -38,6 +39,7 @@ interface TileState {
 }
 
 export interface SearchOptions {
+  profile: CostProfile;
   surcharges: Surcharges;
   maxLengthM: number;
   maxCostM: number;
@@ -99,6 +101,7 @@ export class AStarSearch {
     );
     this.statesByTileKey.set(tile.key, {
       tile,
+      anchorCostsM: tile.corners.anchorCostsM[this.options.profile],
       linkCostsM: new Float32Array(tile.links.flags.length).fill(Infinity),
       cornerCostsM: new Float32Array(tile.corners.lons.length).fill(Infinity),
       sinksByCorner:
@@ -194,7 +197,7 @@ export class AStarSearch {
         },
         // Another tile's corner cannot be estimated yet; the parent's priority is a valid bound.
         staysInTile
-          ? costM + estimateCostM(this.bounds, corners, corner)
+          ? costM + estimateCostM(this.bounds, state.anchorCostsM, corner)
           : priorityM
       );
     }

@@ -29,7 +29,7 @@ async function runSearch(
   ]);
   const search = new AStarSearch(
     terminals,
-    createGoalBounds(terminals.sinks, sinkTiles),
+    createGoalBounds(terminals.sinks, sinkTiles, options.profile),
     options
   );
   for (let labelLimit = LABELS_PER_TIME_SLICE; ;) {
@@ -63,6 +63,7 @@ async function detourToSignals(
   const crossingCount = countUnsignalledMainRoads(path);
   if (crossingCount === 0) return path;
   const search = await runSearch(loadTiles, endpoints, {
+    profile: 'detour',
     surcharges: { stairsM, unsignalledMainRoadM: SIGNALS_DETOUR_COST_M },
     maxLengthM: Math.min(
       path.lengthM + getMaxSignalsDetourM(path.lengthM),
@@ -83,6 +84,7 @@ export async function findPath(
 ): Promise<Path> {
   const stairsM = avoidsStairs ? AVOIDED_STAIRS_COST_M : 0;
   const search = await runSearch(loadTiles, endpoints, {
+    profile: 'base',
     surcharges: { stairsM, unsignalledMainRoadM: 0 },
     maxLengthM: MAX_ROUTE_LENGTH_M,
     maxCostM: Infinity,

@@ -22,7 +22,11 @@ export const LINK_FLAGS = {
   wrongWay: 32,
 } as const;
 
-export const ANCHOR_COUNT = 8;
+/** Odd, so that no anchor lies opposite another and repeats its bound. */
+export const ANCHOR_COUNT = 5;
+
+/** 'detour' includes the surcharge of the second search, which looks for signals. */
+export type CostProfile = 'base' | 'detour';
 
 export interface CornerTable {
   /** The index of each corner's first link. Has one more entry than there are corners. */
@@ -30,7 +34,7 @@ export interface CornerTable {
   lons: Int32Array;
   lats: Int32Array;
   /** ANCHOR_COUNT entries for each corner: its cost from each anchor. */
-  anchorCostsM: Float32Array;
+  anchorCostsM: Record<CostProfile, Float32Array>;
 }
 
 /** Directed moves between corners, ordered by the corner that they leave. */
