@@ -6,7 +6,11 @@ import type { TargetPlace } from '../routing';
 import { getCanonicalKey } from '../search/synonyms';
 import type { Shape } from '../shapes';
 import { classifyPlace, isPrivate } from './classifyPlace';
-import { listMapObjects, type MapObject } from './mapObjects';
+import {
+  createOutlineShape,
+  listOutlinedObjects,
+  type MapObject,
+} from './mapObjects';
 import type { MappedPlace } from './mappedPlace';
 
 export type Entrance = TargetPlace['entrances'][number];
@@ -42,27 +46,37 @@ function readEntranceNode(position: Point, tags: Tags): EntranceNode[] {
   return kind ? [{ entrance: { ...position, kind }, tags }] : [];
 }
 
-/** Returns the entrances on an outline, or a node itself if it is one. */
-export function listEntranceNodes(
+function listOutlineEntrances(
   nodes: OsmNodes,
-  object: MapObject
+  outline: Int32Array[]
 ): EntranceNode[] {
-  if (!object.outline) return readEntranceNode(object.position, object.tags);
-  const nodeIndexes = new Set(object.outline.flatMap(line => [...line]));
+  const nodeIndexes = new Set(outline.flatMap(line => [...line]));
   return [...nodeIndexes].flatMap(nodeIndex => {
     const tags = nodes.tagsByIndex.get(nodeIndex);
     return tags ? readEntranceNode(getNodePoint(nodes, nodeIndex), tags) : [];
   });
 }
 
+/** Returns the entrances on an outline, or a node itself if it is one. */
+export function listEntranceNodes(
+  nodes: OsmNodes,
+  { outline, position, tags }: MapObject
+): EntranceNode[] {
+  return outline
+    ? listOutlineEntrances(nodes, outline)
+    : readEntranceNode(position, tags);
+}
+
 export function listBuildingsWithEntrances(extract: OsmExtract): Building[] {
   const buildings: Building[] = [];
-  for (const object of listMapObjects(extract, tags => 'building' in tags)) {
-    const { shape, tags } = object;
-    const entranceNodes = listEntranceNodes(extract.nodes, object);
-    if (shape.isArea && entranceNodes.length > 0) {
-      buildings.push({ shape, tags, entranceNodes });
-    }
+  for (const { tags, outline } of listOutlinedObjects(
+    extract,
+    objectTags => 'building' in objectTags
+  )) {
+    const entranceNodes = listOutlineEntrances(extract.nodes, outline);
+    if (entranceNodes.length === 0) continue;
+    const shape = createOutlineShape(extract.nodes, outline);
+    if (shape.isArea) buildings.push({ shape, tags, entranceNodes });
   }
   return buildings;
 }

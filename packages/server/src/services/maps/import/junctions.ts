@@ -28,20 +28,33 @@ function isUnnamedRoundabout({ street, tags }: Highway): boolean {
   );
 }
 
-function indexArms(highways: Highway[]): ArmsByNode {
+/** Counts up to 255 uses of each node, which spares `indexArms` the many nodes that only one way uses. */
+function countNodeUses(nodes: OsmNodes, ways: Highway[]): Uint8ClampedArray {
+  const useCounts = new Uint8ClampedArray(nodes.count);
+  for (const line of ways.flatMap(way => way.outline)) {
+    for (const nodeIndex of line) useCounts[nodeIndex]++;
+  }
+  return useCounts;
+}
+
+function indexArms(nodes: OsmNodes, highways: Highway[]): ArmsByNode {
+  const ways = highways.filter(way => way.street || isUnnamedRoundabout(way));
+  const useCounts = countNodeUses(nodes, ways);
   const armsByNode: ArmsByNode = new Map();
-  for (const way of highways) {
-    if (!way.street && !isUnnamedRoundabout(way)) continue;
-    for (const line of way.outline ?? []) {
+  function addArm(
+    way: Highway,
+    nodeIndex: number,
+    nextNodeIndex: number
+  ): void {
+    if (useCounts[nodeIndex] > 1 || isUnnamedRoundabout(way)) {
+      appendToMultimap(armsByNode, nodeIndex, { way, nextNodeIndex });
+    }
+  }
+  for (const way of ways) {
+    for (const line of way.outline) {
       for (let index = 1; index < line.length; index++) {
-        appendToMultimap(armsByNode, line[index - 1], {
-          way,
-          nextNodeIndex: line[index],
-        });
-        appendToMultimap(armsByNode, line[index], {
-          way,
-          nextNodeIndex: line[index - 1],
-        });
+        addArm(way, line[index - 1], line[index]);
+        addArm(way, line[index], line[index - 1]);
       }
     }
   }
@@ -110,7 +123,7 @@ export function* findJunctions(
   nodes: OsmNodes,
   highways: Highway[]
 ): Generator<Junction> {
-  const armsByNode = indexArms(highways);
+  const armsByNode = indexArms(nodes, highways);
   for (const [nodeIndex, arms] of armsByNode) {
     if (arms.every(arm => arm.way.street === arms[0].way.street)) continue;
     for (const street of new Set(arms.map(arm => arm.way.street))) {

@@ -8,39 +8,69 @@ import { createPointShape, getShapeCenter, type Shape } from '../shapes';
 /** OpenStreetMap's own precision. */
 const COORDINATE_DIGIT_COUNT = 7;
 
-export interface MapObject {
+type TagFilter = (tags: Tags) => boolean;
+
+/** A way or a multipolygon. */
+export interface OutlinedObject {
   /** Such as `way/42`. It is the same in every import of the object. */
   id: string;
   tags: Tags;
+  /** The node indexes of each line. */
+  outline: Int32Array[];
+}
+
+export interface MapObject extends Omit<OutlinedObject, 'outline'> {
   position: Point;
   shape: Shape;
-  /** The node indexes of each line. Null for a node. */
+  /** Null for a node. */
   outline: Int32Array[] | null;
 }
 
-function createOutlinedObject(
+export function createOutlineShape(
   nodes: OsmNodes,
-  id: string,
-  tags: Tags,
   outline: Int32Array[]
-): MapObject {
-  const shape = {
+): Shape {
+  return {
     lines: outline.map(line => getLonLats(nodes, line)),
     isArea: outline.every(isClosedRing),
   };
-  const { lat, lon } = getShapeCenter(shape);
-  const position = {
+}
+
+function roundPoint({ lat, lon }: Point): Point {
+  return {
     lat: Number(lat.toFixed(COORDINATE_DIGIT_COUNT)),
     lon: Number(lon.toFixed(COORDINATE_DIGIT_COUNT)),
   };
-  return { id, tags, position, shape, outline };
+}
+
+export function* listOutlinedObjects(
+  { ways, multipolygons }: OsmExtract,
+  isIncluded: TagFilter
+): Generator<OutlinedObject> {
+  const includedWays = ways.filter(way => isIncluded(way.tags));
+  for (const [id, runs] of groupByKey(includedWays, way => way.id)) {
+    yield {
+      id: `way/${id}`,
+      tags: runs[0].tags,
+      outline: runs.map(run => run.nodeIndexes),
+    };
+  }
+  for (const { id, tags, outerRings, innerRings } of multipolygons) {
+    if (!isIncluded(tags)) continue;
+    yield {
+      id: `relation/${id}`,
+      tags,
+      outline: [...outerRings, ...innerRings],
+    };
+  }
 }
 
 /** Yields the objects whose tags pass `isIncluded`: nodes first, each type in id order. */
 export function* listMapObjects(
-  { nodes, ways, multipolygons }: OsmExtract,
-  isIncluded: (tags: Tags) => boolean
+  extract: OsmExtract,
+  isIncluded: TagFilter
 ): Generator<MapObject> {
+  const { nodes } = extract;
   for (const [nodeIndex, tags] of nodes.tagsByIndex) {
     if (!isIncluded(tags)) continue;
     const position = getNodePoint(nodes, nodeIndex);
@@ -52,20 +82,17 @@ export function* listMapObjects(
       outline: null,
     };
   }
-  const includedWays = ways.filter(way => isIncluded(way.tags));
-  for (const [id, runs] of groupByKey(includedWays, way => way.id)) {
-    yield createOutlinedObject(
-      nodes,
-      `way/${id}`,
-      runs[0].tags,
-      runs.map(run => run.nodeIndexes)
-    );
-  }
-  for (const { id, tags, outerRings, innerRings } of multipolygons) {
-    if (!isIncluded(tags)) continue;
-    yield createOutlinedObject(nodes, `relation/${id}`, tags, [
-      ...outerRings,
-      ...innerRings,
-    ]);
+  for (const { id, tags, outline } of listOutlinedObjects(
+    extract,
+    isIncluded
+  )) {
+    const shape = createOutlineShape(nodes, outline);
+    yield {
+      id,
+      tags,
+      position: roundPoint(getShapeCenter(shape)),
+      shape,
+      outline,
+    };
   }
 }

@@ -119,7 +119,8 @@ export function createPlaceEntry(
   const entry = createBaseEntry(place, sources);
   const locality = sources.findLocality(object.position);
   const streetName =
-    address?.street ?? findFrontingStreet(sources.network, object)?.names[0];
+    address?.street ??
+    findFrontingStreet(sources.network, object.position)?.names[0];
   // A town or a neighbourhood is not on any one street.
   const inferredAddress = object.tags.place
     ? undefined

@@ -1,10 +1,14 @@
 // Groups highway ways into streets: nearby ways that have the same name.
 import type { Point } from '@noonward/shared';
 import { groupByKey } from '../multimap';
-import type { OsmExtract, Tags } from '../osm/types';
+import type { OsmExtract, OsmNodes, Tags } from '../osm/types';
 import { getCanonicalKey } from '../search/synonyms';
-import { getShapeBounds } from '../shapes';
-import { listMapObjects, type MapObject } from './mapObjects';
+import { getShapeBounds, type Shape } from '../shapes';
+import {
+  createOutlineShape,
+  listOutlinedObjects,
+  type OutlinedObject,
+} from './mapObjects';
 import { ShapeIndex } from './shapeIndex';
 import { cleanText, readNames } from './tagText';
 
@@ -25,7 +29,8 @@ export interface Street {
   ways: Highway[];
 }
 
-export interface Highway extends MapObject {
+export interface Highway extends OutlinedObject {
+  shape: Shape;
   names: string[];
   street: Street | null;
 }
@@ -64,21 +69,35 @@ function readStreetNames(tags: Tags): string[] {
   return names.length === 0 && roadNumber ? [roadNumber] : names;
 }
 
-function createHighway(object: MapObject): Highway {
+function createHighway(
+  nodes: OsmNodes,
+  { id, tags, outline }: OutlinedObject
+): Highway {
+  const shape = createOutlineShape(nodes, outline);
   // A closed way is a loop of road unless it is tagged as an area.
-  const isArea =
-    object.shape.isArea &&
-    (object.tags.area === 'yes' || object.tags.type === 'multipolygon');
+  shape.isArea &&= tags.area === 'yes' || tags.type === 'multipolygon';
   return {
-    ...object,
-    shape: { ...object.shape, isArea },
-    names: readStreetNames(object.tags),
+    id,
+    tags,
+    outline,
+    shape,
+    names: readStreetNames(tags),
     street: null,
   };
 }
 
+/** Groups by spelling first, so that each spelling's key is computed once. */
+function groupByName(ways: Highway[]): Highway[][] {
+  const spellingGroups = groupByKey(ways, way => way.names[0]).values();
+  const groupsByKey = groupByKey(spellingGroups, ([way]) =>
+    getCanonicalKey(way.names[0])
+  );
+  return Array.from(groupsByKey.values(), groups => groups.flat());
+}
+
 /** Splits ways of one name into clusters that are more than MAX_STREET_GAP_M apart. */
 function clusterWays(ways: Highway[]): Highway[][] {
+  if (ways.length === 1) return [ways];
   const index = new ShapeIndex(ways);
   const unassignedWays = new Set(ways);
   const clusters: Highway[][] = [];
@@ -110,14 +129,11 @@ function createStreet(ways: Highway[], index: number): Street {
 }
 
 export function buildStreetNetwork(extract: OsmExtract): StreetNetwork {
-  const highways = [...listMapObjects(extract, isHighway)]
-    .filter(object => object.outline)
-    .map(createHighway);
-  const namedHighways = highways.filter(way => way.names.length > 0);
-  const waysByName = groupByKey(namedHighways, way =>
-    getCanonicalKey(way.names[0])
+  const highways = Array.from(listOutlinedObjects(extract, isHighway), object =>
+    createHighway(extract.nodes, object)
   );
-  const streets = [...waysByName.values()]
+  const namedHighways = highways.filter(way => way.names.length > 0);
+  const streets = groupByName(namedHighways)
     .flatMap(clusterWays)
     .map(createStreet);
   return { streets, highways, highwayIndex: new ShapeIndex(highways) };
@@ -142,7 +158,7 @@ export function findStreetByName(
 /** Returns the nearest named road at ground level, for a place that has no address. */
 export function findFrontingStreet(
   { highwayIndex }: StreetNetwork,
-  { position }: MapObject
+  position: Point
 ): Street | null {
   const isFrontage = ({ street, tags }: Highway): boolean =>
     street !== null && isRoad(tags) && isAtStreetLevel(tags);

@@ -24,12 +24,13 @@ export function cleanText(text: string | undefined): string | undefined {
 
 /** Returns every name that a search can use. The first is the one to speak. */
 export function readNames(tags: Tags): string[] {
-  const otherNames = Object.keys(tags)
-    .filter(key => NAME_KEY_PATTERN.test(key))
-    .sort()
-    .flatMap(key => tags[key]?.split(/;| \/ /));
-  const names = [tags.name, tags['name:en'], tags.brand, ...otherNames];
-  return [...new Set(names.map(cleanText))].filter(name => name !== undefined);
+  const nameKeys = Object.keys(tags).filter(key => NAME_KEY_PATTERN.test(key));
+  if (nameKeys.length === 0) return [];
+  const names = new Set([tags.name, tags['name:en'], tags.brand]);
+  for (const key of nameKeys.sort()) {
+    for (const name of tags[key]?.split(/;| \/ /) ?? []) names.add(name);
+  }
+  return [...names].map(cleanText).filter(name => name !== undefined);
 }
 
 /** Removes the floor or unit from a value such as "5, 2nd floor", but keeps a list such as "5, 7". */
