@@ -1,9 +1,10 @@
 // POST /maps/route on the real server and PostgreSQL.
-import { routeSchema } from '@noonward/shared';
+import { routeSchema, toLonLat } from '@noonward/shared';
 import { describe, expect, test, vi } from 'vitest';
 import { drawWay, toMapPoint } from '../../dev/mapDrawing';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
 import { createTileCache } from '../../src/services/maps/routing/tiles/cache';
+import { getTileKey } from '../../src/services/maps/routing/tiles/grid';
 import { createClient, getRefusal } from '../support/apiClient';
 import { drawStreet, importDrawing } from '../support/drawnMap';
 import { startTestApi } from '../support/testApi';
@@ -30,6 +31,7 @@ test('a route over many tiles has the shape of the data model', async () => {
 
 test.each([
   ['an origin off the map', [0, 5000], [100, 0], '422 outside_map'],
+  ['an origin in another region', [0, 90_000], [100, 0], '422 outside_map'],
   ['a destination off the map', [100, 0], [0, 5000], '422 outside_map'],
   ['streets that do not connect', [100, 0], [100, -1000], '422 no_route'],
   ['ends more than 25 km apart', [0, 0], [26_000, 0], '422 too_far'],
@@ -54,17 +56,22 @@ test.each([[{ lat: 90, lon: 0 }], [{ lat: 0, lon: 180 }]])(
 );
 
 describe('the tile cache', () => {
-  /** Plans one route twice, and returns how many queries the second time took. */
-  async function countRepeatQueries(maxSizeBytes) {
+  const request = { from: toMapPoint([0, 0]), to: toMapPoint([2500, 0]) };
+
+  async function createCountedCache(maxSizeBytes) {
     const { rows } = await database.pool.query(
       "select schemaname from pg_tables where tablename = 'routing_tiles'"
     );
     const query = vi.fn((...parameters) => database.pool.query(...parameters));
-    const loadTiles = createTileCache(
-      { query },
-      maxSizeBytes
-    )(rows[0].schemaname);
-    const request = { from: toMapPoint([0, 0]), to: toMapPoint([2500, 0]) };
+    return {
+      query,
+      ...createTileCache({ query }, rows[0].schemaname, maxSizeBytes),
+    };
+  }
+
+  /** Plans one route twice, and returns how many queries the second time took. */
+  async function countRepeatQueries(maxSizeBytes) {
+    const { query, loadTiles } = await createCountedCache(maxSizeBytes);
     await planRoute(loadTiles, request, null);
     query.mockClear();
     await planRoute(loadTiles, request, null);
@@ -77,5 +84,15 @@ describe('the tile cache', () => {
 
   test('drops tiles beyond its size, and the route is still found', async () => {
     expect(await countRepeatQueries(2000)).toBeGreaterThan(0);
+  });
+
+  test('serves a preloaded tile without another query', async () => {
+    const { query, loadTiles, preloadTiles } =
+      await createCountedCache(1_000_000);
+    await preloadTiles();
+    expect(await loadTiles([getTileKey(toLonLat(request.from))])).toHaveLength(
+      1
+    );
+    expect(query).toHaveBeenCalledOnce();
   });
 });

@@ -14,7 +14,7 @@ import { connectWays } from '../../dev/sampleTown/drawing';
 import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { readExtract } from '../../src/services/maps/osm/readExtract';
 import type { Tags } from '../../src/services/maps/osm/types';
-import { buildTiles } from '../../src/services/maps/routing/build/writeRoutingTables';
+import { buildRoutingData } from '../../src/services/maps/routing/build/writeRoutingTables';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
 import {
   decodeTile,
@@ -49,7 +49,7 @@ export function drawParkRoadWithSidewalks() {
 }
 
 export async function buildTileLoader(filePath: string) {
-  const tiles = [...buildTiles(await readExtract(filePath))].map(
+  const tiles = [...buildRoutingData(await readExtract(filePath)).tiles].map(
     ([key, data]) => decodeTile(key, encodeTile(data))
   );
   return async (keys: number[]) =>

@@ -58,16 +58,18 @@ function describeAction(step: RouteStep): string | null {
 }
 
 function describeStraightLeg(step: RouteStep, turn: string | null): string {
-  if (step.maneuverType !== 'depart')
+  if (step.maneuverType !== 'depart') {
     return joinClauses(turn ?? 'go straight on', describeLandmark(step));
+  }
   return `${step.distanceM < MIN_WALKED_M ? 'start facing' : 'walk to'} ${getWayName(step)}`;
 }
 
 function describeWalk(step: RouteStep, turn: string | null): string {
   if (step.wayKind === 'unmapped') return describeStraightLeg(step, turn);
   const way = getWayName(step);
-  if (step.wayKind === 'square')
+  if (step.wayKind === 'square') {
     return `${turn ? `${turn},` : 'walk'} across ${way}`;
+  }
   if (!turn) return `walk along ${way}`;
   return `${turn}, ${step.staysOnStreet ? 'to stay on' : 'on'} ${way}`;
 }

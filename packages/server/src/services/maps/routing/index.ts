@@ -1,4 +1,7 @@
 export { listSidewalks } from './build/sidewalks';
-export { writeRoutingTables } from './build/writeRoutingTables';
+export {
+  writeRoutingTables,
+  type NamedSidewalk,
+} from './build/writeRoutingTables';
 export type { TargetPlace } from './planRoute';
 export { createRouter } from './router';

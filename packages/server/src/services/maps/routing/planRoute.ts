@@ -60,9 +60,7 @@ export async function planRoute(
   place: TargetPlace | null
 ): Promise<Route> {
   const { from, to, avoidStairs = false } = request;
-  const distanceM = getDistanceM(from, to);
-  if (distanceM > MAX_ROUTE_LENGTH_M) throw createTooFarError();
-  if (distanceM <= MAX_PREFETCH_DISTANCE_M) {
+  if (getDistanceM(from, to) <= MAX_PREFETCH_DISTANCE_M) {
     await loadTiles(
       listTileKeys(getBounds([toLonLat(from), toLonLat(to)], PREFETCH_MARGIN_M))
     );

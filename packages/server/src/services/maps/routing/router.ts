@@ -2,9 +2,9 @@
 import type { Route, RouteRequest } from '@noonward/shared';
 import type pg from 'pg';
 import { planRoute, type TargetPlace } from './planRoute';
-import { createTileCache } from './tiles/cache';
+import { createTileCache, type TileCache } from './tiles/cache';
 
-const TILE_CACHE_BYTES = 128 * 1024 * 1024;
+const TILE_CACHE_BYTES = 96 * 1024 * 1024;
 
 export interface Router {
   /** Rejects with a 422 HttpError whose code is outside_map, no_route or too_far. */
@@ -16,9 +16,22 @@ export interface Router {
 }
 
 export function createRouter(pool: pg.Pool): Router {
-  const getTileLoader = createTileCache(pool, TILE_CACHE_BYTES);
+  let current: { schema: string; cache: TileCache } | null = null;
+
+  function getCache(schema: string): TileCache {
+    if (current?.schema !== schema) {
+      current = {
+        schema,
+        cache: createTileCache(pool, schema, TILE_CACHE_BYTES),
+      };
+      // If this fails, each tile is read on demand, which reports the fault.
+      current.cache.preloadTiles().catch(() => {});
+    }
+    return current.cache;
+  }
+
   return {
     findRoute: (schema, request, place) =>
-      planRoute(getTileLoader(schema), request, place),
+      planRoute(getCache(schema).loadTiles, request, place),
   };
 }

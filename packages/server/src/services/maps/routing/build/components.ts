@@ -1,7 +1,11 @@
 // Labels the parts of the network that are connected on foot, so that a route
 // never starts on a cut-off path and an impossible one is refused without a search.
-import { getFarArm, isCrossable, type Arm, type Network } from './junctions';
-import type { Line } from './lines';
+import {
+  getFarArm,
+  isCrossable,
+  type Arm,
+  type NetworkEdge,
+} from './junctions';
 
 function sharesCorner(first: Arm, second: Arm): boolean {
   const corners = [first.leftCorner, first.rightCorner];
@@ -10,29 +14,24 @@ function sharesCorner(first: Arm, second: Arm): boolean {
   );
 }
 
-function listConnectedArms(arm: Arm): Arm[] {
-  const isOpen = isCrossable(arm.junction);
-  return arm.junction.arms.filter(
-    other =>
-      other.edge.facts.access !== 'none' && (isOpen || sharesCorner(arm, other))
-  );
+function isUnlabelled({ facts, component }: NetworkEdge): boolean {
+  return component === 0 && facts.access !== 'none';
 }
 
-/** Returns each walkable edge's component, numbered from 1. */
-export function labelComponents(network: Network): Map<Line, number> {
-  const componentsByEdge = new Map<Line, number>();
+/** Sets each walkable edge's component, numbered from 1. */
+export function labelComponents(edges: NetworkEdge[]): void {
   let component = 0;
-  for (const [edge, arms] of network.armsByEdge) {
-    if (edge.facts.access === 'none' || componentsByEdge.has(edge)) continue;
-    componentsByEdge.set(edge, ++component);
-    const queue = [...arms];
+  for (const edge of edges) {
+    if (!isUnlabelled(edge)) continue;
+    edge.component = ++component;
+    const queue = [...edge.arms];
     for (const arm of queue) {
-      for (const next of listConnectedArms(arm)) {
-        if (componentsByEdge.has(next.edge)) continue;
-        componentsByEdge.set(next.edge, component);
-        queue.push(next, getFarArm(network, next));
+      for (const next of arm.junction.arms) {
+        if (!isUnlabelled(next.edge)) continue;
+        if (!sharesCorner(arm, next) && !isCrossable(arm.junction)) continue;
+        next.edge.component = component;
+        queue.push(next, getFarArm(next));
       }
     }
   }
-  return componentsByEdge;
 }

@@ -1,13 +1,13 @@
 // Works out what a walker meets when crossing one arm of a junction.
 import type { Crossing, Mapped } from '@noonward/shared';
-import type { Tags } from '../../osm/types';
+import { measureDistanceM } from '../../geometry';
+import type { OsmNodes, Tags } from '../../osm/types';
 import {
   createUnmappedCrossing,
   isCarriageway,
   isTrack,
   type CrossingFacts,
 } from '../facts';
-import { measureDistanceM, measureLengthM } from '../../geometry';
 import {
   hasIsland,
   parseControl,
@@ -23,7 +23,6 @@ import {
   orientAlongArm,
   type Arm,
   type Junction,
-  type Network,
 } from './junctions';
 import { getNodeTags } from './lines';
 
@@ -70,10 +69,7 @@ function listCarriageways({ arms }: Junction): Arm[] {
   return arms.filter(({ edge }) => isCarriageway(edge.facts));
 }
 
-function findCrossingUpArm(
-  network: Network,
-  firstArm: Arm
-): MappedCrossing | null {
+function findCrossingUpArm(firstArm: Arm): MappedCrossing | null {
   const reachM =
     listCarriageways(firstArm.junction).length > 2
       ? STREET_JUNCTION_REACH_M
@@ -81,9 +77,9 @@ function findCrossingUpArm(
   let arm = firstArm;
   let distanceM = 0;
   do {
-    distanceM += measureLengthM(arm.edge.points);
+    distanceM += arm.edge.lengthM;
     if (distanceM > reachM) return null;
-    const farArm = getFarArm(network, arm);
+    const farArm = getFarArm(arm);
     const onward = listCarriageways(farArm.junction).filter(
       other => other !== farArm
     );
@@ -96,7 +92,7 @@ function findCrossingUpArm(
 }
 
 /** Tactile paving is often tagged only on the kerbs. Kerbs that disagree give 'unknown'. */
-function readKerbPaving({ nodes }: Network, junction: Junction): Mapped {
+function readKerbPaving(nodes: OsmNodes, junction: Junction): Mapped {
   const values = new Set<Mapped>();
   for (const arm of junction.arms.filter(({ edge }) => !edge.facts.road)) {
     const points = orientAlongArm(arm, arm.edge.points);
@@ -130,38 +126,32 @@ function hasTramTracks(arm: Arm): boolean {
 }
 
 /** The setback's side is for a walker who crosses from the arm's left to its right. */
-export function describeArmCrossing(network: Network, arm: Arm): CrossingFacts {
-  const { facts } = arm.edge;
-  const crossing = createUnmappedCrossing(facts);
-  if (facts.road && hasTramTracks(arm)) crossing.hasTramTracks = true;
+export function describeArmCrossing(nodes: OsmNodes, arm: Arm): CrossingFacts {
+  const { edge, junction } = arm;
+  const crossing = createUnmappedCrossing(edge.facts);
+  if (edge.facts.road && hasTramTracks(arm)) crossing.hasTramTracks = true;
   const mapped =
-    readCrossingAt(arm.junction, 0) ??
-    (isCarriageway(facts)
-      ? (readJunctionSignals(arm.junction) ?? findCrossingUpArm(network, arm))
+    readCrossingAt(junction, 0) ??
+    (isCarriageway(edge.facts)
+      ? (readJunctionSignals(junction) ?? findCrossingUpArm(arm))
       : null);
-  if (!mapped)
-    return {
-      ...crossing,
-      tactilePaving: parseTactilePaving(arm.junction.tags),
-    };
+  crossing.tactilePaving = parseTactilePaving(mapped?.tags ?? junction.tags);
+  if (!mapped) return crossing;
 
   const { tags, control } = mapped;
-  const tactilePaving = parseTactilePaving(tags);
-  const setbackM = Math.round(mapped.distanceM - SIDEWALK_OFFSET_M);
-  return {
-    ...crossing,
-    isMapped: true,
-    control,
-    isUnsignalled: (control === 'marked' && rulesOutSignals(tags)) || undefined,
-    sound: control === 'signals' ? parseSound(tags) : 'unknown',
-    tactilePaving:
-      tactilePaving === 'unknown'
-        ? readKerbPaving(network, mapped.junction)
-        : tactilePaving,
-    stageCount: hasIsland(tags) ? 2 : 1,
-    setback:
-      setbackM >= MIN_SETBACK_M
-        ? { side: 'left', distanceM: setbackM }
-        : undefined,
-  };
+  crossing.isMapped = true;
+  crossing.control = control;
+  if (control === 'signals') crossing.sound = parseSound(tags);
+  if (control === 'marked' && rulesOutSignals(tags)) {
+    crossing.isUnsignalled = true;
+  }
+  if (crossing.tactilePaving === 'unknown') {
+    crossing.tactilePaving = readKerbPaving(nodes, mapped.junction);
+  }
+  if (hasIsland(tags)) crossing.stageCount = 2;
+  const distanceM = Math.round(mapped.distanceM - SIDEWALK_OFFSET_M);
+  if (distanceM >= MIN_SETBACK_M) {
+    crossing.setback = { side: 'left', distanceM };
+  }
+  return crossing;
 }

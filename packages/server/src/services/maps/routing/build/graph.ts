@@ -15,19 +15,13 @@ import {
 } from './lines';
 import { addMissingNodes } from './missingNodes';
 import { markRoadSides } from './roadSides';
-import { indexRoads, nameSidewalks } from './sidewalks';
 import { indexSegments } from './segments';
+import { indexRoads, nameSidewalks } from './sidewalks';
 import { buildSquareLines } from './squares';
 import { markStreetTracks } from './streetTracks';
 
 /** Keeps a coastline or a country lane from being copied whole into every tile that it touches. */
 const MAX_EDGE_SEGMENT_COUNT = 64;
-
-export interface Graph extends Network {
-  /** Includes the obstacles, which are not part of the network. */
-  edges: Line[];
-  componentsByEdge: Map<Line, number>;
-}
 
 function splitIntoEdges(
   lines: Line[],
@@ -69,8 +63,8 @@ function buildEdges(extract: OsmExtract): Line[] {
   return edges;
 }
 
-export function buildGraph(extract: OsmExtract): Graph {
-  const edges = buildEdges(extract);
-  const network = buildNetwork(edges, extract.nodes);
-  return { ...network, edges, componentsByEdge: labelComponents(network) };
+export function buildGraph(extract: OsmExtract): Network {
+  const network = buildNetwork(buildEdges(extract), extract.nodes);
+  labelComponents(network.edges);
+  return network;
 }

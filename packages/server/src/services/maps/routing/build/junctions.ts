@@ -1,9 +1,9 @@
 // Divides each junction into corners: the sectors between the roads and tracks
 // that meet there. A walker changes corner only by a crossing.
 import type { LonLat } from '@noonward/shared';
+import { measureLengthM, measureStartBearingDeg } from '../../geometry';
 import type { OsmNodes, Tags } from '../../osm/types';
 import { isCarriageway, isTrack } from '../facts';
-import { measureStartBearingDeg } from '../../geometry';
 import { parseControl } from '../tags/crossings';
 import { isBlockedNode } from '../tags/nodes';
 import { getTileKey } from '../tiles/grid';
@@ -24,7 +24,7 @@ export interface Junction {
 
 /** One end of an edge, looking out from the junction. */
 export interface Arm {
-  edge: Line;
+  edge: NetworkEdge;
   junction: Junction;
   /** True at the edge's last node, where the arm points against the node order. */
   isReversed: boolean;
@@ -33,10 +33,21 @@ export interface Arm {
   rightCorner: number;
 }
 
+/** A line with no junction between its ends. */
+export interface NetworkEdge extends Line {
+  /** The index in the graph's list of edges. */
+  id: number;
+  lengthM: number;
+  /** The arm at its first node, then the one at its last. Empty for water and walls. */
+  arms: Arm[];
+  /** 0 for an edge that cannot be walked. */
+  component: number;
+}
+
 export interface Network {
   nodes: OsmNodes;
   junctions: Junction[];
-  armsByEdge: Map<Line, [start: Arm, end: Arm]>;
+  edges: NetworkEdge[];
 }
 
 /** Returns the edge's nodes or points in the order that the arm passes them. */
@@ -45,8 +56,8 @@ export function orientAlongArm<Item>(arm: Arm, items: Item[]): Item[] {
 }
 
 /** Returns the arm at the other end of the same edge. */
-export function getFarArm({ armsByEdge }: Network, arm: Arm): Arm {
-  return armsByEdge.get(arm.edge)?.[arm.isReversed ? 0 : 1] ?? arm;
+export function getFarArm({ edge, isReversed }: Arm): Arm {
+  return edge.arms[isReversed ? 0 : 1];
 }
 
 function getNextNode({ edge: { nodeIndexes }, isReversed }: Arm): number {
@@ -59,10 +70,11 @@ export function areOverlaid(first: Arm, second: Arm): boolean {
 }
 
 function selectDividers({ tags, arms }: Junction): Arm[] {
-  const highways = arms.filter(arm => !isTrack(arm.edge.facts));
   const dividers = arms.filter(arm =>
     isTrack(arm.edge.facts)
-      ? !highways.some(highway => areOverlaid(arm, highway))
+      ? !arms.some(
+          other => !isTrack(other.edge.facts) && areOverlaid(arm, other)
+        )
       : isCarriageway(arm.edge.facts)
   );
   if (dividers.length > 1) return dividers;
@@ -85,8 +97,9 @@ function divideIntoCorners(junction: Junction): void {
   let sector = 0;
   for (const arm of junction.arms) {
     arm.leftCorner = junction.firstCorner + sector;
-    if (junction.dividers.includes(arm))
+    if (junction.dividers.includes(arm)) {
       sector = (sector + 1) % junction.cornerCount;
+    }
     arm.rightCorner = junction.firstCorner + sector;
   }
 }
@@ -114,21 +127,28 @@ export function isCrossable({ tags, dividers }: Junction): boolean {
   );
 }
 
-export function buildNetwork(edges: Line[], nodes: OsmNodes): Network {
+function createJunction(tags: Tags, point: LonLat): Junction {
+  return {
+    tags,
+    point,
+    tileKey: getTileKey(point),
+    arms: [],
+    dividers: [],
+    firstCorner: 0,
+    cornerCount: 0,
+  };
+}
+
+export function buildNetwork(lines: Line[], nodes: OsmNodes): Network {
   const junctionsByNode = new Map<number, Junction>();
-  function addArm(edge: Line, isReversed: boolean): Arm {
+  function addArm(edge: NetworkEdge, isReversed: boolean): Arm {
     const points = isReversed ? edge.points.toReversed() : edge.points;
     const nodeIndex = edge.nodeIndexes[isReversed ? points.length - 1 : 0];
-    const junction = junctionsByNode.get(nodeIndex) ?? {
-      tags: getNodeTags(nodes, nodeIndex),
-      point: points[0],
-      tileKey: getTileKey(points[0]),
-      arms: [],
-      dividers: [],
-      firstCorner: 0,
-      cornerCount: 0,
-    };
-    junctionsByNode.set(nodeIndex, junction);
+    let junction = junctionsByNode.get(nodeIndex);
+    if (!junction) {
+      junction = createJunction(getNodeTags(nodes, nodeIndex), points[0]);
+      junctionsByNode.set(nodeIndex, junction);
+    }
     const arm = {
       edge,
       junction,
@@ -141,14 +161,23 @@ export function buildNetwork(edges: Line[], nodes: OsmNodes): Network {
     return arm;
   }
 
-  const armsByEdge: Network['armsByEdge'] = new Map();
-  for (const edge of edges.filter(isNetworkLine)) {
-    armsByEdge.set(edge, [addArm(edge, false), addArm(edge, true)]);
-  }
-  // In order of latitude, corners that a search visits together are near in memory.
-  const junctions = [...junctionsByNode.values()].sort(
-    (first, second) => first.point[1] - second.point[1]
-  );
+  const edges = lines.map(({ tags, facts, nodeIndexes, points }, id) => {
+    const edge: NetworkEdge = {
+      tags,
+      facts,
+      nodeIndexes,
+      points,
+      id,
+      lengthM: measureLengthM(points),
+      arms: [],
+      component: 0,
+    };
+    if (isNetworkLine(edge)) {
+      edge.arms = [addArm(edge, false), addArm(edge, true)];
+    }
+    return edge;
+  });
+  const junctions = [...junctionsByNode.values()];
   numberCorners(junctions);
-  return { nodes, junctions, armsByEdge };
+  return { nodes, junctions, edges };
 }

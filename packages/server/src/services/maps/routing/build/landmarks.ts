@@ -1,16 +1,16 @@
 // Gives bridges, underpasses and nameless ways something to be known by: what
 // they span, the park they run through, or a named place beside them.
 import type { Landmark, LonLat } from '@noonward/shared';
-import { getLonLats, isClosedRing } from '../../osm/geometry';
-import type { OsmExtract, Tags } from '../../osm/types';
-import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';
-import { isObstacle } from '../facts';
 import {
   getBounds,
   interpolatePoint,
   isInsideRings,
   measureLengthM,
 } from '../../geometry';
+import { getLonLats, isClosedRing } from '../../osm/geometry';
+import type { OsmExtract, Tags } from '../../osm/types';
+import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';
+import { isObstacle } from '../facts';
 import type { Line } from './lines';
 import {
   findIntersectedSegments,
@@ -56,12 +56,14 @@ function indexNamedAreas({
       .map(ring => getLonLats(nodes, ring));
     if (rings.length === 0) return;
     const perimeterM = measureLengthM(rings[0]);
-    if (tags.leisure || perimeterM <= MAX_PERIMETER_M)
+    if (tags.leisure || perimeterM <= MAX_PERIMETER_M) {
       areas.push({ name: tags.name, rings, perimeterM });
+    }
   }
   for (const { tags, nodeIndexes } of ways) addArea(tags, [nodeIndexes]);
-  for (const { tags, outerRings } of multipolygons)
+  for (const { tags, outerRings } of multipolygons) {
     addArea({ ...tags, area: 'yes' }, outerRings);
+  }
   return createSpatialIndex(areas, ({ rings }) => getBounds(rings.flat()));
 }
 

@@ -6,7 +6,7 @@ import { isTrack, type WayFacts } from '../facts';
 import { isSolidBarrier } from '../tags/nodes';
 import { isLinearHighway, parseHighway, parseObstacle } from '../tags/ways';
 
-/** A way or part of one. An edge is a line with no junction between its ends. */
+/** A way, or part of one. */
 export interface Line {
   tags: Tags;
   facts: WayFacts;
@@ -51,13 +51,14 @@ export function selectLines({
   const lines: Line[] = [];
   function addObstacle(tags: Tags, nodeIndexes: Int32Array): void {
     const facts = parseObstacle(tags) ?? parseWall(nodes, tags, nodeIndexes);
-    if (facts)
+    if (facts) {
       lines.push({
         tags,
         facts,
-        nodeIndexes: [...nodeIndexes],
+        nodeIndexes: Array.from(nodeIndexes),
         points: getLonLats(nodes, nodeIndexes),
       });
+    }
   }
 
   for (const { tags, nodeIndexes } of ways) {
@@ -66,7 +67,7 @@ export function selectLines({
       lines.push({
         tags,
         facts: parseHighway(tags, points),
-        nodeIndexes: [...nodeIndexes],
+        nodeIndexes: Array.from(nodeIndexes),
         points,
       });
     } else addObstacle(tags, nodeIndexes);

@@ -2,6 +2,13 @@
 // or over one of the junction's arms.
 import type { Side } from '@noonward/shared';
 import {
+  getAngleBetween,
+  getSideBearing,
+  measureBearingDeg,
+  reverseBearing,
+} from '../../geometry';
+import type { OsmNodes } from '../../osm/types';
+import {
   getCrossingCostM,
   getWalkCostM,
   LIFT_DOOR_COST_M,
@@ -15,13 +22,6 @@ import {
   SIDES,
   type CrossingFacts,
 } from '../facts';
-import {
-  getAngleBetween,
-  getSideBearing,
-  measureBearingDeg,
-  measureLengthM,
-  reverseBearing,
-} from '../../geometry';
 import { parseVertexFeature } from '../tags/nodes';
 import { describeArmCrossing } from './crossings';
 import {
@@ -29,9 +29,8 @@ import {
   isCrossable,
   type Arm,
   type Junction,
-  type Network,
+  type NetworkEdge,
 } from './junctions';
-import type { Line } from './lines';
 
 /** Two arms at least this far apart are one road running through the junction. */
 const MIN_THROUGH_ANGLE_DEG = 150;
@@ -45,7 +44,7 @@ export interface Link {
   startBearingDeg: number;
   endBearingDeg: number;
   action:
-    | { edge: Line; travelSide: Side; isReversed: boolean }
+    | { edge: NetworkEdge; travelSide: Side; isReversed: boolean }
     | { crossing: CrossingFacts };
 }
 
@@ -53,7 +52,8 @@ function getCorner(arm: Arm, side: Side): number {
   return side === 'left' ? arm.leftCorner : arm.rightCorner;
 }
 
-function countTurns({ points }: Line): number {
+function countTurns({ points }: NetworkEdge): number {
+  if (points.length < 3) return 0;
   const bearingsDeg = points
     .slice(1)
     .map((point, index) => measureBearingDeg(points[index], point));
@@ -65,11 +65,11 @@ function countTurns({ points }: Line): number {
     ).length;
 }
 
-function listWalkLinks(network: Network, arm: Arm): Link[] {
+function listWalkLinks(arm: Arm): Link[] {
   const { edge, isReversed } = arm;
   if (edge.facts.access === 'none') return [];
-  const farArm = getFarArm(network, arm);
-  const lengthM = measureLengthM(edge.points);
+  const farArm = getFarArm(arm);
+  const { lengthM } = edge;
   const hasLift =
     edge.facts.kind === 'lift' ||
     [arm, farArm].some(
@@ -92,8 +92,8 @@ function listWalkLinks(network: Network, arm: Arm): Link[] {
   });
 }
 
-function listLinksOverArm(network: Network, arm: Arm): Link[] {
-  const facts = describeArmCrossing(network, arm);
+function listLinksOverArm(nodes: OsmNodes, arm: Arm): Link[] {
+  const facts = describeArmCrossing(nodes, arm);
   return SIDES.map(fromSide => {
     const toSide = getOppositeSide(fromSide);
     const bearingDeg = getSideBearing(arm.bearingDeg, toSide);
@@ -113,24 +113,40 @@ function listLinksOverArm(network: Network, arm: Arm): Link[] {
   });
 }
 
-function listCrossingLinks(network: Network, junction: Junction): Link[] {
+/** Returns the two links over each divider. */
+function listCrossingLinks(nodes: OsmNodes, junction: Junction): Link[][] {
   if (!isCrossable(junction)) return [];
   const { dividers } = junction;
-  const linksByArm = dividers.map(arm => listLinksOverArm(network, arm));
+  const linksByArm = dividers.map(arm => listLinksOverArm(nodes, arm));
   const isThroughRoad =
     dividers.length === 2 &&
     getAngleBetween(dividers[0].bearingDeg, dividers[1].bearingDeg) >=
       MIN_THROUGH_ANGLE_DEG;
-  if (!isThroughRoad) return linksByArm.flat();
+  if (!isThroughRoad) return linksByArm;
   const [first, second] = linksByArm;
-  return second[0].costM < first[0].costM ? second : first;
+  return [second[0].costM < first[0].costM ? second : first];
 }
 
 /** Returns the links in order of the corner that they leave. */
-export function listLinks(network: Network, junction: Junction): Link[] {
-  const walkLinks = junction.arms.flatMap(arm => listWalkLinks(network, arm));
-  if (walkLinks.length === 0) return [];
-  return [...walkLinks, ...listCrossingLinks(network, junction)].sort(
-    (first, second) => first.fromCorner - second.fromCorner
-  );
+export function listLinks(nodes: OsmNodes, junctions: Junction[]): Link[] {
+  const links: Link[] = [];
+  for (const junction of junctions) {
+    const groups = [
+      ...junction.arms.map(listWalkLinks),
+      ...listCrossingLinks(nodes, junction),
+    ];
+    const { firstCorner, cornerCount } = junction;
+    for (
+      let corner = firstCorner;
+      corner < firstCorner + cornerCount;
+      corner++
+    ) {
+      for (const group of groups) {
+        for (const link of group) {
+          if (link.fromCorner === corner) links.push(link);
+        }
+      }
+    }
+  }
+  return links;
 }

@@ -1,13 +1,13 @@
 // Adds a node where a path is drawn over a road or track at the same level
 // without sharing one. The crossing would otherwise go unannounced.
 import type { LonLat } from '@noonward/shared';
-import { appendToMultimap } from '../../multimap';
-import { isCarriageway, isTrack } from '../facts';
 import {
   findIntersection,
   interpolatePoint,
   measureDistanceM,
 } from '../../geometry';
+import { appendToMultimap } from '../../multimap';
+import { isCarriageway, isTrack } from '../facts';
 import { parseLayer } from '../tags/values';
 import type { Line } from './lines';
 import {
@@ -102,7 +102,8 @@ export function addMissingNodes(
       nodeIndex++;
     }
   }
-  for (const [line, insertions] of insertionsByLine)
+  for (const [line, insertions] of insertionsByLine) {
     insertNodes(line, insertions);
+  }
   return nodeIndex;
 }

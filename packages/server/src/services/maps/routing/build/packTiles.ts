@@ -1,6 +1,8 @@
 // Groups the graph by tile and packs each tile into columns.
 import Flatbush from 'flatbush';
+import { getBounds, roundBearing, sampleSegment } from '../../geometry';
 import { appendToMultimap, groupByKey } from '../../multimap';
+import type { OsmNodes } from '../../osm/types';
 import { isUnsignalledMainRoad } from '../costs';
 import {
   allowsDirection,
@@ -8,7 +10,6 @@ import {
   type CrossingFacts,
   type WayFacts,
 } from '../facts';
-import { getBounds, roundBearing, sampleSegment } from '../../geometry';
 import { parseVertexFeature } from '../tags/nodes';
 import {
   ANCHOR_COUNT,
@@ -21,46 +22,25 @@ import {
   type TileData,
 } from '../tiles/format';
 import { listTileKeys } from '../tiles/grid';
-import type { Graph } from './graph';
-import type { Arm, Junction } from './junctions';
-import { getNodeTags, type Line } from './lines';
+import type { Arm, Junction, Network, NetworkEdge } from './junctions';
+import { getNodeTags } from './lines';
 import { listLinks, type Link } from './links';
 import { listSegments } from './segments';
+import { createValueTable, type ValueTable } from './valueTable';
 
 /** A long diagonal segment is traced in steps, so it is not stored in every tile of its bounding box. */
 const TRACE_SPACING_M = 500;
 
-interface ValueTable<Value> {
-  values: Value[];
-  /** Returns the index of an equal value, adding `value` if there is none. */
-  intern: (value: Value) => number;
-}
-
-function createValueTable<Value>(): ValueTable<Value> {
-  const values: Value[] = [];
-  const indexesByJson = new Map<string, number>();
-  const indexesByValue = new Map<Value, number>();
-  function intern(value: Value): number {
-    const knownIndex = indexesByValue.get(value);
-    if (knownIndex !== undefined) return knownIndex;
-    const json = JSON.stringify(value);
-    const index = indexesByJson.get(json) ?? values.push(value) - 1;
-    indexesByJson.set(json, index);
-    indexesByValue.set(value, index);
-    return index;
-  }
-  return { values, intern };
-}
-
 /** Returns the running totals of `counts`, starting with 0. */
 function accumulateOffsets(counts: ArrayLike<number>): Int32Array {
   const offsets = new Int32Array(counts.length + 1);
-  for (let index = 0; index < counts.length; index++)
+  for (let index = 0; index < counts.length; index++) {
     offsets[index + 1] = offsets[index] + counts[index];
+  }
   return offsets;
 }
 
-function listTouchedTiles(edge: Line): Iterable<number> {
+function listTouchedTiles(edge: NetworkEdge): Iterable<number> {
   const keys = listTileKeys(getBounds(edge.points));
   if (keys.length <= 2) return keys;
   const trace = listSegments(edge).flatMap(({ start, end }) => [
@@ -96,10 +76,10 @@ function getLinkFlags({ action }: Link): number {
 
 function packLinks(
   links: Link[],
-  edges: Line[],
+  edges: NetworkEdge[],
   crossings: ValueTable<CrossingFacts>
 ): LinkTable {
-  const edgeIndexes = new Map(edges.map((edge, index) => [edge, index]));
+  const edgeIndexes = new Map(edges.map((edge, index) => [edge.id, index]));
   return {
     toTileKeys: new Int32Array(links.map(link => link.toJunction.tileKey)),
     toCorners: new Int32Array(links.map(link => link.toCorner)),
@@ -116,7 +96,7 @@ function packLinks(
       links.map(({ action }) =>
         'crossing' in action
           ? crossings.intern(action.crossing)
-          : (edgeIndexes.get(action.edge) ?? -1)
+          : (edgeIndexes.get(action.edge.id) ?? -1)
       )
     ),
   };
@@ -164,25 +144,23 @@ function packEdgeEnds(arms: (Arm | undefined)[]): EdgeEndTable {
 }
 
 function packEdges(
-  graph: Graph,
-  edgeIds: number[],
+  edges: NetworkEdge[],
   ways: ValueTable<WayFacts>
 ): EdgeTable {
-  const edges = edgeIds.map(id => graph.edges[id]);
-  const arms = edges.map(edge => graph.armsByEdge.get(edge));
   return {
-    ids: new Int32Array(edgeIds),
+    ids: new Int32Array(edges.map(edge => edge.id)),
     wayIndexes: new Int32Array(edges.map(edge => ways.intern(edge.facts))),
-    components: new Int32Array(
-      edges.map(edge => graph.componentsByEdge.get(edge) ?? 0)
-    ),
+    components: new Int32Array(edges.map(edge => edge.component)),
     firstVertices: accumulateOffsets(edges.map(edge => edge.points.length)),
-    starts: packEdgeEnds(arms.map(pair => pair?.[0])),
-    ends: packEdgeEnds(arms.map(pair => pair?.[1])),
+    starts: packEdgeEnds(edges.map(edge => edge.arms.at(0))),
+    ends: packEdgeEnds(edges.map(edge => edge.arms.at(1))),
   };
 }
 
-function packVertices({ nodes }: Graph, edges: Line[]): TileData['vertices'] {
+function packVertices(
+  nodes: OsmNodes,
+  edges: NetworkEdge[]
+): TileData['vertices'] {
   const lons: number[] = [];
   const lats: number[] = [];
   const features: number[] = [];
@@ -203,27 +181,22 @@ function packVertices({ nodes }: Graph, edges: Line[]): TileData['vertices'] {
   };
 }
 
-function packEdgeTree(edges: Line[]): ArrayBufferLike {
+function packEdgeTree(edges: NetworkEdge[]): ArrayBufferLike {
   const tree = new Flatbush(edges.length);
   for (const edge of edges) tree.add(...getBounds(edge.points));
   tree.finish();
   return tree.data;
 }
 
-function packTile(
-  graph: Graph,
-  junctions: Junction[],
-  edgeIds: number[]
-): TileData {
-  const edges = edgeIds.map(id => graph.edges[id]);
-  const links = junctions.flatMap(junction => listLinks(graph, junction));
+function packTile({ nodes, junctions, edges }: Network): TileData {
+  const links = listLinks(nodes, junctions);
   const ways = createValueTable<WayFacts>();
   const crossings = createValueTable<CrossingFacts>();
   return {
     corners: packCorners(junctions, links),
     links: packLinks(links, edges, crossings),
-    edges: packEdges(graph, edgeIds, ways),
-    vertices: packVertices(graph, edges),
+    edges: packEdges(edges, ways),
+    vertices: packVertices(nodes, edges),
     ways: ways.values,
     crossings: crossings.values,
     edgeTreeData: packEdgeTree(edges),
@@ -231,20 +204,26 @@ function packTile(
 }
 
 /** Returns the tiles by key. Their anchor costs are still zero. */
-export function packTiles(graph: Graph): Map<number, TileData> {
-  const junctionsByTile = groupByKey(
-    graph.junctions,
-    junction => junction.tileKey
-  );
-  const edgeIdsByTile = new Map<number, number[]>();
-  graph.edges.forEach((edge, id) => {
-    for (const key of listTouchedTiles(edge))
-      appendToMultimap(edgeIdsByTile, key, id);
-  });
+export function packTiles({
+  nodes,
+  junctions,
+  edges,
+}: Network): Map<number, TileData> {
+  const junctionsByTile = groupByKey(junctions, junction => junction.tileKey);
+  const edgesByTile = new Map<number, NetworkEdge[]>();
+  for (const edge of edges) {
+    for (const key of listTouchedTiles(edge)) {
+      appendToMultimap(edgesByTile, key, edge);
+    }
+  }
   return new Map(
-    [...edgeIdsByTile].map(([key, edgeIds]) => [
+    [...edgesByTile].map(([key, tileEdges]) => [
       key,
-      packTile(graph, junctionsByTile.get(key) ?? [], edgeIds),
+      packTile({
+        nodes,
+        junctions: junctionsByTile.get(key) ?? [],
+        edges: tileEdges,
+      }),
     ])
   );
 }

@@ -1,14 +1,6 @@
 // Finds, from geometry, the sides of roads that should not be walked: beside a
 // separately mapped sidewalk, along a central reservation or inside a roundabout.
 import { getTurnAngle, type Side } from '@noonward/shared';
-import { appendToMultimap } from '../../multimap';
-import {
-  getOppositeSide,
-  isCarriageway,
-  orientSide,
-  SIDES,
-  type Sidewalk,
-} from '../facts';
 import {
   getAngleBetween,
   getBounds,
@@ -17,10 +9,17 @@ import {
   measureLengthM,
   sampleSegment,
 } from '../../geometry';
+import { appendToMultimap } from '../../multimap';
+import {
+  getOppositeSide,
+  isCarriageway,
+  orientSide,
+  SIDES,
+  type Sidewalk,
+} from '../facts';
 import { isRoundabout } from '../tags/roads';
 import { isTaggedSidewalk } from '../tags/ways';
 import type { Line } from './lines';
-import { isSameStorey, SAMPLE_SPACING_M, SIDEWALK_RADIUS_M } from './sidewalks';
 import {
   findParallelNeighbours,
   indexSegments,
@@ -29,6 +28,7 @@ import {
   type Segment,
   type SegmentIndex,
 } from './segments';
+import { isSameStorey, SAMPLE_SPACING_M, SIDEWALK_RADIUS_M } from './sidewalks';
 
 const MIN_FLANKED_SHARE = 0.6;
 
@@ -45,8 +45,9 @@ function setSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
 }
 
 function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
-  if (edge.facts.road?.sidewalks[side] === 'unknown')
+  if (edge.facts.road?.sidewalks[side] === 'unknown') {
     setSidewalk(edge, side, sidewalk);
+  }
 }
 
 function findNearbySegments(
@@ -148,15 +149,17 @@ function getEndNodes({ nodeIndexes }: Line): number[] {
 function markJunctionStubs(roadEdges: Line[]): void {
   const namesByNode = new Map<number, (string | null)[]>();
   for (const edge of roadEdges.filter(hasSeparateSidewalks)) {
-    for (const nodeIndex of getEndNodes(edge))
+    for (const nodeIndex of getEndNodes(edge)) {
       appendToMultimap(namesByNode, nodeIndex, edge.facts.name);
+    }
   }
   for (const edge of roadEdges) {
     const continuesStreet = getEndNodes(edge).some(nodeIndex =>
       namesByNode.get(nodeIndex)?.includes(edge.facts.name)
     );
-    if (!continuesStreet || measureLengthM(edge.points) > MAX_JUNCTION_STUB_M)
+    if (!continuesStreet || measureLengthM(edge.points) > MAX_JUNCTION_STUB_M) {
       continue;
+    }
     for (const side of SIDES) setUnknownSidewalk(edge, side, 'separate');
   }
 }
@@ -174,12 +177,15 @@ export function markRoadSides(edges: Line[], roads: SegmentIndex): void {
     ({ facts }) => isCarriageway(facts) && facts.access !== 'none'
   );
   for (const edge of roadEdges) {
-    for (const side of findMedianSides(edge, roads))
+    for (const side of findMedianSides(edge, roads)) {
       setUnknownSidewalk(edge, side, 'median');
-    for (const side of findSidewalkSides(edge, sidewalks))
+    }
+    for (const side of findSidewalkSides(edge, sidewalks)) {
       setSidewalk(edge, side, 'separate');
-    for (const side of findSidewalkSides(edge, paths))
+    }
+    for (const side of findSidewalkSides(edge, paths)) {
       setUnknownSidewalk(edge, side, 'path');
+    }
   }
   markJunctionStubs(roadEdges);
 }

@@ -41,7 +41,11 @@ export function listSegments(line: Line): Segment[] {
 }
 
 export function indexSegments(lines: Line[]): SegmentIndex {
-  return createSpatialIndex(lines.flatMap(listSegments), ({ start, end }) =>
+  const segments: Segment[] = [];
+  for (const line of lines) {
+    for (const segment of listSegments(line)) segments.push(segment);
+  }
+  return createSpatialIndex(segments, ({ start, end }) =>
     getBounds([start, end])
   );
 }

@@ -1,13 +1,13 @@
 // Finds the paths that run beside a road, and gives them its name and side.
 import type { LonLat, Side } from '@noonward/shared';
-import type { OsmExtract } from '../../osm/types';
-import { isCarriageway, type WayFacts } from '../facts';
 import {
   getBounds,
   measureBearingDeg,
   measureDistanceM,
   sampleSegment,
 } from '../../geometry';
+import type { OsmExtract } from '../../osm/types';
+import { isCarriageway, type WayFacts } from '../facts';
 import { selectLines, sliceLine, type Line } from './lines';
 import {
   findParallelNeighbours,
@@ -20,7 +20,7 @@ import {
 export const SIDEWALK_RADIUS_M = 25;
 /** A path that is not tagged as a sidewalk must be nearer to count as one. */
 const UNTAGGED_SIDEWALK_RADIUS_M = 18;
-export const SAMPLE_SPACING_M = 10;
+export const SAMPLE_SPACING_M = 20;
 const MIN_MATCHED_SHARE = 0.6;
 /** A shorter run, such as the curve round a corner, joins the run beside it. */
 const MIN_RUN_LENGTH_M = 15;
@@ -103,9 +103,9 @@ function mergeRuns(
   for (const run of runs) {
     const previous = merged.at(-1);
     if (previous && shouldMerge(previous, run)) {
-      if (isSameMatch(previous.match, run.match))
+      if (isSameMatch(previous.match, run.match)) {
         previous.matchedM += run.matchedM;
-      else if (run.matchedM > previous.matchedM) {
+      } else if (run.matchedM > previous.matchedM) {
         previous.match = run.match;
         previous.matchedM = run.matchedM;
       }
@@ -149,18 +149,20 @@ export function indexRoads(lines: Line[]): SegmentIndex {
 export function nameSidewalks(lines: Line[], roads: SegmentIndex): Line[] {
   return lines.flatMap(line => {
     const { facts } = line;
-    if (facts.access === 'none' || !SIDEWALK_KINDS.includes(facts.kind))
+    if (facts.access === 'none' || !SIDEWALK_KINDS.includes(facts.kind)) {
       return line;
+    }
     return splitIntoRuns(roads, line).map(run => {
       const { match, firstIndex, lastIndex } = run;
       const part = sliceLine(line, firstIndex, lastIndex);
-      if (match && isConvincing(run, facts))
+      if (match && isConvincing(run, facts)) {
         part.facts = {
           ...facts,
           kind: 'sidewalk',
           name: facts.name ?? match.name,
           roadSide: match.side,
         };
+      }
       return part;
     });
   });

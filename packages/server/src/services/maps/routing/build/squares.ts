@@ -1,9 +1,6 @@
 // Makes pedestrian areas walkable: along their outline, and straight across
 // between the points where other ways meet them.
 import { createRuler, type LonLat } from '@noonward/shared';
-import { getLonLats, isClosedRing } from '../../osm/geometry';
-import type { OsmExtract, Tags } from '../../osm/types';
-import { isObstacle, type WayFacts } from '../facts';
 import {
   getBounds,
   interpolatePoint,
@@ -11,6 +8,9 @@ import {
   isInsideRings,
   measureDistanceM,
 } from '../../geometry';
+import { getLonLats, isClosedRing } from '../../osm/geometry';
+import type { OsmExtract, Tags } from '../../osm/types';
+import { isObstacle, type WayFacts } from '../facts';
 import { parseSquare } from '../tags/ways';
 import type { Line } from './lines';
 import { findIntersectedSegments, type SegmentIndex } from './segments';

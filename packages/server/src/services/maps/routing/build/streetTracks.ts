@@ -38,7 +38,8 @@ export function markStreetTracks(edges: Line[], roads: SegmentIndex): void {
         isInCarriageway(roads, point, measureBearingDeg(start, end))
       )
     );
-    if (samples.filter(Boolean).length > samples.length / 2)
+    if (samples.filter(Boolean).length > samples.length / 2) {
       edge.facts = { ...edge.facts, runsInStreet: true };
+    }
   }
 }

@@ -1,4 +1,5 @@
 // Stores an extract's routing graph in a map's schema.
+import type { LonLat } from '@noonward/shared';
 import pg from 'pg';
 import { copyRows, type CopyRow } from '../../copyRows';
 import type { OsmExtract } from '../../osm/types';
@@ -7,26 +8,42 @@ import { addAnchorCosts } from './anchors';
 import { buildGraph } from './graph';
 import { packTiles } from './packTiles';
 
-export function buildTiles(extract: OsmExtract): Map<number, TileData> {
-  const tiles = packTiles(buildGraph(extract));
+/** A stretch of footway beside a named road, with the name that routes give it. */
+export interface NamedSidewalk {
+  name: string;
+  points: LonLat[];
+}
+
+export function buildRoutingData(extract: OsmExtract): {
+  tiles: Map<number, TileData>;
+  sidewalks: NamedSidewalk[];
+} {
+  const network = buildGraph(extract);
+  const tiles = packTiles(network);
   addAnchorCosts(tiles);
-  return tiles;
+  const sidewalks = network.edges.flatMap(
+    ({ facts: { name, roadSide }, points }) =>
+      roadSide && name ? { name, points } : []
+  );
+  return { tiles, sidewalks };
 }
 
 function* listTileRows(tiles: Map<number, TileData>): Generator<CopyRow> {
   for (const [key, data] of tiles) yield [key, encodeTile(data)];
 }
 
-/** Runs in the caller's transaction. */
+/** Runs in the caller's transaction. Returns the sidewalks, which My Location names alike. */
 export async function writeRoutingTables(
   client: pg.ClientBase,
   schema: string,
   extract: OsmExtract
-): Promise<void> {
+): Promise<NamedSidewalk[]> {
   const table = `${pg.escapeIdentifier(schema)}.${TILE_TABLE}`;
   // External storage skips compression, which would slow both the import and each read.
   await client.query(`
     create table ${table} (key integer primary key, data bytea not null);
     alter table ${table} alter data set storage external`);
-  await copyRows(client, table, listTileRows(buildTiles(extract)));
+  const { tiles, sidewalks } = buildRoutingData(extract);
+  await copyRows(client, table, listTileRows(tiles));
+  return sidewalks;
 }

@@ -51,8 +51,9 @@ export type SearchStatus =
 function getSurchargeM(flags: number, surcharges: Surcharges): number {
   if (flags & LINK_FLAGS.wrongWay) return Infinity;
   if (flags & LINK_FLAGS.stairs) return surcharges.stairsM;
-  if (flags & LINK_FLAGS.unsignalledMainRoad)
+  if (flags & LINK_FLAGS.unsignalledMainRoad) {
     return surcharges.unsignalledMainRoadM;
+  }
   return flags & LINK_FLAGS.keepsRight ? RIGHT_SIDE_COST_M : 0;
 }
 
@@ -136,10 +137,11 @@ export class AStarSearch {
     let { label } = this.best;
     for (; label.parent; label = label.parent) {
       const state = this.statesByTileKey.get(label.parent.tileKey);
-      if (state)
+      if (state) {
         reversedMoves.push(
           readLinkMove(state.tile, label.parent.corner, label.via)
         );
+      }
     }
     const source = this.terminals.sources[label.via];
     return {

@@ -1,6 +1,12 @@
 // Chooses where a route starts and ends, so that the two are connected on foot.
-import { createNoRouteError, createOutsideMapError } from '../refusals';
+import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
+import { measureDistanceM } from '../../geometry';
 import { isCarriageway, isObstacle } from '../facts';
+import {
+  createNoRouteError,
+  createOutsideMapError,
+  createTooFarError,
+} from '../refusals';
 import type { TileLoader } from '../tiles/cache';
 import { projectOntoEdges, type EdgeProjection } from './projections';
 import {
@@ -133,8 +139,9 @@ function findBestPairing(
   const pairings = [...origin].flatMap(([component, starts]) => {
     if (!isReachableStart(starts[0])) return [];
     const entranceSnaps = listEntranceSnaps(entrances, component);
-    if (entranceSnaps.length > 0)
+    if (entranceSnaps.length > 0) {
       return { starts, goals: entranceSnaps, rankM: starts[0].rankM };
+    }
     const goals = place.get(component);
     return goals
       ? { starts, goals, rankM: starts[0].rankM + goals[0].rankM }
@@ -152,6 +159,9 @@ export async function findEndpoints(
 ): Promise<Endpoints> {
   const starts = await snapToNearest(loadTiles, origin);
   if (starts.length === 0) throw createOutsideMapError('origin');
+  if (measureDistanceM(origin.point, place.point) > MAX_ROUTE_LENGTH_M) {
+    throw createTooFarError();
+  }
   if (!isReachableStart(starts[0])) throw createNoRouteError();
   const { component } = starts[0].edge;
 
@@ -160,8 +170,9 @@ export async function findEndpoints(
     entranceSnaps.push(await snapEntrance(loadTiles, entrance));
   }
   const reachableEntrances = listEntranceSnaps(entranceSnaps, component);
-  if (reachableEntrances.length > 0)
+  if (reachableEntrances.length > 0) {
     return { starts, goals: reachableEntrances };
+  }
 
   const goals = await snapToNearest(loadTiles, place);
   if (goals.at(0)?.edge.component === component) return { starts, goals };

@@ -37,8 +37,9 @@ async function runSearch(
     if (status.type === 'done') return search;
     if (status.type === 'needsTile') {
       const tile = (await loadTiles([status.tileKey])).at(0);
-      if (!tile)
+      if (!tile) {
         throw new Error('A link leads to a tile that the map does not have.');
+      }
       search.addTile(tile);
     } else {
       await setImmediate();

@@ -1,5 +1,6 @@
 // A path through the graph, as a list of walks and crossings.
 import type { LonLat, Side } from '@noonward/shared';
+import { getAngleBetween, measureLengthM } from '../../geometry';
 import {
   isUnsignalledMainRoad,
   type Surcharges,
@@ -13,7 +14,6 @@ import {
   type VertexFeature,
   type WayFacts,
 } from '../facts';
-import { getAngleBetween, measureLengthM } from '../../geometry';
 import { readEdge, type Edge } from '../tiles/edges';
 import { LINK_FLAGS, type Tile } from '../tiles/format';
 import type { Snap } from './snaps';
@@ -85,8 +85,9 @@ function isFork(
         links.startBearingsDeg[other],
         links.startBearingsDeg[link]
       ) < MAX_FORK_ANGLE_DEG
-    )
+    ) {
       return true;
+    }
   }
   return false;
 }

@@ -6,7 +6,6 @@ import {
   type LonLat,
   type RouteRequest,
 } from '@noonward/shared';
-import { isCarriageway, isObstacle } from '../facts';
 import {
   getAngleBetween,
   getAxisAngle,
@@ -15,6 +14,7 @@ import {
   measureBearingDeg,
   reverseBearing,
 } from '../../geometry';
+import { isCarriageway, isObstacle } from '../facts';
 import type { TileLoader } from '../tiles/cache';
 import {
   getEdgeBearingDeg,

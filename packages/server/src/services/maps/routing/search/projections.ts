@@ -34,13 +34,14 @@ export async function projectOntoEdges(
   const projections: EdgeProjection[] = [];
   for (const edge of findEdges(await loadTiles(listTileKeys(bounds)), bounds)) {
     const { point, index, dist } = ruler.pointOnLine(edge.points, target);
-    if (dist <= radiusM)
+    if (dist <= radiusM) {
       projections.push({
         edge,
         segmentIndex: index,
         point: roundPoint(point),
         distanceM: dist,
       });
+    }
   }
   return projections.sort(
     (first, second) => first.distanceM - second.distanceM

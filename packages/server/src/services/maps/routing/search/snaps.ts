@@ -6,19 +6,19 @@ import {
   type Side,
 } from '@noonward/shared';
 import {
-  getOppositeSide,
-  isCarriageway,
-  isObstacle,
-  SIDES,
-  type WayFacts,
-} from '../facts';
-import {
   getRelativeSide,
   getSideBearing,
   interpolatePoint,
   intersectsLine,
   measureBearingDeg,
 } from '../../geometry';
+import {
+  getOppositeSide,
+  isCarriageway,
+  isObstacle,
+  SIDES,
+  type WayFacts,
+} from '../facts';
 import { isOneOf } from '../tags/values';
 import { getEdgeBearingDeg, type EdgeProjection } from './projections';
 
@@ -74,8 +74,9 @@ function chooseSides(
   end: RouteEnd
 ): readonly Side[] {
   const { way } = projection.edge;
-  if (!way.road || !isCarriageway(way) || projection.distanceM < ON_WAY_M)
+  if (!way.road || !isCarriageway(way) || projection.distanceM < ON_WAY_M) {
     return SIDES;
+  }
   const side = getSideOfEnd(projection, end);
   const opposite = getOppositeSide(side);
   const { sidewalks, widthM } = way.road;
@@ -198,15 +199,17 @@ export function selectSnaps(
   const snapsByComponent = new Map<number, Snap[]>();
   for (const snap of candidates) {
     const rivals = snapsByComponent.get(snap.edge.component) ?? [];
-    if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM)
+    if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM) {
       continue;
+    }
     snap.isClear = isLegClear(snap, end, obstacles);
     if (!snap.isClear && isEntrance(end)) continue;
-    if (!snap.isClear)
+    if (!snap.isClear) {
       snap.rankM +=
         end.kind === 'origin'
           ? BLOCKED_ORIGIN_PENALTY_M
           : BLOCKED_PLACE_PENALTY_M;
+    }
     const ranked = [...rivals, snap].sort(
       (first, second) => first.rankM - second.rankM
     );

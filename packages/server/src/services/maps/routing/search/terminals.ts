@@ -1,7 +1,5 @@
 // Connects a route's ends, which lie part-way along edges, to the graph's corners.
 import type { Side } from '@noonward/shared';
-import type { Surcharges } from '../costs';
-import { allowsDirection, createUnmappedCrossing, listSides } from '../facts';
 import {
   getSideBearing,
   measureDistanceM,
@@ -10,6 +8,8 @@ import {
   reverseBearing,
   roundBearing,
 } from '../../geometry';
+import type { Surcharges } from '../costs';
+import { allowsDirection, createUnmappedCrossing, listSides } from '../facts';
 import { getEdgeCorner, type CornerRef, type Edge } from '../tiles/edges';
 import type { Endpoints } from './endpoints';
 import {
@@ -152,8 +152,9 @@ function listTerminals(snaps: Snap[], surcharges: Surcharges): Terminal[] {
 }
 
 function isBefore(first: Snap, second: Snap): boolean {
-  if (first.segmentIndex !== second.segmentIndex)
+  if (first.segmentIndex !== second.segmentIndex) {
     return first.segmentIndex < second.segmentIndex;
+  }
   const vertex = first.edge.points[first.segmentIndex];
   return (
     measureDistanceM(vertex, first.point) <=

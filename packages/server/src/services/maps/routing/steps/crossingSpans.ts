@@ -7,8 +7,8 @@ import {
   type Crossing,
   type Side,
 } from '@noonward/shared';
-import { isCarriageway, type CrossingFacts } from '../facts';
 import { getAngleBetween } from '../../geometry';
+import { isCarriageway, type CrossingFacts } from '../facts';
 import { listStages, type Stage } from './kerbs';
 import {
   getCommonValue,
@@ -63,8 +63,9 @@ function continuesCrossing(
     !isRoadStage(next) ||
     isSlipLane(road) ||
     isSlipLane(next.crossing)
-  )
+  ) {
     return gapM <= MAX_ADJACENT_GAP_M;
+  }
   return (
     road.name !== null &&
     road.name === next.crossing.name &&

@@ -26,8 +26,9 @@ function getSideOfStreetDeg({
   crossing,
   way: { roadSide },
 }: Maneuver): number | undefined {
-  if (crossing)
+  if (crossing) {
     return crossing.over === 'road' ? reverseBearing(bearingAfter) : undefined;
+  }
   return roadSide
     ? reverseBearing(getSideBearing(bearingAfter, roadSide))
     : undefined;
@@ -38,8 +39,9 @@ export function completeDeparture(
   departure: Maneuver,
   next: Maneuver
 ): Maneuver {
-  if (departure.way.wayKind !== 'unmapped')
+  if (departure.way.wayKind !== 'unmapped') {
     return { ...departure, assumedSideDeg: getSideOfStreetDeg(departure) };
+  }
   const { crossing, way } = next;
   return {
     ...departure,

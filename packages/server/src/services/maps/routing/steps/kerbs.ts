@@ -1,6 +1,6 @@
 // Finds the kerbs on each side of the point where a route meets a centreline.
-import { isCarriageway, type CrossingFacts } from '../facts';
 import { getAngleBetween } from '../../geometry';
+import { isCarriageway, type CrossingFacts } from '../facts';
 import { findDominant, type Interval } from './spans';
 import {
   measureChordBearingDeg,

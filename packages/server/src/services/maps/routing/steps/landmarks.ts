@@ -28,8 +28,9 @@ function findStreetBehind(
   index: number
 ): Landmark | undefined {
   for (let previous = index - 1; previous >= 0; previous--) {
-    if (maneuvers[index].offsetM - maneuvers[previous + 1].offsetM > NEARBY_M)
+    if (maneuvers[index].offsetM - maneuvers[previous + 1].offsetM > NEARBY_M) {
       break;
+    }
     const name = getName(maneuvers[previous]);
     if (name) return { relation: 'from', name };
   }
@@ -41,8 +42,9 @@ function chooseLandmark(
   index: number
 ): Landmark | undefined {
   const { landmark } = maneuvers[index].way;
-  if (landmark?.relation === 'above' || landmark?.relation === 'under')
+  if (landmark?.relation === 'above' || landmark?.relation === 'under') {
     return landmark;
+  }
   return (
     findStreetAhead(maneuvers, index, NEARBY_M) ??
     landmark ??

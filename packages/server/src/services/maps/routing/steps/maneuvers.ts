@@ -108,8 +108,9 @@ function isWorthSaying(
   way: WayDescription,
   spokenWay: WayDescription
 ): boolean {
-  if (way.wayKind === 'unmapped' || spokenWay.wayKind === 'unmapped')
+  if (way.wayKind === 'unmapped' || spokenWay.wayKind === 'unmapped') {
     return true;
+  }
   const onlyLosesName =
     way.roadSide !== null && isSameWay(way, { ...spokenWay, street: null });
   return !onlyLosesName && getLengthM(findWayRun(trace, span)) >= MIN_WAY_M;
@@ -136,8 +137,9 @@ export function listManeuvers(trace: Trace, spans: Span[]): Maneuver[] {
     if (
       maneuverType === 'continue' &&
       !(isNewWay && isWorthSaying(trace, span, way, spokenWay))
-    )
+    ) {
       return;
+    }
     // A crossing's or a flight's instruction does not name the way beyond it.
     if (!span.crossing && !span.stairs) spokenWay = way;
     maneuvers.push({

@@ -46,8 +46,9 @@ function listMappedSpans(trace: Trace): Span[] {
 /** Every route opens with a leg, however short, because the first step says how to set off. */
 function createOpeningLeg(trace: Trace, next: Span | undefined): Span {
   if (!next) return createLeg(trace, 0, trace.line.lengthM);
-  if (next.startM - trace.startM >= MIN_OPENING_LEG_M)
+  if (next.startM - trace.startM >= MIN_OPENING_LEG_M) {
     return createLeg(trace, trace.startM, next.startM);
+  }
   const bearingDeg = next.startBearingDeg;
   return {
     type: 'leg',

@@ -27,9 +27,9 @@ export function groupConsecutive<Item>(
   const groups: Item[][] = [];
   for (const item of items) {
     const group = groups.at(-1);
-    if (group && belongsWith(group[group.length - 1], item, group))
+    if (group && belongsWith(group[group.length - 1], item, group)) {
       group.push(item);
-    else groups.push([item]);
+    } else groups.push([item]);
   }
   return groups;
 }
@@ -64,8 +64,9 @@ export function findDominant<Item extends Interval>(
   ) {
     if (
       getOverlapM(items[index], interval) > getOverlapM(items[best], interval)
-    )
+    ) {
       best = index;
+    }
   }
   return items.at(best);
 }

@@ -7,8 +7,8 @@ import {
   type LonLat,
   type Polyline,
 } from '@noonward/shared';
-import type { VertexFeature } from '../facts';
 import { isSamePoint } from '../../geometry';
+import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { isEntrance, ON_WAY_M } from '../search/snaps';
 import { roundPoint } from '../tiles/format';
@@ -56,8 +56,9 @@ function addVertex(vertices: LonLat[], point: LonLat): number {
 export function createTrace({ start, moves, goal }: Path): Trace {
   const vertices: LonLat[] = [];
   const featuresByVertex: Trace['featuresByVertex'] = new Map();
-  if (start.isClear && start.distanceM >= ON_WAY_M)
+  if (start.isClear && start.distanceM >= ON_WAY_M) {
     addVertex(vertices, start.end.point);
+  }
   /** The vertex at which each move starts, then the one at which the last ends. */
   const moveVertices = [addVertex(vertices, start.point)];
   for (const move of moves) {
@@ -80,18 +81,19 @@ export function createTrace({ start, moves, goal }: Path): Trace {
   const stretches: Stretch[] = [];
   const crossingPoints: CrossingPoint[] = [];
   moves.forEach((move, index) => {
-    if (move.type === 'cross')
+    if (move.type === 'cross') {
       crossingPoints.push({
         offsetM: offsetsM[index],
         vertexIndex: moveVertices[index],
         move,
       });
-    else
+    } else {
       stretches.push({
         startM: offsetsM[index],
         endM: offsetsM[index + 1],
         move,
       });
+    }
   });
   return {
     startM: offsetsM[0],

@@ -83,9 +83,9 @@ export function listWayRuns(stretches: Stretch[]): WayRun[] {
     if (move.way.kind === 'crossing') continue;
     const description = describeMove(move);
     const run = runs.at(-1);
-    if (!run || !isSameWay(run.description, description))
+    if (!run || !isSameWay(run.description, description)) {
       runs.push({ startM, endM, description });
-    else {
+    } else {
       if (endM - startM > getLengthM(run)) run.description = description;
       run.endM = endM;
     }
@@ -114,12 +114,13 @@ export function findWayRun(
   interval: Interval
 ): WayRun {
   const run = findDominant(wayRuns, interval);
-  if (!run)
+  if (!run) {
     return {
       startM: interval.startM,
       endM: interval.endM,
       description: { street: null, wayKind: 'path', roadSide: null },
     };
+  }
   const landmark = findDominant(stretches, interval)?.move.way.landmark;
   return {
     startM: run.startM,

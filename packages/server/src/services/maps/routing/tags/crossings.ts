@@ -9,7 +9,8 @@ const MARKED_TYPES = /zebra|marked|uncontrolled/;
 const UNSIGNALLED_TYPES = /zebra|uncontrolled/;
 
 function joinCrossingTypes(tags: Tags): string {
-  return `${tags.crossing ?? ''} ${tags.crossing_ref ?? ''}`;
+  const { crossing = '', crossing_ref: reference } = tags;
+  return reference ? `${crossing} ${reference}` : crossing;
 }
 
 function hasSignals(tags: Tags): boolean {
@@ -27,10 +28,12 @@ export function parseControl(tags: Tags): Crossing['control'] | null {
   if (
     isOneOf(tags.crossing, ['unmarked', 'informal']) ||
     tags['crossing:markings'] === 'no'
-  )
+  ) {
     return 'unmarked';
-  if (MARKED_TYPES.test(joinCrossingTypes(tags)) || tags['crossing:markings'])
+  }
+  if (MARKED_TYPES.test(joinCrossingTypes(tags)) || tags['crossing:markings']) {
     return 'marked';
+  }
   const isCrossing =
     tags.highway === 'crossing' || tags.footway === 'crossing' || tags.crossing;
   return isCrossing ? 'unknown' : null;

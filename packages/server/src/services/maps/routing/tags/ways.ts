@@ -1,8 +1,8 @@
 // Reads what a way means to a walker from its tags.
 import type { LonLat, Mapped, Stairs } from '@noonward/shared';
+import { measureLengthM } from '../../geometry';
 import type { Tags } from '../../osm/types';
 import type { RoadFacts, StairsFacts, WayFacts } from '../facts';
-import { measureLengthM } from '../../geometry';
 import { parseRoad } from './roads';
 import { isOneOf, isSet, parseAccess, parseLayer } from './values';
 
@@ -62,8 +62,9 @@ function parseHighwayAccess(
   tags: Tags,
   road: RoadFacts | undefined
 ): WayFacts['access'] {
-  if (tags.sac_scale && !isOneOf(tags.sac_scale, ['strolling', 'hiking']))
+  if (tags.sac_scale && !isOneOf(tags.sac_scale, ['strolling', 'hiking'])) {
     return 'none';
+  }
   const footAccess = parseAccess(tags.foot);
   if (footAccess) return footAccess;
   const isWalkableByDefault = road
@@ -92,8 +93,9 @@ function parseHighwayKind(
   if (
     isOneOf(getPathRole(tags), ['crossing', 'traffic_island']) ||
     isSet(tags.crossing)
-  )
+  ) {
     return 'crossing';
+  }
   if (isTaggedSidewalk(tags)) return 'sidewalk';
   return tags.highway === 'cycleway' ? 'cyclePath' : 'path';
 }
@@ -125,8 +127,9 @@ function parseStairs(tags: Tags, points: LonLat[]): StairsFacts {
 }
 
 function parseOnlyDirection(tags: Tags): WayFacts['onlyDirection'] {
-  if (tags.conveying === 'forward' || tags['oneway:foot'] === 'yes')
+  if (tags.conveying === 'forward' || tags['oneway:foot'] === 'yes') {
     return 'forward';
+  }
   return tags.conveying === 'backward' || tags['oneway:foot'] === '-1'
     ? 'backward'
     : undefined;

@@ -1,51 +1,70 @@
-// Loads tiles from PostgreSQL through a cache of bounded size.
+// Loads a map's tiles from PostgreSQL through a cache of bounded size.
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { decodeTile, TILE_TABLE, type Tile } from './format';
 
 /** The cached size of a key for which the map has no tile. */
 const EMPTY_ENTRY_BYTES = 256;
+const PRELOADED_SHARE = 0.4;
 
 /** Returns the tiles that exist among `keys`, in any order. */
 export type TileLoader = (keys: number[]) => Promise<Tile[]>;
 
-/** Returns a function that gives the loader for a map's schema. All maps share one cache. */
+export interface TileCache {
+  loadTiles: TileLoader;
+  /** Fills part of the cache with the densest tiles, where most routes are. */
+  preloadTiles: () => Promise<void>;
+}
+
+interface TileRow {
+  key: number;
+  data: Buffer | null;
+}
+
 export function createTileCache(
   pool: pg.Pool,
+  schema: string,
   maxSizeBytes: number
-): (schema: string) => TileLoader {
-  const cache = new LRUCache<string, { tile: Tile | null }>({
+): TileCache {
+  const table = `${pg.escapeIdentifier(schema)}.${TILE_TABLE}`;
+  const cache = new LRUCache<number, { tile: Tile | null }>({
     maxSize: maxSizeBytes,
   });
 
-  async function fetchTiles(schema: string, keys: number[]): Promise<Tile[]> {
-    const { rows } = await pool.query<{ key: number; data: Buffer }>(
-      `select key, data from ${pg.escapeIdentifier(schema)}.${TILE_TABLE} where key = any($1)`,
-      [keys]
-    );
-    const bytesByKey = new Map(rows.map(({ key, data }) => [key, data]));
-    return keys.flatMap(key => {
-      const bytes = bytesByKey.get(key);
-      const tile = bytes ? decodeTile(key, bytes) : null;
-      cache.set(
-        `${schema}/${key}`,
-        { tile },
-        { size: bytes?.length ?? EMPTY_ENTRY_BYTES }
-      );
+  async function fetchTiles(
+    query: string,
+    parameter: unknown
+  ): Promise<Tile[]> {
+    const { rows } = await pool.query<TileRow>(query, [parameter]);
+    return rows.flatMap(({ key, data }) => {
+      const tile = data && decodeTile(key, data);
+      cache.set(key, { tile }, { size: data?.length ?? EMPTY_ENTRY_BYTES });
       return tile ?? [];
     });
   }
 
-  return schema => async keys => {
+  async function loadTiles(keys: number[]): Promise<Tile[]> {
     const tiles: Tile[] = [];
     const missingKeys: number[] = [];
     for (const key of keys) {
-      const entry = cache.get(`${schema}/${key}`);
+      const entry = cache.get(key);
       if (!entry) missingKeys.push(key);
       else if (entry.tile) tiles.push(entry.tile);
     }
-    return missingKeys.length > 0
-      ? [...tiles, ...(await fetchTiles(schema, missingKeys))]
-      : tiles;
-  };
+    if (missingKeys.length === 0) return tiles;
+    const query = `select key, data from unnest($1::integer[]) as key left join ${table} using (key)`;
+    return [...tiles, ...(await fetchTiles(query, missingKeys))];
+  }
+
+  async function preloadTiles(): Promise<void> {
+    await fetchTiles(
+      `select key, data from (
+         select key, data, sum(length(data)) over (order by length(data) desc, key) as total_bytes
+         from ${table}
+       ) as ranked where total_bytes <= $1`,
+      Math.floor(maxSizeBytes * PRELOADED_SHARE)
+    );
+  }
+
+  return { loadTiles, preloadTiles };
 }

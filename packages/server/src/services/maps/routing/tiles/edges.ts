@@ -1,7 +1,7 @@
 // Reads edges out of a tile's columns as plain objects.
 import type { LonLat, Side } from '@noonward/shared';
-import { VERTEX_FEATURES, type VertexFeature, type WayFacts } from '../facts';
 import type { Bounds } from '../../geometry';
+import { VERTEX_FEATURES, type VertexFeature, type WayFacts } from '../facts';
 import { UNITS_PER_DEGREE, type Tile } from './format';
 
 export interface Edge {
@@ -63,8 +63,9 @@ export function getEdgeCorner(
 export function findEdges(tiles: Tile[], bounds: Bounds): Edge[] {
   const edgesById = new Map<number, Edge>();
   for (const tile of tiles) {
-    for (const index of tile.edgeTree.search(...bounds))
+    for (const index of tile.edgeTree.search(...bounds)) {
       edgesById.set(tile.edges.ids[index], readEdge(tile, index));
+    }
   }
   return [...edgesById.values()];
 }

@@ -1,12 +1,11 @@
 // The stored form of a tile. Its tables are columns of typed arrays, so that
-// loading a tile creates no object for each link or vertex.
-import { deserialize, serialize } from 'node:v8';
+// loading a tile creates no object for each link or vertex. A change here
+// needs a new MAP_FORMAT_VERSION.
+import { Deserializer, Serializer } from 'node:v8';
 import type { LonLat } from '@noonward/shared';
 import Flatbush from 'flatbush';
-import { HttpError } from '../../../httpError';
 import type { CrossingFacts, WayFacts } from '../facts';
 
-const FORMAT_VERSION = 1;
 export const TILE_TABLE = 'routing_tiles';
 /** Coordinates are stored as integers, at OpenStreetMap's own precision. */
 export const UNITS_PER_DEGREE = 1e7;
@@ -98,21 +97,17 @@ export function roundPoint([lon, lat]: LonLat): LonLat {
   ];
 }
 
+/** v8.deserialize would return views that keep the whole row in memory; these classes copy. */
 export function encodeTile(data: TileData): Buffer {
-  return serialize({ version: FORMAT_VERSION, data });
+  const serializer = new Serializer();
+  serializer.writeHeader();
+  serializer.writeValue(data);
+  return serializer.releaseBuffer();
 }
 
 export function decodeTile(key: number, bytes: Buffer): Tile {
-  const { version, data } = deserialize(bytes) as {
-    version: number;
-    data: TileData;
-  };
-  if (version !== FORMAT_VERSION) {
-    throw new HttpError(
-      503,
-      'map_outdated',
-      'The server needs its map imported again. Please try later.'
-    );
-  }
+  const deserializer = new Deserializer(bytes);
+  deserializer.readHeader();
+  const data = deserializer.readValue() as TileData;
   return { ...data, key, edgeTree: Flatbush.from(data.edgeTreeData) };
 }

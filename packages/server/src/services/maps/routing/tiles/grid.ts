@@ -26,8 +26,9 @@ export function listTileKeys([west, south, east, north]: Bounds): number[] {
   const lastColumn = Math.min(getColumn(east), firstColumn + MAX_COLUMN_SPAN);
   const keys: number[] = [];
   for (let row = getRow(south); row <= getRow(north); row++) {
-    for (let column = firstColumn; column <= lastColumn; column++)
+    for (let column = firstColumn; column <= lastColumn; column++) {
       keys.push(row * COLUMN_COUNT + column);
+    }
   }
   return keys;
 }
