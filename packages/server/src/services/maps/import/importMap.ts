@@ -17,21 +17,17 @@ export async function importMap(
   const extract = await readExtract(filePath, fraction =>
     onProgress(fraction * READING_SHARE)
   );
-  const counts = await replaceMap(database, async (client, schema) => {
-    const searchCounts = await writeSearchTables(
-      client,
-      schema,
-      extract,
-      fraction => onProgress(READING_SHARE + fraction * SEARCH_TABLES_SHARE)
-    );
-    await writeRoutingTables(client, schema, extract);
-    return searchCounts;
-  }).catch((cause: Error) => {
+  try {
+    return await replaceMap(database, async (client, schema) => {
+      const sidewalks = await writeRoutingTables(client, schema, extract);
+      return writeSearchTables(client, schema, extract, sidewalks, fraction =>
+        onProgress(1 - (1 - fraction) * SEARCH_TABLES_SHARE)
+      );
+    });
+  } catch (cause) {
     throw new Error(
-      `Cannot store the map in the database at DATABASE_URL: ${cause.message}`,
+      `Cannot store the map in the database at DATABASE_URL: ${(cause as Error).message}`,
       { cause }
     );
-  });
-  onProgress(1);
-  return counts;
+  }
 }

@@ -1,7 +1,7 @@
 // Finds where streets really join: at a shared node, or through an unnamed roundabout.
 import { getBearingDeg, getTurnAngle, type Point } from '@noonward/shared';
 import { appendToMultimap } from '../multimap';
-import { getNodePoint } from '../osm/geometry';
+import { countNodeUses, getNodePoint } from '../osm/geometry';
 import type { OsmNodes } from '../osm/types';
 import { isMotorway, isRoad, type Highway, type Street } from './streets';
 
@@ -28,18 +28,13 @@ function isUnnamedRoundabout({ street, tags }: Highway): boolean {
   );
 }
 
-/** Counts up to 255 uses of each node, which spares `indexArms` the many nodes that only one way uses. */
-function countNodeUses(nodes: OsmNodes, ways: Highway[]): Uint8ClampedArray {
-  const useCounts = new Uint8ClampedArray(nodes.count);
-  for (const line of ways.flatMap(way => way.outline)) {
-    for (const nodeIndex of line) useCounts[nodeIndex]++;
-  }
-  return useCounts;
-}
-
+/** Omits the many nodes that only one street's way uses. */
 function indexArms(nodes: OsmNodes, highways: Highway[]): ArmsByNode {
   const ways = highways.filter(way => way.street || isUnnamedRoundabout(way));
-  const useCounts = countNodeUses(nodes, ways);
+  const useCounts = countNodeUses(
+    ways.flatMap(way => way.outline),
+    nodes.count
+  );
   const armsByNode: ArmsByNode = new Map();
   function addArm(
     way: Highway,

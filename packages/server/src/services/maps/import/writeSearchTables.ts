@@ -3,6 +3,7 @@ import type pg from 'pg';
 import { groupByKey } from '../multimap';
 import type { ProgressListener } from '../osm/readExtract';
 import type { OsmExtract } from '../osm/types';
+import type { NamedSidewalk } from '../routing';
 import { collectAddresses, collectPlaces } from './collectPlaces';
 import { listBuildingsWithEntrances } from './entranceNodes';
 import { findEntrances } from './entrances';
@@ -83,6 +84,7 @@ export async function writeSearchTables(
   client: pg.ClientBase,
   schema: string,
   extract: OsmExtract,
+  sidewalks: NamedSidewalk[],
   onProgress: ProgressListener
 ): Promise<MapCounts> {
   const network = buildStreetNetwork(extract);
@@ -101,7 +103,7 @@ export async function writeSearchTables(
     ),
   };
   onProgress(1 / 3);
-  await writeStreetTables(client, schema, extract, sources);
+  await writeStreetTables(client, schema, extract, sidewalks, sources);
   onProgress(2 / 3);
   await writePlaceTables(
     client,

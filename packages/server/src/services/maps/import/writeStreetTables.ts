@@ -4,7 +4,7 @@ import type pg from 'pg';
 import { copyRows, type CopyRow } from '../copyRows';
 import { formatSqlBox, formatSqlPoint } from '../mercator';
 import type { OsmExtract } from '../osm/types';
-import { listSidewalks } from '../routing';
+import type { NamedSidewalk } from '../routing';
 import { getShapeBounds, type Shape } from '../shapes';
 import { findJunctions } from './junctions';
 import type { EntrySources } from './searchEntries';
@@ -33,8 +33,8 @@ function createWayRow(
 }
 
 function* listWayRows(
-  extract: OsmExtract,
-  network: StreetNetwork
+  network: StreetNetwork,
+  sidewalks: NamedSidewalk[]
 ): Generator<CopyRow> {
   for (const { street, shape, tags } of network.highways) {
     yield createWayRow(
@@ -44,7 +44,7 @@ function* listWayRows(
     );
   }
   // On the sidewalk of a wide road, a side street's centreline can be nearer than the road's own.
-  for (const { name, points } of listSidewalks(extract)) {
+  for (const { name, points } of sidewalks) {
     const street = findStreetByName(
       network,
       name,
@@ -94,6 +94,7 @@ export async function writeStreetTables(
   client: pg.ClientBase,
   schema: string,
   extract: OsmExtract,
+  sidewalks: NamedSidewalk[],
   sources: EntrySources
 ): Promise<void> {
   await client.query(`
@@ -115,7 +116,7 @@ export async function writeStreetTables(
   await copyRows(
     client,
     `${schema}.ways`,
-    listWayRows(extract, sources.network)
+    listWayRows(sources.network, sidewalks)
   );
   await copyRows(
     client,

@@ -18,3 +18,15 @@ export function isClosedRing(nodeIndexes: ArrayLike<number>): boolean {
   const { length } = nodeIndexes;
   return length > 3 && nodeIndexes[0] === nodeIndexes[length - 1];
 }
+
+/** Returns how often each node occurs in `lines`, up to 255. */
+export function countNodeUses(
+  lines: Iterable<number>[],
+  nodeCount: number
+): Uint8ClampedArray {
+  const useCounts = new Uint8ClampedArray(nodeCount);
+  for (const line of lines) {
+    for (const nodeIndex of line) useCounts[nodeIndex]++;
+  }
+  return useCounts;
+}
