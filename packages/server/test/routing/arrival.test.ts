@@ -7,12 +7,15 @@ import {
   drawWay,
   toMapPoint,
 } from '../../dev/mapDrawing';
+import { drawCrossing } from '../../dev/sampleTown/drawing';
 import {
+  drawParkRoadWithSidewalks,
   drawPath,
   findDrawnRoute,
   listCrossingSteps,
   listPositions,
   MILL_STREET,
+  SIGNALS,
   toRoundedXY,
 } from './support';
 
@@ -142,4 +145,13 @@ test('a cut-off path beside the place is passed over', async () => {
     drawPath([90, 48], [110, 48]),
   ]);
   expect(end).toEqual([100, 0]);
+});
+
+test('the walk never ends on a crossing', async () => {
+  const features = [
+    ...drawParkRoadWithSidewalks(),
+    ...drawCrossing(SIGNALS, [0, -8], [0, 8]),
+  ];
+  const route = await findDrawnRoute(features, [-100, -8], [1, 3]);
+  expect(listPositions(route).at(-1)).toEqual([1, 8]);
 });

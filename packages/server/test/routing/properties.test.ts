@@ -26,7 +26,10 @@ const findRoute = await createDrawnRouter([
   drawWay({ highway: 'steps' }, [0, 0], [-100, 0]),
 ]);
 
-/** At least 2 m from every centreline, so that the point has a side, and far from the grid's edge. */
+/**
+ * At least 2 m from every centreline, so that the point has a side, and far
+ * from the grid's edge.
+ */
 const coordinate = fc
   .tuple(
     fc.integer({ min: 10, max: 19 }),

@@ -108,7 +108,10 @@ export const routeStepSchema = z.object({
   road: z.object({ isMain: z.boolean(), sidewalk: mappedSchema }).optional(),
   /** The side of the walker that the carriageway is on. */
   roadSide: sideSchema.nullable(),
-  /** First step: the bearing from the street to the side that the walker is assumed on. */
+  /**
+   * First step: the bearing from the street to the side that the walker is
+   * assumed on.
+   */
   assumedSideDeg: z.number().optional(),
   crossing: crossingSchema.nullable(),
   stairs: stairsSchema.nullable(),

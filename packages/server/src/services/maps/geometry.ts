@@ -140,7 +140,10 @@ export function isInsideRings([lon, lat]: LonLat, rings: LonLat[][]): boolean {
   return isInside;
 }
 
-/** Returns the bearing on which a line leaves its first point, skipping repeated points. */
+/**
+ * Returns the bearing on which a line leaves its first point, skipping repeated
+ * points.
+ */
 export function measureStartBearingDeg(points: LonLat[]): number {
   const [start] = points;
   return measureBearingDeg(

@@ -100,7 +100,10 @@ export function describeStepFacts(
   return describeRoadside(step, options);
 }
 
-/** Returns "this assumes you are on the north side of the street" for a first step beside a road. */
+/**
+ * Returns "this assumes you are on the north side of the street" for a first
+ * step beside a road.
+ */
 export function describeAssumedSide(step: RouteStep): string | null {
   if (step.assumedSideDeg === undefined) return null;
   return `this assumes you are on the ${getCompassPoint(step.assumedSideDeg)} side of the street`;

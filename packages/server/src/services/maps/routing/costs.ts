@@ -20,7 +20,10 @@ export const AVOIDED_STAIRS_COST_M = 5000;
 export const SIGNALS_DETOUR_COST_M = 400;
 const SIGNALS_DETOUR_SHARE = 0.2;
 const MIN_SIGNALS_DETOUR_M = 200;
-/** For each link: of two equal routes, the one that keeps to the left is always chosen. */
+/**
+ * For each link: of two equal routes, the one that keeps to the left is always
+ * chosen.
+ */
 export const RIGHT_SIDE_COST_M = 0.05;
 
 type CrossingGrade = 'sound' | 'signals' | 'marked' | 'untyped' | 'none';
@@ -86,7 +89,10 @@ export interface Surcharges {
   unsignalledMainRoadM: number;
 }
 
-/** Returns how much longer a route of `lengthM` may become in order to cross at signals. */
+/**
+ * Returns how much longer a route of `lengthM` may become in order to cross at
+ * signals.
+ */
 export function getMaxSignalsDetourM(lengthM: number): number {
   return Math.max(lengthM * SIGNALS_DETOUR_SHARE, MIN_SIGNALS_DETOUR_M);
 }

@@ -1,4 +1,4 @@
-export { listSidewalks } from './build/sidewalks';
+// What the other map services use from the router.
 export {
   writeRoutingTables,
   type NamedSidewalk,

@@ -22,7 +22,10 @@ import { createTrace } from './steps/trace';
 import type { TileLoader } from './tiles/cache';
 import { listTileKeys } from './tiles/grid';
 
-/** The tiles round a route of up to this length are read in one query, not as the search meets them. */
+/**
+ * The tiles round a route of up to this length are read in one query, not as
+ * the search meets them.
+ */
 const MAX_PREFETCH_DISTANCE_M = 3000;
 const PREFETCH_MARGIN_M = 300;
 

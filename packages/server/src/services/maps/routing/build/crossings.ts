@@ -91,7 +91,10 @@ function findCrossingUpArm(firstArm: Arm): MappedCrossing | null {
   return null;
 }
 
-/** Tactile paving is often tagged only on the kerbs. Kerbs that disagree give 'unknown'. */
+/**
+ * Tactile paving is often tagged only on the kerbs. Kerbs that disagree give
+ * 'unknown'.
+ */
 function readKerbPaving(nodes: OsmNodes, junction: Junction): Mapped {
   const values = new Set<Mapped>();
   for (const arm of junction.arms.filter(({ edge }) => !edge.facts.road)) {

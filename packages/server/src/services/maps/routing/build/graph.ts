@@ -1,4 +1,5 @@
 // The import pipeline: from an extract to edges, junctions and components.
+import { countNodeUses } from '../../osm/geometry';
 import type { OsmExtract } from '../../osm/types';
 import { parseControl } from '../tags/crossings';
 import { isBlockedNode } from '../tags/nodes';
@@ -6,7 +7,6 @@ import { labelComponents } from './components';
 import { buildNetwork, type Network } from './junctions';
 import { addLandmarks } from './landmarks';
 import {
-  countNodeUses,
   getNodeTags,
   isNetworkLine,
   selectLines,
@@ -20,7 +20,10 @@ import { indexRoads, nameSidewalks } from './sidewalks';
 import { buildSquareLines } from './squares';
 import { markStreetTracks } from './streetTracks';
 
-/** Keeps a coastline or a country lane from being copied whole into every tile that it touches. */
+/**
+ * Keeps a coastline or a country lane from being copied whole into every tile
+ * that it touches.
+ */
 const MAX_EDGE_SEGMENT_COUNT = 64;
 
 function splitIntoEdges(
@@ -28,7 +31,10 @@ function splitIntoEdges(
   { nodes }: OsmExtract,
   nodeCount: number
 ): Line[] {
-  const useCounts = countNodeUses(lines, nodeCount);
+  const useCounts = countNodeUses(
+    lines.filter(isNetworkLine).map(line => line.nodeIndexes),
+    nodeCount
+  );
   function isJunction(line: Line, nodeIndex: number): boolean {
     if (useCounts[nodeIndex] > 1) return true;
     const tags = getNodeTags(nodes, nodeIndex);

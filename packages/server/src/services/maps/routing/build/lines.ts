@@ -31,7 +31,10 @@ export function isNetworkLine({ tags, facts }: Line): boolean {
   return tags.highway !== undefined || isTrack(facts);
 }
 
-/** The leg to a door must not pass through a fence or through the door's own building. */
+/**
+ * The leg to a door must not pass through a fence or through the door's own
+ * building.
+ */
 function parseWall(
   nodes: OsmNodes,
   tags: Tags,
@@ -105,16 +108,4 @@ export function splitLine(
     firstIndex = index;
   }
   return parts;
-}
-
-/** Returns, by node index, how many times the network's lines pass through the node. */
-export function countNodeUses(
-  lines: Line[],
-  nodeCount: number
-): Uint8ClampedArray {
-  const useCounts = new Uint8ClampedArray(nodeCount);
-  for (const line of lines.filter(isNetworkLine)) {
-    for (const nodeIndex of line.nodeIndexes) useCounts[nodeIndex]++;
-  }
-  return useCounts;
 }

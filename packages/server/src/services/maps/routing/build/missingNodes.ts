@@ -1,5 +1,5 @@
-// Adds a node where a path is drawn over a road or track at the same level
-// without sharing one. The crossing would otherwise go unannounced.
+// Adds a node where a path is drawn over a road, or any way over a track, at the
+// same level without sharing one. The crossing would otherwise go unannounced.
 import type { LonLat } from '@noonward/shared';
 import {
   findIntersection,
@@ -26,19 +26,22 @@ interface Insertion {
   point: LonLat;
 }
 
-function isGroundPath({ facts }: Line): boolean {
+function isWalkedOnGround({ facts }: Line): boolean {
   const isOutdoorsOnLevel =
     facts.level === 'ground' &&
     facts.kind !== 'corridor' &&
     facts.kind !== 'stairs';
-  return isOutdoorsOnLevel && facts.access !== 'none' && !isCarriageway(facts);
+  return isOutdoorsOnLevel && facts.access !== 'none';
 }
 
-function isCrossedAtGrade(path: Line, other: Line): boolean {
+function isCrossedAtGrade(way: Line, other: Line): boolean {
+  const isHazard =
+    isTrack(other.facts) ||
+    (isCarriageway(other.facts) && !isCarriageway(way.facts));
   return (
-    (isCarriageway(other.facts) || isTrack(other.facts)) &&
+    isHazard &&
     other.facts.level === 'ground' &&
-    parseLayer(other.tags) === parseLayer(path.tags)
+    parseLayer(other.tags) === parseLayer(way.tags)
   );
 }
 
@@ -71,7 +74,10 @@ function insertNodes(line: Line, insertions: Insertion[]): void {
   }
 }
 
-/** Edits `lines` in place, numbering new nodes from `nodeCount`. Returns the new node count. */
+/**
+ * Edits `lines` in place, numbering new nodes from `nodeCount`. Returns the new
+ * node count.
+ */
 export function addMissingNodes(
   lines: Line[],
   segments: SegmentIndex,
@@ -79,7 +85,7 @@ export function addMissingNodes(
 ): number {
   const insertionsByLine = new Map<Line, Insertion[]>();
   let nodeIndex = nodeCount;
-  for (const segment of lines.filter(isGroundPath).flatMap(listSegments)) {
+  for (const segment of lines.filter(isWalkedOnGround).flatMap(listSegments)) {
     for (const other of findIntersectedSegments(
       segments,
       segment.start,

@@ -28,7 +28,10 @@ import { listLinks, type Link } from './links';
 import { listSegments } from './segments';
 import { createValueTable, type ValueTable } from './valueTable';
 
-/** A long diagonal segment is traced in steps, so it is not stored in every tile of its bounding box. */
+/**
+ * A long diagonal segment is traced in steps, so it is not stored in every tile
+ * of its bounding box.
+ */
 const TRACE_SPACING_M = 500;
 
 /** Returns the running totals of `counts`, starting with 0. */
@@ -126,7 +129,10 @@ function packCorners(junctions: Junction[], links: Link[]): CornerTable {
   };
 }
 
-/** An obstacle has no arms. An arm at an edge's last node looks backwards, which swaps its sides. */
+/**
+ * An obstacle has no arms. An arm at an edge's last node looks backwards, which
+ * swaps its sides.
+ */
 function packEdgeEnds(arms: (Arm | undefined)[]): EdgeEndTable {
   return {
     tileKeys: new Int32Array(arms.map(arm => arm?.junction.tileKey ?? -1)),

@@ -60,7 +60,10 @@ function findNearbySegments(
   );
 }
 
-/** Returns the sides of `edge` that have an accepted neighbour for most of its length. */
+/**
+ * Returns the sides of `edge` that have an accepted neighbour for most of its
+ * length.
+ */
 function findFlankedSides(
   edge: Line,
   candidates: Segment[],

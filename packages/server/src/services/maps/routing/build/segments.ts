@@ -10,7 +10,10 @@ import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';
 import type { Line } from './lines';
 
 const MAX_PARALLEL_ANGLE_DEG = 30;
-/** A line that is nearer to straight ahead than this continues ours instead of running beside it. */
+/**
+ * A line that is nearer to straight ahead than this continues ours instead of
+ * running beside it.
+ */
 const MIN_ABEAM_ANGLE_DEG = 60;
 const MIN_LATERAL_DISTANCE_M = 1;
 
@@ -60,7 +63,10 @@ export function findIntersectedSegments(
   );
 }
 
-/** Returns the `candidates` that run beside `point`, parallel to `headingDeg`, nearest first. */
+/**
+ * Returns the `candidates` that run beside `point`, parallel to `headingDeg`,
+ * nearest first.
+ */
 export function findParallelNeighbours(
   candidates: Segment[],
   point: LonLat,

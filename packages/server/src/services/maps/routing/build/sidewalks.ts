@@ -1,14 +1,13 @@
 // Finds the paths that run beside a road, and gives them its name and side.
-import type { LonLat, Side } from '@noonward/shared';
+import type { Side } from '@noonward/shared';
 import {
   getBounds,
   measureBearingDeg,
   measureDistanceM,
   sampleSegment,
 } from '../../geometry';
-import type { OsmExtract } from '../../osm/types';
 import { isCarriageway, type WayFacts } from '../facts';
-import { selectLines, sliceLine, type Line } from './lines';
+import { sliceLine, type Line } from './lines';
 import {
   findParallelNeighbours,
   indexSegments,
@@ -24,7 +23,10 @@ export const SAMPLE_SPACING_M = 20;
 const MIN_MATCHED_SHARE = 0.6;
 /** A shorter run, such as the curve round a corner, joins the run beside it. */
 const MIN_RUN_LENGTH_M = 15;
-/** A shorter untagged path may be a ramp or a link that is parallel to a road by chance. */
+/**
+ * A shorter untagged path may be a ramp or a link that is parallel to a road by
+ * chance.
+ */
 const MIN_UNTAGGED_SIDEWALK_M = 20;
 const SIDEWALK_KINDS: WayFacts['kind'][] = ['sidewalk', 'path', 'cyclePath'];
 
@@ -145,7 +147,10 @@ export function indexRoads(lines: Line[]): SegmentIndex {
   );
 }
 
-/** Splits each path where the road beside it changes. Other lines are returned as they are. */
+/**
+ * Splits each path where the road beside it changes. Other lines are returned
+ * as they are.
+ */
 export function nameSidewalks(lines: Line[], roads: SegmentIndex): Line[] {
   return lines.flatMap(line => {
     const { facts } = line;
@@ -166,15 +171,4 @@ export function nameSidewalks(lines: Line[], roads: SegmentIndex): Line[] {
       return part;
     });
   });
-}
-
-/** Returns every run of footway beside a named road, with the name that routes give it. */
-export function listSidewalks(
-  extract: OsmExtract
-): { name: string; points: LonLat[] }[] {
-  const lines = selectLines(extract);
-  return nameSidewalks(lines, indexRoads(lines)).flatMap(
-    ({ facts: { name, roadSide }, points }) =>
-      roadSide && name ? { name, points } : []
-  );
 }

@@ -17,9 +17,15 @@ import { findIntersectedSegments, type SegmentIndex } from './segments';
 
 /** Bounds the work for one square, which is quadratic in its waypoints. */
 const MAX_WAYPOINT_COUNT = 48;
-/** A line that stays this near a road or track would lead along it, not across the square. */
+/**
+ * A line that stays this near a road or track would lead along it, not across
+ * the square.
+ */
 const OBSTACLE_CLEARANCE_M = 2;
-/** Intersection tests omit this much of each end, where a line touches what it joins. */
+/**
+ * Intersection tests omit this much of each end, where a line touches what it
+ * joins.
+ */
 const END_FRACTION = 0.001;
 
 interface Square {

@@ -32,7 +32,10 @@ function* listTileRows(tiles: Map<number, TileData>): Generator<CopyRow> {
   for (const [key, data] of tiles) yield [key, encodeTile(data)];
 }
 
-/** Runs in the caller's transaction. Returns the sidewalks, which My Location names alike. */
+/**
+ * Runs in the caller's transaction. Returns the sidewalks, which My Location
+ * names alike.
+ */
 export async function writeRoutingTables(
   client: pg.ClientBase,
   schema: string,

@@ -25,7 +25,10 @@ interface Label {
   lengthM: number;
   bearingDeg: number | null;
   parent: Label | null;
-  /** The link taken from the parent's corner; with no parent, an index into the sources. */
+  /**
+   * The link taken from the parent's corner; with no parent, an index into the
+   * sources.
+   */
   via: number;
 }
 
@@ -129,7 +132,10 @@ export class AStarSearch {
     return { type: 'paused' };
   }
 
-  /** Returns the cheapest path once `advance` reports 'done', or null if there is none. */
+  /**
+   * Returns the cheapest path once `advance` reports 'done', or null if there
+   * is none.
+   */
   getPath(): Path | null {
     if (!this.best) return this.terminals.direct ?? null;
     const { sink } = this.best;

@@ -8,10 +8,9 @@ import {
   createTooFarError,
 } from '../refusals';
 import type { TileLoader } from '../tiles/cache';
-import { projectOntoEdges, type EdgeProjection } from './projections';
+import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
 import {
   CENTRELINE_TIE_TOLERANCE_M,
-  ON_WAY_M,
   selectSnaps,
   TYPICAL_ACCURACY_M,
   type RouteEnd,
@@ -25,7 +24,10 @@ const SEARCH_RADII_M = [20, 60, 150, MAX_RADIUS_M];
 const CUT_OFF_PATH_ALLOWANCE_M = 150;
 const CUT_OFF_STREET_ALLOWANCE_M = 50;
 const MAX_ENTRANCE_LEG_M = 50;
-/** An entrance with a private or gated way of its own is not reached by walking beside that way. */
+/**
+ * An entrance with a private or gated way of its own is not reached by walking
+ * beside that way.
+ */
 const MAX_SERVED_ENTRANCE_LEG_M = 8;
 
 export interface Endpoints {
@@ -70,7 +72,10 @@ function findBestSnap(snapsByComponent: SnapsByComponent): Snap | undefined {
     .at(0);
 }
 
-/** Widens the search until nothing outside it could be better or tie. Returns the best snap first. */
+/**
+ * Widens the search until nothing outside it could be better or tie. Returns
+ * the best snap first.
+ */
 async function snapToNearest(
   loadTiles: TileLoader,
   end: RouteEnd
@@ -150,7 +155,10 @@ function findBestPairing(
   return pairings.sort((first, second) => first.rankM - second.rankM).at(0);
 }
 
-/** The goals are the reachable `entrances`, or else the nearest reachable point to `place`. */
+/**
+ * The goals are the reachable `entrances`, or else the nearest reachable point
+ * to `place`.
+ */
 export async function findEndpoints(
   loadTiles: TileLoader,
   origin: RouteEnd,

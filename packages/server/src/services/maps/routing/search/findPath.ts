@@ -54,7 +54,10 @@ function countUnsignalledMainRoads({ moves }: Path): number {
   ).length;
 }
 
-/** Searches again for a path with fewer unsignalled main-road crossings that is not much longer. */
+/**
+ * Searches again for a path with fewer unsignalled main-road crossings that is
+ * not much longer.
+ */
 async function detourToSignals(
   loadTiles: TileLoader,
   endpoints: Endpoints,

@@ -18,7 +18,10 @@ import { readEdge, type Edge } from '../tiles/edges';
 import { LINK_FLAGS, type Tile } from '../tiles/format';
 import type { Snap } from './snaps';
 
-/** Another way that leaves a corner within this angle of the chosen one makes a fork. */
+/**
+ * Another way that leaves a corner within this angle of the chosen one makes a
+ * fork.
+ */
 const MAX_FORK_ANGLE_DEG = 60;
 
 export interface WalkMove {

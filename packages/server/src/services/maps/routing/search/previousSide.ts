@@ -18,10 +18,11 @@ import { isCarriageway, isObstacle } from '../facts';
 import type { TileLoader } from '../tiles/cache';
 import {
   getEdgeBearingDeg,
+  ON_WAY_M,
   projectOntoEdges,
   type EdgeProjection,
 } from './projections';
-import { ON_WAY_M, TYPICAL_ACCURACY_M } from './snaps';
+import { TYPICAL_ACCURACY_M } from './snaps';
 
 const MAX_ACCURACY_M = 50;
 const MAX_ROAD_DISTANCE_M = 25;

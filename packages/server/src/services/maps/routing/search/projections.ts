@@ -1,10 +1,13 @@
 // Finds the edges near a point, and the nearest point on each.
-import { createRuler, type LonLat } from '@noonward/shared';
-import { getBounds, measureBearingDeg } from '../../geometry';
+import { createRuler, type LonLat, type Side } from '@noonward/shared';
+import { getBounds, getRelativeSide, measureBearingDeg } from '../../geometry';
 import type { TileLoader } from '../tiles/cache';
 import { findEdges, type Edge } from '../tiles/edges';
 import { roundPoint } from '../tiles/format';
 import { listTileKeys } from '../tiles/grid';
+
+/** Nearer than this, a point is on the way and has no side. */
+export const ON_WAY_M = 1;
 
 export interface EdgePosition {
   segmentIndex: number;
@@ -21,6 +24,16 @@ export function getEdgeBearingDeg({
   segmentIndex,
 }: EdgeProjection): number {
   return measureBearingDeg(points[segmentIndex], points[segmentIndex + 1]);
+}
+
+export function getSideOfEdge(
+  projection: EdgeProjection,
+  target: LonLat
+): Side {
+  return getRelativeSide(
+    getEdgeBearingDeg(projection),
+    measureBearingDeg(projection.point, target)
+  );
 }
 
 /** Returns every edge and obstacle within `radiusM` of `target`, nearest first. */

@@ -1,17 +1,5 @@
 // Chooses where a route joins the network near one of its ends.
-import {
-  createRuler,
-  type Arrival,
-  type LonLat,
-  type Side,
-} from '@noonward/shared';
-import {
-  getRelativeSide,
-  getSideBearing,
-  interpolatePoint,
-  intersectsLine,
-  measureBearingDeg,
-} from '../../geometry';
+import type { Arrival, LonLat, Side } from '@noonward/shared';
 import {
   getOppositeSide,
   isCarriageway,
@@ -20,19 +8,19 @@ import {
   type WayFacts,
 } from '../facts';
 import { isOneOf } from '../tags/values';
-import { getEdgeBearingDeg, type EdgeProjection } from './projections';
+import { getSideOfEdge, ON_WAY_M, type EdgeProjection } from './projections';
+import { isLegClear } from './straightLegs';
 
-/** Nearer than this, a point is on the way and has no side. */
-export const ON_WAY_M = 1;
 /** Of a phone's fix in a town. */
 export const TYPICAL_ACCURACY_M = 10;
 const TIE_TOLERANCE_M = 0.3;
 /** From a road's centreline, each of its sidewalks is as good as the nearest. */
 export const CENTRELINE_TIE_TOLERANCE_M = 10;
-/** A leg is tested to a point this far inside the edge and beside it, clear of junctions. */
-const LEG_END_INSET_M = 0.4;
 
-/** For a way that a walker may be on but should not be left on: a crossing, stairs or a carriageway. */
+/**
+ * For a way that a walker may be on but should not be left on: a crossing,
+ * stairs or a carriageway.
+ */
 const UNSUITABLE_WAY_PENALTY_M = 30;
 const UNLIKELY_START_PENALTY_M = 3;
 /** A walker cannot get over an obstacle to start, but a place is seen across one. */
@@ -61,14 +49,10 @@ export function isEntrance({ kind }: RouteEnd): boolean {
   return kind !== 'origin' && kind !== 'nearestPoint';
 }
 
-function getSideOfEnd(projection: EdgeProjection, end: RouteEnd): Side {
-  return getRelativeSide(
-    getEdgeBearingDeg(projection),
-    measureBearingDeg(projection.point, end.point)
-  );
-}
-
-/** When the position cannot tell the side, the one with the only sidewalk is assumed. */
+/**
+ * When the position cannot tell the side, the one with the only sidewalk is
+ * assumed.
+ */
 function chooseSides(
   projection: EdgeProjection,
   end: RouteEnd
@@ -77,7 +61,7 @@ function chooseSides(
   if (!way.road || !isCarriageway(way) || projection.distanceM < ON_WAY_M) {
     return SIDES;
   }
-  const side = getSideOfEnd(projection, end);
+  const side = getSideOfEdge(projection, end.point);
   const opposite = getOppositeSide(side);
   const { sidewalks, widthM } = way.road;
   const isUncertain =
@@ -119,36 +103,6 @@ function getRankM(
   );
 }
 
-function isLegClear(
-  projection: EdgeProjection,
-  end: RouteEnd,
-  obstacles: EdgeProjection[]
-): boolean {
-  const { edge, segmentIndex, point, distanceM } = projection;
-  if (distanceM < ON_WAY_M) return true;
-  const ruler = createRuler(point[1]);
-  const middle = interpolatePoint(
-    edge.points[segmentIndex],
-    edge.points[segmentIndex + 1],
-    0.5
-  );
-  const inside = ruler.destination(
-    point,
-    LEG_END_INSET_M,
-    ruler.bearing(point, middle)
-  );
-  const outwardDeg = getSideBearing(
-    getEdgeBearingDeg(projection),
-    getSideOfEnd(projection, end)
-  );
-  const legEnd = ruler.destination(inside, LEG_END_INSET_M / 2, outwardDeg);
-  // A door lies in its own wall, and a position can lie on a centreline.
-  const legStart = interpolatePoint(end.point, legEnd, ON_WAY_M / distanceM);
-  return !obstacles.some(obstacle =>
-    intersectsLine(legStart, legEnd, obstacle.edge.points)
-  );
-}
-
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
   const snaps: Snap[] = [];
   for (const projection of projections) {
@@ -177,7 +131,10 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
   return snaps.sort((first, second) => first.rankM - second.rankM);
 }
 
-/** Returns, for each connected component, its best snap and those that tie with it, best first. */
+/**
+ * Returns, for each connected component, its best snap and those that tie with
+ * it, best first.
+ */
 export function selectSnaps(
   projections: EdgeProjection[],
   end: RouteEnd
@@ -202,7 +159,7 @@ export function selectSnaps(
     if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM) {
       continue;
     }
-    snap.isClear = isLegClear(snap, end, obstacles);
+    snap.isClear = isLegClear(end.point, snap, obstacles);
     if (!snap.isClear && isEntrance(end)) continue;
     if (!snap.isClear) {
       snap.rankM +=

@@ -26,7 +26,10 @@ import { isEntrance, type Snap } from './snaps';
 
 /** Off the mapped ways, each metre counts as this many. */
 const STRAIGHT_LEG_FACTOR = 2;
-/** With "Avoid stairs", a step-free side entrance wins over a main entrance that has stairs. */
+/**
+ * With "Avoid stairs", a step-free side entrance wins over a main entrance that
+ * has stairs.
+ */
 const SIDE_ENTRANCE_COST_M = 2000;
 /** A shorter part of an edge is not walked at all. */
 const MIN_WALK_M = 0.05;
@@ -55,7 +58,10 @@ function getSnapCostM({ rankM, end }: Snap): number {
   );
 }
 
-/** Returns null when the edge cannot be walked that way. `first` precedes `last` in node order. */
+/**
+ * Returns null when the edge cannot be walked that way. `first` precedes `last`
+ * in node order.
+ */
 function walkBetween(
   edge: Edge,
   first: EdgePosition,

@@ -22,7 +22,10 @@ import type { Trace } from './trace';
 const MAX_ISLAND_WIDTH_M = 20;
 /** For tracks and slip lanes, which have no name to show that they belong to a road. */
 const MAX_ADJACENT_GAP_M = 7;
-/** A carriageway farther than this from the near kerb is announced as a crossing of its own. */
+/**
+ * A carriageway farther than this from the near kerb is announced as a crossing
+ * of its own.
+ */
 const MAX_STAGE_DISTANCE_M = 29;
 const MAX_STAGE_ANGLE_DEG = 50;
 const MIN_STAGGER_M = 4;
@@ -120,7 +123,10 @@ function combineStages(trace: Trace, stages: Stage[]): Crossing {
   };
 }
 
-/** A line to a road's centreline passes over the tracks in it; the walker stays on the sidewalk. */
+/**
+ * A line to a road's centreline passes over the tracks in it; the walker stays
+ * on the sidewalk.
+ */
 function isOnlyDrawnOverTracks({ stretches }: Trace, stages: Stage[]): boolean {
   if (!stages.every(({ crossing }) => crossing.runsInStreet)) return false;
   const { startM, endM } = joinIntervals(stages);

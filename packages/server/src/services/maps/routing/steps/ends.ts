@@ -34,7 +34,10 @@ function getSideOfStreetDeg({
     : undefined;
 }
 
-/** A departure that is off the mapped ways takes the name and side of what it leads to. */
+/**
+ * A departure that is off the mapped ways takes the name and side of what it
+ * leads to.
+ */
 export function completeDeparture(
   departure: Maneuver,
   next: Maneuver

@@ -8,7 +8,10 @@ import {
   type Trace,
 } from './trace';
 
-/** A route that meets a road at a shallower angle runs along it, so the walker turns to cross. */
+/**
+ * A route that meets a road at a shallower angle runs along it, so the walker
+ * turns to cross.
+ */
 const MAX_APPROACH_ANGLE_DEG = 45;
 /** How far beyond the estimated kerb a mapped one is believed. */
 const KERB_SEARCH_M = 8;
@@ -26,14 +29,23 @@ type Direction = -1 | 1;
 
 interface Kerb {
   distanceM: number;
-  /** The direction of travel between the kerb and the centreline; null when it is not the route's. */
+  /**
+   * The direction of travel between the kerb and the centreline; null when it
+   * is not the route's.
+   */
   bearingDeg: number | null;
 }
 
-/** On a centreline that runs along the crossed road, the kerb is not on the geometry. */
+/**
+ * On a centreline that runs along the crossed road, the kerb is not on the
+ * geometry.
+ */
 const NO_KERB: Kerb = { distanceM: 0, bearingDeg: null };
 
-/** Without a kerb node, the footway's next node is taken as where it leaves the sidewalk. */
+/**
+ * Without a kerb node, the footway's next node is taken as where it leaves the
+ * sidewalk.
+ */
 function findMappedKerbM(
   { line, featuresByVertex }: Trace,
   centreIndex: number,

@@ -11,11 +11,17 @@ import { listWayChanges } from './ways';
 
 /** A line that strays less than this from straight has no bend. */
 const BEND_TOLERANCE_M = 3;
-/** A leg's direction is measured between these distances from its end, clear of a rounded corner. */
+/**
+ * A leg's direction is measured between these distances from its end, clear of
+ * a rounded corner.
+ */
 const BEARING_INSET_M = 4;
 const BEARING_REACH_M = 18;
 
-/** Douglas-Peucker: returns the offsets of the bends strictly inside the interval, in order. */
+/**
+ * Douglas-Peucker: returns the offsets of the bends strictly inside the
+ * interval, in order.
+ */
 function findBends(trace: Trace, startM: number, endM: number): number[] {
   const { line } = trace;
   const [start, end] = [startM, endM].map(offsetM =>

@@ -10,7 +10,7 @@ const MIN_FORK_TURN_DEG = 20;
 const MIN_NEW_WAY_TURN_DEG = 35;
 const MIN_BEND_TURN_DEG = 50;
 /** Beyond this, the two bearings no longer show which way round the walker turns. */
-const HAIRPIN_DEG = 160;
+const HAIRPIN_DEG = 167;
 /** A structure is described by the way that begins at it. */
 const STRUCTURE_REACH_M = 2;
 
@@ -101,7 +101,10 @@ function getLegType(
   return turn ? 'turn' : 'continue';
 }
 
-/** A walker who goes straight on is not told of a connector, or of a nameless part of the street. */
+/**
+ * A walker who goes straight on is not told of a connector, or of a nameless
+ * part of the street.
+ */
 function isWorthSaying(
   trace: Trace,
   span: Span,

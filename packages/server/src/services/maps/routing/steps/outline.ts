@@ -43,7 +43,10 @@ function listMappedSpans(trace: Trace): Span[] {
   return [...spans, ...listLegs(trace, { startM: cursorM, endM: trace.endM })];
 }
 
-/** Every route opens with a leg, however short, because the first step says how to set off. */
+/**
+ * Every route opens with a leg, however short, because the first step says how
+ * to set off.
+ */
 function createOpeningLeg(trace: Trace, next: Span | undefined): Span {
   if (!next) return createLeg(trace, 0, trace.line.lengthM);
   if (next.startM - trace.startM >= MIN_OPENING_LEG_M) {
@@ -59,7 +62,10 @@ function createOpeningLeg(trace: Trace, next: Span | undefined): Span {
   };
 }
 
-/** A fix within its error of a sidewalk is taken to be on it, so the walker is not first sent to it. */
+/**
+ * A fix within its error of a sidewalk is taken to be on it, so the walker is
+ * not first sent to it.
+ */
 function needsLeadIn(start: Snap): boolean {
   const errorM = Math.min(
     Math.max(start.end.accuracyM, TYPICAL_ACCURACY_M),

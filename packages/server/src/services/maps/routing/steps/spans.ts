@@ -10,7 +10,10 @@ export interface Interval {
 }
 
 export interface Span extends Interval {
-  /** A 'leg' is a roughly straight walk; it begins a step only at a turn or a change of way. */
+  /**
+   * A 'leg' is a roughly straight walk; it begins a step only at a turn or a
+   * change of way.
+   */
   type:
     Exclude<ManeuverType, 'depart' | 'turn' | 'continue' | 'arrive'> | 'leg';
   startBearingDeg: number;
@@ -44,7 +47,10 @@ function getOverlapM(first: Interval, second: Interval): number {
   );
 }
 
-/** Returns the item that overlaps `interval` most, or else the nearest. `items` are in order. */
+/**
+ * Returns the item that overlaps `interval` most, or else the nearest. `items`
+ * are in order.
+ */
 export function findDominant<Item extends Interval>(
   items: Item[],
   interval: Interval

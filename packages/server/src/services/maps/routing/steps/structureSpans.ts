@@ -12,7 +12,10 @@ import { measureChordBearingDeg, type Stretch, type Trace } from './trace';
 
 /** The distance over which the direction of stairs or of a gate is measured. */
 const BEARING_BASE_M = 4;
-/** A gate this near an end of the route is where the walker stands, not one to go through. */
+/**
+ * A gate this near an end of the route is where the walker stands, not one to
+ * go through.
+ */
 const END_MARGIN_M = 1;
 const REVERSED_DIRECTIONS = {
   up: 'down',

@@ -10,7 +10,8 @@ import {
 import { isSamePoint } from '../../geometry';
 import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
-import { isEntrance, ON_WAY_M } from '../search/snaps';
+import { ON_WAY_M } from '../search/projections';
+import { isEntrance } from '../search/snaps';
 import { roundPoint } from '../tiles/format';
 import type { Interval } from './spans';
 import { listWayRuns, type WayRun } from './ways';

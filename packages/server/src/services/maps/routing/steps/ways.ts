@@ -76,7 +76,10 @@ export function isSameWay(
   );
 }
 
-/** A crossing's own footway is left out, so that the street on both sides of it is one run. */
+/**
+ * A crossing's own footway is left out, so that the street on both sides of it
+ * is one run.
+ */
 export function listWayRuns(stretches: Stretch[]): WayRun[] {
   const runs: WayRun[] = [];
   for (const { startM, endM, move } of stretches) {
@@ -108,7 +111,10 @@ export function listWayChanges(
     .map(run => run.startM);
 }
 
-/** Returns the run that most of `interval` follows, with the landmark of that very part. */
+/**
+ * Returns the run that most of `interval` follows, with the landmark of that
+ * very part.
+ */
 export function findWayRun(
   { wayRuns, stretches }: Trace,
   interval: Interval

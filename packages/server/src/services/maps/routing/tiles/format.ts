@@ -28,7 +28,10 @@ export const ANCHOR_COUNT = 5;
 export type CostProfile = 'base' | 'detour';
 
 export interface CornerTable {
-  /** The index of each corner's first link. Has one more entry than there are corners. */
+  /**
+   * The index of each corner's first link. Has one more entry than there are
+   * corners.
+   */
   firstLinks: Int32Array;
   lons: Int32Array;
   lats: Int32Array;
@@ -97,7 +100,10 @@ export function roundPoint([lon, lat]: LonLat): LonLat {
   ];
 }
 
-/** v8.deserialize would return views that keep the whole row in memory; these classes copy. */
+/**
+ * v8.deserialize would return views that keep the whole row in memory; these
+ * classes copy.
+ */
 export function encodeTile(data: TileData): Buffer {
   const serializer = new Serializer();
   serializer.writeHeader();
