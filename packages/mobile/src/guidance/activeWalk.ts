@@ -4,7 +4,7 @@ import { advanceWalk } from './engine/advanceWalk';
 import { ANNOUNCEMENT_PRIORITIES, isStillDue } from './engine/dueAnnouncements';
 import {
   createWalk,
-  type Announcement,
+  type WalkAnnouncement,
   type Conditions,
   type Cue,
   type Walk,
@@ -50,7 +50,9 @@ export function createActiveWalk(
     };
   }
 
-  async function speakAnnouncement(announcement: Announcement): Promise<void> {
+  async function speakAnnouncement(
+    announcement: WalkAnnouncement
+  ): Promise<void> {
     speech.cancelSpeech(SPEECH_KEY);
     const outcome = await speech.enqueueSpeech({
       key: SPEECH_KEY,

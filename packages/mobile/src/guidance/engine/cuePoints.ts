@@ -11,7 +11,7 @@ import type { Track, Walk } from './walk';
 export const FAR_CUE_M = 52;
 export const NEAR_CUE_M = 17;
 // About two seconds of walking: the time it takes to hear which way to turn.
-export const TURN_LEAD_M = 2;
+const TURN_LEAD_M = 2;
 export const PASSED_M = 3;
 const MAX_UNCERTAINTY_M = 20;
 const LATE_CUE_M = 8;

@@ -2,7 +2,7 @@
 import type { SpeechPriority } from '../../speech/types';
 import { areCuesHeld, getCuePointM, isAtCrossing } from './cuePoints';
 import { getDueStepCue } from './stepSchedule';
-import type { Announcement, Notice, Walk } from './walk';
+import type { WalkAnnouncement, Notice, Walk } from './walk';
 
 const REASSURANCE_DELAYS_MS = { full: 60_000, brief: 120_000 };
 // The longest optional sentence takes about this long.
@@ -10,7 +10,7 @@ const LOOKAHEAD_S = 5;
 
 /** Each kind's priority in the speech queue. The keys are in speaking order. */
 export const ANNOUNCEMENT_PRIORITIES: Record<
-  Announcement['kind'],
+  WalkAnnouncement['kind'],
   SpeechPriority
 > = {
   arrived: 'maneuver',
@@ -34,8 +34,8 @@ export const ANNOUNCEMENT_PRIORITIES: Record<
 const SPEAKING_ORDER = Object.keys(ANNOUNCEMENT_PRIORITIES);
 
 export function compareAnnouncements(
-  first: Announcement,
-  second: Announcement
+  first: WalkAnnouncement,
+  second: WalkAnnouncement
 ): number {
   return (
     SPEAKING_ORDER.indexOf(first.kind) - SPEAKING_ORDER.indexOf(second.kind)
@@ -71,10 +71,10 @@ function isNoticeDeferred(walk: Walk, notice: Notice): boolean {
   );
 }
 
-export function listDueAnnouncements(walk: Walk): Announcement[] {
+export function listDueAnnouncements(walk: Walk): WalkAnnouncement[] {
   const { conditions, signal, track } = walk;
   const isHeld = areCuesHeld(walk);
-  const due: Announcement[] = walk.notices
+  const due: WalkAnnouncement[] = walk.notices
     .filter(notice => !isNoticeDeferred(walk, notice))
     .map(kind => ({ kind }));
 
@@ -94,12 +94,15 @@ export function listDueAnnouncements(walk: Walk): Announcement[] {
   return due.sort(compareAnnouncements);
 }
 
-function getStepIndex(announcement: Announcement): number | null {
+function getStepIndex(announcement: WalkAnnouncement): number | null {
   return 'stepIndex' in announcement ? announcement.stepIndex : null;
 }
 
 /** Whether an announcement that waited in the speech queue should still be said. */
-export function isStillDue(walk: Walk, announcement: Announcement): boolean {
+export function isStillDue(
+  walk: Walk,
+  announcement: WalkAnnouncement
+): boolean {
   // Its own request ends the silence that made a reassurance due.
   if (announcement.kind === 'reassurance') return isOptionalSpeechAllowed(walk);
   return listDueAnnouncements(walk).some(

@@ -16,7 +16,7 @@ import { patchSignal } from './signal';
 import { markApproachSpoken, markStepSpoken } from './stepSchedule';
 import {
   patchTrack,
-  type Announcement,
+  type WalkAnnouncement,
   type Notice,
   type Speaking,
   type Walk,
@@ -31,7 +31,7 @@ const MIN_HAZARD_MS = 7000;
 const OVERDUE_LEADS_M = { turn: 1.5, hazard: 4 };
 // During a phone call the speaker refuses at once.
 const RETRY_DELAY_MS = 500;
-const INSTRUCTION_KINDS: Announcement['kind'][] = [
+const INSTRUCTION_KINDS: WalkAnnouncement['kind'][] = [
   'departure',
   'resumed',
   'newRoute',
@@ -72,7 +72,7 @@ function markPassedStepsSpoken(walk: Walk): Walk {
   return patchTrack(walk, { passedStepIndices: [], isPreviewDue: true });
 }
 
-function markSpoken(walk: Walk, announcement: Announcement): Walk {
+function markSpoken(walk: Walk, announcement: WalkAnnouncement): Walk {
   switch (announcement.kind) {
     case 'step':
       return markStepSpoken(walk, announcement.stepIndex);
@@ -96,7 +96,7 @@ function markSpoken(walk: Walk, announcement: Announcement): Walk {
 
 export function recordSpeechOutcome(
   walk: Walk,
-  announcement: Announcement,
+  announcement: WalkAnnouncement,
   outcome: SpeechOutcome
 ): Walk {
   if (walk.speaking?.announcement !== announcement) return walk;
@@ -109,7 +109,7 @@ export function recordSpeechOutcome(
 }
 
 /** True when the walker is moving through the step and has not had its cue. */
-function isOverdue({ track }: Walk, announcement: Announcement): boolean {
+function isOverdue({ track }: Walk, announcement: WalkAnnouncement): boolean {
   if (announcement.kind !== 'step') return false;
   const step = track.route.steps[announcement.stepIndex];
   const leadM = OVERDUE_LEADS_M[isHazard(step) ? 'hazard' : 'turn'];
@@ -120,7 +120,7 @@ function isOverdue({ track }: Walk, announcement: Announcement): boolean {
   );
 }
 
-function isHazardCue({ track }: Walk, announcement: Announcement): boolean {
+function isHazardCue({ track }: Walk, announcement: WalkAnnouncement): boolean {
   return (
     announcement.kind === 'step' &&
     isHazard(track.route.steps[announcement.stepIndex])
@@ -129,8 +129,8 @@ function isHazardCue({ track }: Walk, announcement: Announcement): boolean {
 
 function canPreempt(
   walk: Walk,
-  next: Announcement,
-  current: Announcement
+  next: WalkAnnouncement,
+  current: WalkAnnouncement
 ): boolean {
   if (current.kind === 'step' || compareAnnouncements(next, current) >= 0)
     return false;
@@ -142,7 +142,10 @@ function canPreempt(
   );
 }
 
-function startAnnouncement(walk: Walk, announcement: Announcement): WalkUpdate {
+function startAnnouncement(
+  walk: Walk,
+  announcement: WalkAnnouncement
+): WalkUpdate {
   const speaking = { announcement, sinceMs: walk.conditions.timeMs };
   // A cue about a step also answers a waiting Repeat.
   const next =

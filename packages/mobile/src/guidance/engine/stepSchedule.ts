@@ -12,7 +12,12 @@ import {
   hasCueExpired,
   NEAR_CUE_M,
 } from './cuePoints';
-import { patchTrack, type Announcement, type Track, type Walk } from './walk';
+import {
+  patchTrack,
+  type WalkAnnouncement,
+  type Track,
+  type Walk,
+} from './walk';
 
 // A step that was announced this near to a threshold is not announced again at it.
 const REPEAT_MARGIN_M = 5;
@@ -113,7 +118,7 @@ function isApproachDue(track: Track, step: RouteStep): boolean {
 }
 
 /** Only the latest cue that applies is due, so a jump skips the earlier ones. */
-export function getDueStepCue(track: Track): Announcement | null {
+export function getDueStepCue(track: Track): WalkAnnouncement | null {
   const stepIndex = track.cuedStepIndex + 1;
   if (stepIndex <= track.reachedStepIndex) return { kind: 'step', stepIndex };
   const step = findManeuver(track, stepIndex);

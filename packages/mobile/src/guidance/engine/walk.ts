@@ -23,14 +23,14 @@ export type Notice =
   | 'repeat'
   | 'arrived';
 
-export type Announcement =
+export type WalkAnnouncement =
   | { kind: Notice | 'passedSteps' | 'reassurance' }
   /** 'approach' gives the distance to the step; 'step' is the cue at the step. */
   | { kind: 'approach'; stepIndex: number; distanceM: number }
   | { kind: 'step'; stepIndex: number };
 
 export type Cue =
-  | { channel: 'speech'; announcement: Announcement }
+  | { channel: 'speech'; announcement: WalkAnnouncement }
   | { channel: 'haptic'; pattern: HapticPattern };
 
 /** The surroundings, sampled for each event. */
@@ -48,7 +48,11 @@ export type WalkInput =
   /** Time has passed, or the conditions have changed. */
   | { type: 'tick' }
   | { type: 'repeat' }
-  | { type: 'speechEnded'; announcement: Announcement; outcome: SpeechOutcome }
+  | {
+      type: 'speechEnded';
+      announcement: WalkAnnouncement;
+      outcome: SpeechOutcome;
+    }
   | { type: 'routeReceived'; requestedAtMs: number; route: Route }
   | { type: 'rerouteFailed'; requestedAtMs: number; reason: string };
 
@@ -114,7 +118,7 @@ export interface ReplacedTrack {
 }
 
 export interface Speaking {
-  announcement: Announcement;
+  announcement: WalkAnnouncement;
   sinceMs: number;
 }
 

@@ -2,6 +2,7 @@
 // heavy tails, so one wild measurement cannot override the others.
 import type { Fix } from '../../devices/sensors';
 import { getMovingCourseDeg } from '../../position/fixQuality';
+import type { Motion } from './motionModel';
 import { getErrorCorrelation } from './noiseLevel';
 import {
   createVector,
@@ -13,12 +14,12 @@ import {
 } from './routeLine';
 
 // Wider than one reading's error, because consecutive readings share their errors.
-const SPEED_SIGMA_MPS = 0.45;
-const COURSE_SIGMA_RAD = 0.45;
+const SPEED_SIGMA_MPS = 0.33;
+const COURSE_SIGMA_RAD = 0.3;
 // Reflections disturb the velocity too: this much position noise doubles both.
-const DOUBLING_SIGMA_M = 15;
+const DOUBLING_SIGMA_M = 8;
 // Density at the peak, relative to a course that is uniformly random.
-const COURSE_PEAK_DENSITY = 5;
+const COURSE_PEAK_DENSITY = 6.5;
 
 export interface Observation {
   fix: Fix;
@@ -38,8 +39,7 @@ export interface Placement {
 export interface Likelihood {
   weighMove: (from: Placement, to: Placement) => number;
   weighSpeed: (speedMps: number) => number;
-  /** `progressSign` is 1 along the route, -1 against it and 0 for any direction. */
-  weighCourse: (segment: Segment, progressSign: number) => number;
+  weighCourse: (segment: Segment, motion: Motion) => number;
 }
 
 /** Student's t kernel: close to exp(-x / 2) for small `squaredError`. */
@@ -90,9 +90,9 @@ export function createLikelihood(
       const error = (fix.speedMps - speedMps) / speedSigmaMps;
       return weighSquaredError(error * error);
     },
-    weighCourse: ({ direction }, progressSign) => {
-      if (!course || progressSign === 0) return 1;
-      const cosine = progressSign * getDotProduct(course, direction);
+    weighCourse: ({ direction }, { courseSign }) => {
+      if (!course || courseSign === 0) return 1;
+      const cosine = courseSign * getDotProduct(course, direction);
       return (
         (COURSE_PEAK_DENSITY / errorScale) *
         weighSquaredError((2 - 2 * cosine) / (courseSigmaRad * courseSigmaRad))

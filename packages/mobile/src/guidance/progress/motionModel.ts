@@ -2,6 +2,8 @@
 export interface Motion {
   /** 1 along the route, -1 against it, 0 without progress. */
   progressSign: number;
+  /** The expected course: 1 along the route, -1 against it, 0 for any. */
+  courseSign: number;
   isWalking: boolean;
   /** Changes per second to forward, standing, backward and sideways. */
   rates: number[];
@@ -14,22 +16,27 @@ export interface Transition {
 
 export const FORWARD: Motion = {
   progressSign: 1,
+  courseSign: 1,
   isWalking: true,
   rates: [0, 1 / 100, 1 / 1000, 1 / 300],
 };
 export const STANDING: Motion = {
   progressSign: 0,
+  // A receiver at rest keeps its last course, so that is no evidence of walking.
+  courseSign: 1,
   isWalking: false,
-  rates: [1 / 15, 0, 1 / 300, 1 / 300],
+  rates: [1 / 25, 0, 1 / 300, 1 / 300],
 };
 const BACKWARD: Motion = {
   progressSign: -1,
+  courseSign: -1,
   isWalking: true,
   rates: [1 / 30, 1 / 30, 0, 1 / 300],
 };
 // Walking without progress, as across a road that is mapped as one line.
 const SIDEWAYS: Motion = {
   progressSign: 0,
+  courseSign: 0,
   isWalking: true,
   rates: [1 / 8, 1 / 30, 1 / 50, 0],
 };

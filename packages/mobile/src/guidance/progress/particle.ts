@@ -158,7 +158,7 @@ export function predictSuccessors(
         motionWeight *
         odds *
         likelihood.weighMove(start, { segment, offsetM }) *
-        likelihood.weighCourse(segment, motion.progressSign);
+        likelihood.weighCourse(segment, motion);
       successors.push({ segment, offsetM, paceMps, motion, weight });
     }
   }

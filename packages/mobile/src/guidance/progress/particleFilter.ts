@@ -17,7 +17,7 @@ import {
 } from './particle';
 import type { RouteLine } from './routeLine';
 
-const PARTICLE_COUNT = 250;
+const PARTICLE_COUNT = 350;
 const SEED = 0x2545f491;
 
 export interface ParticleFilter {

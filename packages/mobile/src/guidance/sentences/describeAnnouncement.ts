@@ -6,7 +6,7 @@ import {
   getUpcomingStep,
 } from '../engine/cuePoints';
 import { isReroutingUnavailable } from '../engine/rerouting';
-import type { Announcement, Walk } from '../engine/walk';
+import type { WalkAnnouncement, Walk } from '../engine/walk';
 import { OFF_ROUTE_M } from '../progress/matchFix';
 import {
   describeDoor,
@@ -90,7 +90,7 @@ function describeNextManeuver(walk: Walk, introduction: string | null): string {
 
 export function describeAnnouncement(
   walk: Walk,
-  announcement: Announcement
+  announcement: WalkAnnouncement
 ): string {
   const { track } = walk;
   switch (announcement.kind) {
