@@ -42,7 +42,7 @@ export function CardCell({
   );
 }
 
-export function CardHeading({ title }: { title: string }): ReactElement {
+function CardHeading({ title }: { title: string }): ReactElement {
   return (
     <AppText
       variant="detailStrong"

@@ -12,6 +12,9 @@ interface ListFrameProps<Item> extends FrameProps {
   renderItem: (item: Item, index: number) => ReactElement;
 }
 
+// The default batch of ten rows takes more than a frame to render.
+const ROWS_PER_BATCH = 4;
+
 /** `children` go above the list, and fill the screen while there are no items. */
 export function ListFrame<Item>({
   items,
@@ -33,6 +36,7 @@ export function ListFrame<Item>({
           focusable
           data={items}
           keyExtractor={getKey}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
           renderItem={({ item, index }) => (
             <CardCell index={index} cellCount={items.length}>
               {renderItem(item, index)}

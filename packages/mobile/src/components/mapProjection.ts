@@ -6,7 +6,7 @@ export interface Size {
   height: number;
 }
 
-export type ProjectPoint = (point: LonLat) => [x: number, y: number];
+type ProjectPoint = (point: LonLat) => [x: number, y: number];
 
 const ROUTE_MARGIN = 56;
 const EDGE_MARGIN = 20;

@@ -18,7 +18,7 @@ const AREA_LEAD_M = 120;
 const PREFETCH_MARGIN_M = 150;
 const RETRY_INTERVAL_MS = 15_000;
 
-export interface AreaCache {
+interface AreaCache {
   getPlaces: () => Place[];
   /** Starts a request if the fix is near the area's edge. */
   updateArea: (fix: Fix) => void;

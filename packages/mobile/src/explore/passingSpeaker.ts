@@ -16,7 +16,7 @@ const PLACE_GAP_MS = 10_000;
 const MIN_SILENCE_MS = 3000;
 const MAX_WALKING_SPEED_MPS = 5;
 
-export interface PassingSpeaker {
+interface PassingSpeaker {
   /** Speaks the best of `places`, unless this is a moment to stay quiet. */
   offerPlaces: (places: Place[]) => void;
   stopSpeaking: () => void;

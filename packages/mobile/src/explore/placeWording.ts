@@ -12,7 +12,7 @@ import {
 } from '@noonward/shared';
 import type { Viewpoint } from './viewpoint';
 
-export interface RelativePosition {
+interface RelativePosition {
   /** "450 m · 2 o'clock" */
   shown: string;
   /** "450 metres, 2 o'clock" */

@@ -7,7 +7,7 @@ import type { CancelTimer } from '../devices/clock';
 import { useRuntime } from './useRuntime';
 
 // Both platforms ignore a focus move made during the screen transition.
-export const FOCUS_DELAY_MS = 550;
+const FOCUS_DELAY_MS = 550;
 
 export function useFocusScope(titleRef?: FocusTarget): FocusScope {
   const { clock, screenReader } = useRuntime().devices;

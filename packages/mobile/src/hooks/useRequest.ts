@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { SystemState } from '../stores/system';
 import { useRuntime } from './useRuntime';
 
-export type RequestState<Data> =
+type RequestState<Data> =
   | { status: 'loading' }
   | { status: 'success'; data: Data }
   | { status: 'error'; error: unknown };

@@ -11,7 +11,7 @@ import {
 
 const MAX_UNSPOKEN_ACCURACY_M = 20;
 
-export interface LocationReport extends ReverseResult {
+interface LocationReport extends ReverseResult {
   accuracyM: number | null;
 }
 

@@ -10,7 +10,7 @@ export const FONT_SCALES = { large: 1.2, veryLarge: 1.5 } as const;
 
 export const TYPE_SCALE = {
   figure: { fontSize: 72, lineHeight: 88, fontWeight: '800' },
-  smallFigure: { fontSize: 48, lineHeight: 56, fontWeight: '800' },
+  smallFigure: { fontSize: 40, lineHeight: 46, fontWeight: '800' },
   title: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   headline: { fontSize: 28, lineHeight: 35, fontWeight: '700' },
   heading: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

@@ -100,6 +100,20 @@ describe('Around Me', () => {
     expect(screen.getByText('No connection')).toBeVisible();
   });
 
+  test('warns when the list comes from a poor fix', async () => {
+    const app = await openExplore();
+    app.walker.store.setState({ gps: 'Lost' });
+    await app.advanceTime(1000);
+    const { fix } = app.runtime.stores.position.getState();
+    app.phone.fixes.emit({
+      ...fix,
+      accuracyM: 120,
+      timeMs: app.clock.getTimeMs(),
+    });
+    await app.pressButton('Food');
+    expect(screen.getByText(/^Location uncertain/)).toBeVisible();
+  });
+
   test('"Read nearest" speaks the rows', async () => {
     const app = await openExplore();
     await app.pressButton('Food');

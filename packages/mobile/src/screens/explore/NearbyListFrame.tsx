@@ -7,6 +7,7 @@ import {
   joinClauses,
   joinSentences,
 } from '@noonward/shared';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListFrame } from '../../components/ListFrame';
+import { Banner } from '../../components/Notice';
 import { PlaceRow } from '../../components/PlaceRow';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { RequestStatus } from '../../components/RequestStatus';
@@ -86,7 +88,8 @@ export function NearbyListFrame({
   const settings = useSettings();
   const access = useAppStore('account', getExploreAccess);
   const hasList = access === 'active' && scope !== null;
-  const viewpoint = useViewpoint(hasList);
+  // The sensors run before a list is asked for, so that it need not wait for a fix.
+  const viewpoint = useViewpoint(access === 'active');
   const request = useNearbyList(hasList ? scope : null);
   const list = request.status === 'success' ? request.data : null;
   const places = list?.places ?? [];
@@ -134,13 +137,20 @@ export function NearbyListFrame({
           detail={place.kind === place.name ? undefined : place.kind}
           viewpoint={viewpoint}
           hint="Shows the details, Go and Save"
-          hasAutoFocus={index === 0}
+          hasAutoFocus={index === 0 && !list?.isLocationUncertain}
           onPress={() => navigation.navigate('PlaceDetail', { place })}
         />
       )}
     >
       {children}
       <AccessExplanation />
+      {list?.isLocationUncertain && (
+        <Banner
+          icon={LocateOff}
+          text="Location uncertain. These distances and directions may be wrong."
+          hasAutoFocus
+        />
+      )}
       {hasList && (
         <RequestStatus
           request={request}

@@ -25,7 +25,7 @@ export function useNearbyList(
         runtime.stores.position.getState().heading?.trueDeg ?? null;
       try {
         return await loadNearbyList(runtime.maps, {
-          ...fix,
+          fix,
           scope,
           radiusM,
           headingDeg,

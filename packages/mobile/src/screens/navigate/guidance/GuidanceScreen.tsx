@@ -1,19 +1,13 @@
 // The walk in progress. Leaving this screen does not end the walk; only Stop does.
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Square from 'lucide-react-native/icons/square';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { IconButton } from '../../../components/IconButton';
-import { Banner } from '../../../components/Notice';
-import { Segments } from '../../../components/Segments';
 import { FocusScopeContext } from '../../../context/FocusScopeContext';
 import { PaletteContext } from '../../../context/PaletteContext';
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useFocusScope } from '../../../hooks/useFocusScope';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -25,19 +19,7 @@ import {
   SimplifiedMapView,
   type SimplifiedMapViewProps,
 } from './SimplifiedMapView';
-
-const VIEWS = [
-  {
-    value: 'arrow',
-    label: 'Arrow',
-    hint: 'Shows one large arrow and the next instruction',
-  },
-  {
-    value: 'map',
-    label: 'Simplified Map',
-    hint: 'Shows only the route, your position and the destination',
-  },
-] as const;
+import { ViewBar } from './ViewBar';
 
 function WalkButtons(): ReactElement {
   const { guidance } = useRuntime();
@@ -65,16 +47,6 @@ function WalkButtons(): ReactElement {
   );
 }
 
-function OfflineBanner(): ReactElement | null {
-  const isOnline = useAppStore('system', state => state.isOnline);
-  if (isOnline) return null;
-  return (
-    <View style={styles.banner}>
-      <Banner icon={WifiOff} text="No connection. Rerouting is unavailable." />
-    </View>
-  );
-}
-
 function useLeaveAnnouncement(): void {
   const { speech, stores } = useRuntime();
   const navigation = useScreenNavigation();
@@ -97,10 +69,15 @@ export function GuidanceScreen({
   const navigation = useScreenNavigation();
   const insets = useSafeAreaInsets();
   const focusScope = useFocusScope();
-  // With large text the banner goes last, or it would push the instruction off screen.
-  const isLargeText = useIsLargeText();
+  // With very large text, a bar on top would push the instruction off screen.
+  const isBarLast = useIsLargeText('veryLarge');
   const [view, setView] = useState(useSettings().defaultView);
   useLeaveAnnouncement();
+
+  const goBack = (): void => navigation.goBack();
+  const viewBar = (
+    <ViewBar view={view} onViewChange={setView} onBack={goBack} />
+  );
 
   return (
     <PaletteContext value={PALETTES.guidance}>
@@ -108,7 +85,7 @@ export function GuidanceScreen({
         <StatusBar barStyle="light-content" />
         <View
           collapsable={false}
-          onAccessibilityEscape={() => navigation.goBack()}
+          onAccessibilityEscape={goBack}
           style={[
             styles.screen,
             {
@@ -119,29 +96,18 @@ export function GuidanceScreen({
           ]}
         >
           <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.viewBar}>
-              <IconButton
-                icon={ChevronLeft}
-                label="Back"
-                hint="Shows the tabs. Guidance continues"
-                onPress={() => navigation.goBack()}
-              />
-              <View style={styles.segments}>
-                <Segments segments={VIEWS} value={view} onChange={setView} />
-              </View>
-            </View>
-            {!isLargeText && <OfflineBanner />}
+            {!isBarLast && viewBar}
             {view === 'arrow' ? (
               <ArrowView />
             ) : (
               <SimplifiedMapView RouteMap={RouteMap} />
             )}
-            {isLargeText && <OfflineBanner />}
+            {isBarLast && viewBar}
           </ScrollView>
           <View
             style={[
               styles.footer,
-              view === 'map' && styles.panelFooter,
+              view === 'map' && !isBarLast && styles.panelFooter,
               { paddingBottom: Math.max(insets.bottom, SPACING.l) },
             ]}
           >
@@ -156,15 +122,6 @@ export function GuidanceScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: PALETTES.guidance.ground },
   content: { flexGrow: 1 },
-  viewBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.l,
-    paddingVertical: SPACING.s,
-  },
-  banner: { paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
-  segments: { flex: 1 },
   footer: { paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
   panelFooter: { backgroundColor: PALETTES.guidance.card },
 });

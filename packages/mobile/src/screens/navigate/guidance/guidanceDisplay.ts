@@ -36,7 +36,7 @@ export interface InstructionDisplay {
   note: string;
 }
 
-export interface TripDisplay {
+interface TripDisplay {
   text: string;
   label: string;
 }
