@@ -1,5 +1,5 @@
 // Finds the paths that run beside a road, and gives them its name and side.
-import type { Side } from '@noonward/shared';
+import type { LonLat, Side } from '@noonward/shared';
 import {
   getBounds,
   measureBearingDeg,

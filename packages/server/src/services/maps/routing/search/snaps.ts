@@ -13,7 +13,9 @@ import { isLegClear } from './straightLegs';
 
 /** Of a phone's fix in a town. */
 export const TYPICAL_ACCURACY_M = 10;
-const TIE_TOLERANCE_M = 0.3;
+const TIE_TOLERANCE_M = 0.02;
+/** A point this near a junction may leave it by any arm. */
+const JUNCTION_TIE_TOLERANCE_M = 0.3;
 /** From a road's centreline, each of its sidewalks is as good as the nearest. */
 export const CENTRELINE_TIE_TOLERANCE_M = 10;
 
@@ -131,6 +133,17 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
   return snaps.sort((first, second) => first.rankM - second.rankM);
 }
 
+function getTieToleranceM(
+  best: Snap | undefined,
+  obstacles: EdgeProjection[]
+): number {
+  if (best && best.distanceM < ON_WAY_M) return JUNCTION_TIE_TOLERANCE_M;
+  const isOnCentreline = obstacles.some(
+    ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
+  );
+  return isOnCentreline ? CENTRELINE_TIE_TOLERANCE_M : TIE_TOLERANCE_M;
+}
+
 /**
  * Returns, for each connected component, its best snap and those that tie with
  * it, best first.
@@ -143,16 +156,8 @@ export function selectSnaps(
     ({ edge: { way } }) =>
       isObstacle(way) || (way.kind === 'wall' && isEntrance(end))
   );
-  const isOnCentreline = obstacles.some(
-    ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
-  );
   const candidates = listCandidates(projections, end);
-  const isOnUsableWay =
-    candidates.length > 0 && candidates[0].distanceM < ON_WAY_M;
-  const toleranceM =
-    isOnCentreline && !isOnUsableWay
-      ? CENTRELINE_TIE_TOLERANCE_M
-      : TIE_TOLERANCE_M;
+  const toleranceM = getTieToleranceM(candidates.at(0), obstacles);
   const snapsByComponent = new Map<number, Snap[]>();
   for (const snap of candidates) {
     const rivals = snapsByComponent.get(snap.edge.component) ?? [];
