@@ -4,6 +4,7 @@ import { classifyPlace } from '../../src/services/maps/import/classifyPlace';
 
 test.each([
   [{ amenity: 'restaurant' }, 'food', 'Restaurant'],
+  [{ amenity: 'pub', end_date: '2999-01' }, 'food', 'Pub'],
   [{ amenity: 'cafe;bar' }, 'food', 'Café'],
   [{ shop: 'supermarket' }, 'shops', 'Supermarket'],
   [{ shop: 'mobile_phone' }, 'shops', 'Mobile phone shop'],
@@ -36,6 +37,8 @@ test.each([
 test.each([
   { shop: 'vacant' },
   { amenity: 'pub', disused: 'yes' },
+  { amenity: 'pub', 'disused:amenity': 'pub' },
+  { amenity: 'pub', end_date: '2019' },
   { amenity: 'pub', abandoned: 'yes' },
   { amenity: 'pub', opening_hours: 'closed' },
   { amenity: 'pub', name: 'Old Bell (closed)' },

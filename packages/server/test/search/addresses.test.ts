@@ -1,6 +1,6 @@
 // Search by address.
 import { expect, test } from 'vitest';
-import { drawNode, drawWay } from '../../dev/mapDrawing';
+import { drawNode, drawWay, toXY } from '../../dev/mapDrawing';
 import {
   drawAddress,
   drawStreet,
@@ -45,6 +45,9 @@ const fixture = setUpMap([
   drawAddress('120', 'Mill Street', [900, 15]),
   drawAddress('12', 'Hill Street', [15, 50]),
   drawAddress('99', 'Hill Street', [15, 90]),
+  drawAddress('242', 'Hill Street', [15, 400]),
+  drawAddress('202', 'Hill Street', [15, 200]),
+  drawWay({ 'addr:interpolation': 'even' }, [15, 400], [15, 200]),
   drawAddress('37-12', '31st Avenue', [15, -100]),
   drawAddress('12-37', '31st Avenue', [15, -50]),
 ]);
@@ -83,6 +86,17 @@ test('an address result has its kind and its town', async () => {
     category: null,
     address: '12 Mill Street, Eastwick',
   });
+});
+
+test('an interpolated number lies in proportion between its ends', async () => {
+  const [place] = await searchMap(fixture, '212 hill street');
+  expect(toXY(place).map(Math.round)).toEqual([15, 250]);
+});
+
+test('an even interpolation has no odd number', async () => {
+  expect(await searchNames(fixture, '213 hill street')).toEqual([
+    'Hill Street',
+  ]);
 });
 
 test('a house number is never matched as a prefix', async () => {

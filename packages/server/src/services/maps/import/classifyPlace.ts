@@ -1,7 +1,7 @@
 // Decides from an object's tags whether it is a place, and of which kind.
 import type { Category } from '@noonward/shared';
 import type { Tags } from '../osm/types';
-import { isGenericKind } from '../spokenKinds';
+import { isClosedDown } from './closedPlaces';
 import { KIND_RULES, type KindRule } from './placeKinds';
 import { cleanText } from './tagText';
 
@@ -33,18 +33,6 @@ const KEYS_BY_PRIORITY = [
   'landuse',
 ];
 
-const CLOSED_KEY_PATTERN =
-  /^(abandoned|closed|demolished|disused|razed|removed|was):(amenity|healthcare|leisure|office|shop|tourism)$/;
-const CLOSED_NAME_PATTERN =
-  /\((permanently )?(closed|closed down|disused|vacant)\)/i;
-const CLOSED_VALUES = new Set<string | undefined>([
-  'abandoned',
-  'closed',
-  'disused',
-  'empty',
-  'vacant',
-]);
-
 const CLASSIFICATIONS_BY_TAG = new Map(
   Object.entries(KIND_RULES).flatMap(([group, rules]) => {
     const category = group === 'uncategorized' ? null : (group as Category);
@@ -57,20 +45,6 @@ const CLASSIFICATIONS_BY_TAG = new Map(
 export function isPrivate(tags: Tags): boolean {
   const access = tags.foot ?? tags.access;
   return access === 'private' || access === 'no';
-}
-
-function isClosedDown(tags: Tags, kind: string): boolean {
-  return (
-    tags.disused === 'yes' ||
-    tags.abandoned === 'yes' ||
-    tags.opening_hours === 'closed' ||
-    tags.opening_hours === 'off' ||
-    CLOSED_VALUES.has(tags.amenity ?? tags.shop) ||
-    CLOSED_NAME_PATTERN.test(tags.name ?? '') ||
-    // A building often keeps the name of a business that has closed.
-    (isGenericKind(kind) &&
-      Object.keys(tags).some(key => CLOSED_KEY_PATTERN.test(key)))
-  );
 }
 
 /** Restates a `public_transport=platform` in the older tags that name its vehicle. */

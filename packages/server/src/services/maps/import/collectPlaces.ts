@@ -3,6 +3,7 @@ import type { OsmExtract, Tags } from '../osm/types';
 import { getCanonicalKey } from '../search/synonyms';
 import { classifyPlace, type Classification } from './classifyPlace';
 import { getDuplicateRank, isSamePlace } from './duplicateRules';
+import { listInterpolatedHouses } from './interpolation';
 import { listMapObjects } from './mapObjects';
 import type { MappedPlace } from './mappedPlace';
 import { MAX_DUPLICATE_GAP_M, mergeDuplicates } from './mergeDuplicates';
@@ -71,10 +72,11 @@ function getAddressRank({ object: { tags } }: MappedPlace): number {
 
 export function collectAddresses(extract: OsmExtract): MappedPlace[] {
   const addresses: MappedPlace[] = [];
-  for (const object of listMapObjects(
+  const mappedHouses = listMapObjects(
     extract,
     tags => 'addr:housenumber' in tags
-  )) {
+  );
+  for (const object of [...mappedHouses, ...listInterpolatedHouses(extract)]) {
     const address = readAddress(object.tags);
     if (!address?.houseNumber) continue;
     const name = formatAddress(address);
