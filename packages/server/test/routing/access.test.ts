@@ -136,7 +136,7 @@ describe('a pedestrian square', () => {
   test('is walked straight across', async () => {
     const route = await findRouteOver(square);
     expect(route.distanceM).toBeCloseTo(200, 0);
-    expect(route.steps[1].instruction).toBe('Walk across Market Square.');
+    expect(route.steps[1].instruction).toBe('Walk through Market Square.');
   });
 
   test('is not left where its outline bends inward', async () => {
@@ -192,6 +192,16 @@ describe('a pedestrian square', () => {
     const route = await findRouteOver(square, road);
     expect(listCrossingSteps(route).map(step => step.crossing.name)).toEqual([
       'Mill Street',
+    ]);
+  });
+
+  test('is passable over a tram line that shares no node with it', async () => {
+    const route = await findRouteOver(
+      square,
+      drawWay({ railway: 'tram' }, [70, -100], [70, 100])
+    );
+    expect(listCrossingSteps(route).map(step => step.crossing.over)).toEqual([
+      'tramway',
     ]);
   });
 

@@ -73,7 +73,7 @@ test('with no entrance, the walk ends at the nearest point and says how far the 
   expect(await walkToLibrary({})).toMatchObject({
     end: [100, 0],
     instruction:
-      'Arrive at the nearest reachable point to Central Library, about 50 metres away, on your left.',
+      'Arrive at the nearest point to Central Library, about 50 metres away, on your left.',
   });
 });
 
@@ -154,4 +154,33 @@ test('the walk never ends on a crossing', async () => {
   ];
   const route = await findDrawnRoute(features, [-100, -8], [1, 3]);
   expect(listPositions(route).at(-1)).toEqual([1, 8]);
+});
+
+test('a walk that closes with a crossing ends at the far kerb', async () => {
+  const route = await findDrawnRoute(
+    [drawWay(MILL_STREET, [0, 0], [200, 0])],
+    [50, 8],
+    [50, -8]
+  );
+  expect(listPositions(route).at(-1)).toEqual([50, -4]);
+});
+
+test('a place beyond a motorway is given no direction, and the road is said', async () => {
+  const features = [
+    drawPath([-100, 0], [160, 0]),
+    drawWay({ highway: 'motorway' }, [-300, 25], [300, 25]),
+  ];
+  const { instruction } = await walkToLibrary({}, features);
+  expect(instruction).toBe(
+    'Arrive at the nearest point to Central Library, about 50 metres away, beyond a road that this route does not go over.'
+  );
+});
+
+test('tram tracks in the street do not cut a door off from it', async () => {
+  const features = [
+    drawWay(MILL_STREET, [-100, -8], [160, -8]),
+    drawWay({ railway: 'tram' }, [-100, -6], [160, -6]),
+  ];
+  const { end } = await walkToLibrary({ entrance: SIDE_DOOR }, features);
+  expect(end).toEqual(SIDE_DOOR);
 });

@@ -10,6 +10,7 @@ import {
   listManeuverTypes,
   listPositions,
   MILL_STREET,
+  SIDEWALK,
   SIGNALS,
 } from './support';
 
@@ -105,9 +106,39 @@ describe('the first step', () => {
     ]);
   });
 
-  test('is followed only by the arrival when the walker is already there', async () => {
-    const route = await findDrawnRoute([street], [0, 0], [0, 0]);
+  test('starts on the near street from opposite the middle of a segment', async () => {
+    const features = [
+      drawWay(MILL_STREET, [-100, 0], [100, 0]),
+      drawPath([100, 0], [100, -100]),
+    ];
+    const route = await findDrawnRoute(features, [0, -15], [100, -100]);
+    expect(listPositions(route)[1]).toEqual([0, 0]);
+  });
+
+  test('assumes the only sidewalk when the fix cannot tell the side', async () => {
+    const features = [street, drawWay(SIDEWALK, [-200, 8], [200, 8])];
+    const route = await findDrawnRoute(features, [0, -3], [150, 8], {
+      accuracyM: 10,
+    });
+    expect(listPositions(route)[0]).toEqual([0, 8]);
+  });
+
+  test('assumes the outside of a dual carriageway when the fix cannot tell', async () => {
+    const oneWay = { ...MILL_STREET, oneway: 'yes' };
+    const features = [
+      drawWay(oneWay, [-200, 7], [200, 7]),
+      drawWay(oneWay, [200, -7], [-200, -7]),
+    ];
+    const route = await findDrawnRoute(features, [0, 2], [150, 13], {
+      accuracyM: 10,
+    });
     expect(listManeuverTypes(route)).toEqual(['depart', 'arrive']);
+  });
+
+  test('is followed only by the arrival when the walker is already there', async () => {
+    const route = await findDrawnRoute([street], [0, 6], [0, 6]);
+    expect(listManeuverTypes(route)).toEqual(['depart', 'arrive']);
+    expect(route.distanceM).toBe(0);
   });
 });
 

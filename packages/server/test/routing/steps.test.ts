@@ -88,7 +88,7 @@ describe('turns', () => {
         [50, y],
         [0, y],
       ])
-    ).toEqual([`Turn ${side}, 6 o'clock, on the path.`]);
+    ).toEqual([`Turn ${side} and double back, 6 o'clock, on the path.`]);
   });
 
   test('a slight bend is a turn only at a fork', async () => {
@@ -175,6 +175,13 @@ describe('structures', () => {
     );
     expect(steps[1].stairs.direction).toBe('down');
     expect(toRoundedXY(steps[1].location)).toEqual([160, 0]);
+  });
+
+  test('a tunnel through a building is a passage, not an underpass', async () => {
+    const [instruction] = await walkEast(
+      ...drawPathWith({ ...FOOTWAY, tunnel: 'yes', covered: 'yes' })
+    );
+    expect(instruction).toBe('Walk along the covered passage.');
   });
 
   test('a flight with a junction on it is counted once', async () => {

@@ -49,6 +49,8 @@ const arrivalSchema = z.object({
   placeSide: sideSchema.nullable(),
   /** For 'nearestPoint': from the end of the walk to the place's own position. */
   placeDistanceM: z.number().optional(),
+  /** What lies between the end of the walk and the place. No side is then given. */
+  placeBeyond: z.enum(['road', 'tracks', 'water']).optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
@@ -60,13 +62,14 @@ export const WAY_KINDS = [
   'cyclePath',
   'serviceRoad',
   'square',
+  'passage',
   'corridor',
   'unmapped',
 ] as const;
 export type WayKind = (typeof WAY_KINDS)[number];
 
 const landmarkSchema = z.object({
-  relation: z.enum(['through', 'towards', 'from', 'by', 'above', 'under']),
+  relation: z.enum(['through', 'towards', 'from', 'above', 'under']),
   name: z.string(),
 });
 export type Landmark = z.infer<typeof landmarkSchema>;

@@ -50,6 +50,13 @@ describe('a turn', () => {
     expect(describeTurn(RIGHT_TURN, FULL, 30)).toBe("turn right, 2 o'clock");
   });
 
+  test.each([
+    [150, "turn right sharply, 5 o'clock"],
+    [175, "turn right and double back, 6 o'clock"],
+  ])('of %d degrees says how sharp it is', (bearingAfter, expected) => {
+    expect(describeTurn({ ...RIGHT_TURN, bearingAfter }, FULL)).toBe(expected);
+  });
+
   test('keeps left or right in the cardinal style', () => {
     expect(
       describeTurn(RIGHT_TURN, { ...FULL, directionStyle: 'cardinal' })
@@ -148,7 +155,7 @@ test('an unknown sidewalk is not said', () => {
 
 test('an arrival gives the distance to the place in the chosen units', () => {
   expect(describeStep(ARRIVAL, { ...FULL, units: 'imperial' })).toBe(
-    'Arrive at the nearest reachable point to Abbey Park, about 100 feet away, on your left.'
+    'Arrive at the nearest point to Abbey Park, about 100 feet away, on your left.'
   );
 });
 

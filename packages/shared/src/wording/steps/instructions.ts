@@ -57,10 +57,24 @@ function describeAction(step: RouteStep): string | null {
   );
 }
 
+/** True for a first step with nothing to walk and no street to face. */
+function isStandingStart({
+  wayKind,
+  distanceM,
+  assumedSideDeg,
+}: RouteStep): boolean {
+  return (
+    wayKind === 'unmapped' &&
+    distanceM < MIN_WALKED_M &&
+    assumedSideDeg === undefined
+  );
+}
+
 function describeStraightLeg(step: RouteStep, turn: string | null): string {
   if (step.maneuverType !== 'depart') {
     return joinClauses(turn ?? 'go straight on', describeLandmark(step));
   }
+  if (isStandingStart(step)) return 'start where you are';
   return `${step.distanceM < MIN_WALKED_M ? 'start facing' : 'walk to'} ${getWayName(step)}`;
 }
 
@@ -68,7 +82,7 @@ function describeWalk(step: RouteStep, turn: string | null): string {
   if (step.wayKind === 'unmapped') return describeStraightLeg(step, turn);
   const way = getWayName(step);
   if (step.wayKind === 'square') {
-    return `${turn ? `${turn},` : 'walk'} across ${way}`;
+    return `${turn ? `${turn},` : 'walk'} through ${way}`;
   }
   if (!turn) return `walk along ${way}`;
   return `${turn}, ${step.staysOnStreet ? 'to stay on' : 'on'} ${way}`;

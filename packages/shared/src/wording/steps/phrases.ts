@@ -1,5 +1,6 @@
 // Lower-case phrases for the parts of a step. Instructions, listings and
 // guidance cues are all composed from these.
+import { getTurnAngle } from '../../geometry';
 import type {
   Arrival,
   RouteStep,
@@ -12,6 +13,8 @@ import { describeCount, describeDistance } from '../quantities';
 import { joinClauses, joinWords } from './sentences';
 
 const MIN_SPOKEN_PLACE_DISTANCE_M = 20;
+const MIN_SHARP_TURN_DEG = 135;
+const MIN_REVERSAL_DEG = 165;
 
 const WAY_NOUNS: Record<WayKind, string> = {
   street: 'the street',
@@ -20,16 +23,29 @@ const WAY_NOUNS: Record<WayKind, string> = {
   cyclePath: 'the shared cycle path',
   serviceRoad: 'the service road',
   square: 'the square',
+  passage: 'the covered passage',
   corridor: 'the indoor passage',
   unmapped: 'the path',
 };
 const HANDRAIL_PHRASES = { yes: 'handrail', no: 'no handrail', unknown: null };
+const OBSTACLE_NOUNS = { road: 'a road', tracks: 'tracks', water: 'water' };
 const ENDPOINT_PHRASES = {
   mainEntrance: 'the main entrance of',
   entrance: 'an entrance of',
   gate: 'a gate of',
-  nearestPoint: 'the nearest reachable point to',
+  nearestPoint: 'the nearest point to',
 };
+
+function describeSharpness({
+  bearingBefore,
+  bearingAfter,
+}: RouteStep): string | null {
+  const angleDeg = Math.abs(
+    getTurnAngle(bearingBefore ?? bearingAfter, bearingAfter)
+  );
+  if (angleDeg >= MIN_REVERSAL_DEG) return 'and double back';
+  return angleDeg > MIN_SHARP_TURN_DEG ? 'sharply' : null;
+}
 
 /**
  * Returns "turn right, 3 o'clock", or null when the step has no turn. The hour
@@ -46,12 +62,18 @@ export function describeTurn(
     headingDeg ?? step.bearingBefore,
     options.directionStyle
   );
-  return `turn ${step.turn}, ${direction}`;
+  return `${joinWords('turn', step.turn, describeSharpness(step))}, ${direction}`;
 }
 
 /** Returns "towards Park Road", or null when the step has no landmark. */
-export function describeLandmark({ landmark }: RouteStep): string | null {
-  return landmark ? `${landmark.relation} ${landmark.name}` : null;
+export function describeLandmark({
+  landmark,
+  wayKind,
+}: RouteStep): string | null {
+  if (!landmark) return null;
+  const isSquareWithin =
+    wayKind === 'square' && landmark.relation === 'through';
+  return `${isSquareWithin ? 'at' : landmark.relation} ${landmark.name}`;
 }
 
 /** Returns "Mill Street" or "the path through Abbey Park". */
@@ -125,12 +147,14 @@ export function getEndpointName({ endpoint, placeName }: Arrival): string {
 
 /** Returns "about 30 metres away, on your left", or '' when the place is just ahead. */
 export function describePlacePosition(
-  { placeSide, placeDistanceM = 0 }: Arrival,
+  { placeSide, placeBeyond, placeDistanceM = 0 }: Arrival,
   { units }: WordingOptions
 ): string {
   return joinClauses(
     placeDistanceM >= MIN_SPOKEN_PLACE_DISTANCE_M &&
       `about ${describeDistance(placeDistanceM, units)} away`,
-    placeSide && `on your ${placeSide}`
+    placeSide && `on your ${placeSide}`,
+    placeBeyond &&
+      `beyond ${OBSTACLE_NOUNS[placeBeyond]} that this route does not go over`
   );
 }

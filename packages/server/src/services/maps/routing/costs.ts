@@ -3,6 +3,7 @@
 import type { Mapped, Side } from '@noonward/shared';
 import {
   getOppositeSide,
+  getSetbackM,
   type CrossingFacts,
   type RoadFacts,
   type Sidewalk,
@@ -43,8 +44,12 @@ const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   none: 30,
 };
 const SERVICE_ROAD_CROSSING_COST_M = 5;
+/** Makes a route that passes a crossing's own node cross there, not at the junction. */
+const OFFSET_CROSSING_COST_M = 0.5;
 const TRAMWAY_CROSSING_COST_M = 10;
 const RAILWAY_CROSSING_COST_M = 100;
+/** For crossing a road while standing on its level crossing. */
+export const SIDE_CHANGE_ON_RAILWAY_COST_M = 2000;
 /** Smaller than the gap between any two grades, so it only breaks ties. */
 const TACTILE_PAVING_COSTS_M: Record<Mapped, number> = {
   yes: 0,
@@ -163,7 +168,8 @@ export function getCrossingCostM(crossing: CrossingFacts): number {
   return (
     getHazardCostM(crossing) +
     TACTILE_PAVING_COSTS_M[crossing.tactilePaving] +
-    (crossing.setback?.distanceM ?? 0)
+    getSetbackM(crossing) +
+    (crossing.isMapped && crossing.armOffsetM > 0 ? OFFSET_CROSSING_COST_M : 0)
   );
 }
 

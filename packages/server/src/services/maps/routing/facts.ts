@@ -22,6 +22,7 @@ export interface RoadFacts {
   roadClass: RoadClass;
   widthM: number;
   isOneWay: boolean;
+  hasTramTracks?: boolean;
   sidewalks: Record<Side, Sidewalk>;
 }
 
@@ -47,6 +48,7 @@ export interface WayFacts {
   level: 'ground' | 'bridge' | 'underground';
   /** Set when walkers may go only one way, as on an escalator. */
   onlyDirection?: 'forward' | 'backward';
+
   road?: RoadFacts;
   /** For a sidewalk: the side that its road is on. */
   roadSide?: Side;
@@ -57,6 +59,8 @@ export interface WayFacts {
 }
 
 export interface CrossingFacts extends Crossing {
+  /** How far from the junction's centre the crossing lies, along what is crossed. */
+  armOffsetM: number;
   /** False when the map has no crossing here and the road is simply crossed. */
   isMapped: boolean;
   /** Set for one carriageway of several, so an island can follow. */
@@ -67,6 +71,11 @@ export interface CrossingFacts extends Crossing {
 /** A vertex's feature is stored as its index in this list. */
 export const VERTEX_FEATURES = [null, 'kerb', 'gate', 'lift'] as const;
 export type VertexFeature = (typeof VERTEX_FEATURES)[number];
+
+const TRACK_WIDTH_M = 4;
+/** From a junction's centre to the line of its sidewalks. */
+const SIDEWALK_OFFSET_M = 8;
+const MIN_SETBACK_M = 8;
 
 export const SIDES: readonly Side[] = ['left', 'right'];
 
@@ -105,8 +114,6 @@ export function allowsDirection(way: WayFacts, isReversed: boolean): boolean {
   return way.onlyDirection !== (isReversed ? 'forward' : 'backward');
 }
 
-const TRACK_WIDTH_M = 4;
-
 function getCrossedKind({ kind }: WayFacts): Crossing['over'] {
   return kind === 'railway' || kind === 'tramway' || kind === 'serviceRoad'
     ? kind
@@ -125,8 +132,16 @@ export function createUnmappedCrossing(way: WayFacts): CrossingFacts {
     tactilePaving: 'unknown',
     stageCount: 1,
     lengthM: road?.widthM ?? TRACK_WIDTH_M,
+    armOffsetM: 0,
+    hasTramTracks: road?.hasTramTracks,
     isMapped: false,
     isOneWay: road?.isOneWay ?? false,
     runsInStreet: way.runsInStreet,
   };
+}
+
+/** Returns how far the crossing is out of the sidewalk's line, or 0 if not enough to matter. */
+export function getSetbackM({ armOffsetM, isMapped }: CrossingFacts): number {
+  const setbackM = armOffsetM - SIDEWALK_OFFSET_M;
+  return isMapped && setbackM >= MIN_SETBACK_M ? setbackM : 0;
 }

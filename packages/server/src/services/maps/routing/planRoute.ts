@@ -11,15 +11,17 @@ import {
   type Route,
   type RouteRequest,
 } from '@noonward/shared';
-import { getBounds } from '../geometry';
+import { getBounds, measureDistanceM } from '../geometry';
 import { createTooFarError } from './refusals';
 import { findEndpoints } from './search/endpoints';
 import { findPath } from './search/findPath';
 import type { Path } from './search/moves';
 import { keepPreviousSide } from './search/previousSide';
+import { TYPICAL_ACCURACY_M } from './search/snaps';
 import { buildSteps } from './steps/buildSteps';
 import { createTrace } from './steps/trace';
 import type { TileLoader } from './tiles/cache';
+import { roundPoint } from './tiles/format';
 import { listTileKeys } from './tiles/grid';
 
 /**
@@ -33,6 +35,23 @@ export interface TargetPlace {
   name: string;
   /** Public entrances only. */
   entrances: (Point & { kind: Exclude<Arrival['endpoint'], 'nearestPoint'> })[];
+}
+
+/** A walker who is nearer to the place than the nearest way is, is not sent to that way. */
+function stayIfAlreadyThere(path: Path): Path {
+  const { start, moves, goal } = path;
+  const point = roundPoint(start.end.point);
+  const distanceM = measureDistanceM(point, goal.end.point);
+  const isThere =
+    distanceM <= Math.min(goal.distanceM, TYPICAL_ACCURACY_M) &&
+    moves.every(move => move.type === 'walk');
+  if (!isThere) return path;
+  return {
+    ...path,
+    start: { ...start, point, distanceM: 0 },
+    moves: [],
+    goal: { ...goal, point, distanceM },
+  };
 }
 
 function createRoute(
@@ -85,5 +104,5 @@ export async function planRoute(
     }))
   );
   const path = await findPath(loadTiles, endpoints, avoidStairs);
-  return createRoute(path, request, place?.name ?? null);
+  return createRoute(stayIfAlreadyThere(path), request, place?.name ?? null);
 }

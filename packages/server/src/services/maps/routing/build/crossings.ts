@@ -5,7 +5,6 @@ import type { OsmNodes, Tags } from '../../osm/types';
 import {
   createUnmappedCrossing,
   isCarriageway,
-  isTrack,
   type CrossingFacts,
 } from '../facts';
 import {
@@ -16,9 +15,7 @@ import {
   rulesOutSignals,
 } from '../tags/crossings';
 import { parseVertexFeature } from '../tags/nodes';
-import { isSet } from '../tags/values';
 import {
-  areOverlaid,
   getFarArm,
   orientAlongArm,
   type Arm,
@@ -30,9 +27,6 @@ import { getNodeTags } from './lines';
 const STREET_JUNCTION_REACH_M = 25;
 /** Elsewhere, only a crossing that is practically at the same spot counts. */
 const PATH_JUNCTION_REACH_M = 8;
-/** From a junction's centre to the line of its sidewalks. */
-const SIDEWALK_OFFSET_M = 8;
-const MIN_SETBACK_M = 7;
 const MAX_KERB_DISTANCE_M = 20;
 
 interface MappedCrossing {
@@ -117,22 +111,19 @@ function readKerbPaving(nodes: OsmNodes, junction: Junction): Mapped {
   return values.size === 1 ? [...values][0] : 'unknown';
 }
 
-function hasTramTracks(arm: Arm): boolean {
-  const { tags } = arm.edge;
-  return (
-    tags.railway === 'tram' ||
-    isSet(tags.embedded_rails) ||
-    arm.junction.arms.some(
-      other => isTrack(other.edge.facts) && areOverlaid(arm, other)
-    )
-  );
+/** At a street corner, the crossing is in line with the other road's sidewalk. */
+function estimateArmOffsetM(arm: Arm): number {
+  const { dividers } = arm.junction;
+  const widthsM = dividers
+    .filter(other => other.edge.facts.name !== arm.edge.facts.name)
+    .map(({ edge }) => edge.facts.road?.widthM ?? 0);
+  return dividers.length > 2 ? Math.max(0, ...widthsM) / 2 : 0;
 }
 
-/** The setback's side is for a walker who crosses from the arm's left to its right. */
 export function describeArmCrossing(nodes: OsmNodes, arm: Arm): CrossingFacts {
   const { edge, junction } = arm;
   const crossing = createUnmappedCrossing(edge.facts);
-  if (edge.facts.road && hasTramTracks(arm)) crossing.hasTramTracks = true;
+  crossing.armOffsetM = estimateArmOffsetM(arm);
   const mapped =
     readCrossingAt(junction, 0) ??
     (isCarriageway(edge.facts)
@@ -152,9 +143,6 @@ export function describeArmCrossing(nodes: OsmNodes, arm: Arm): CrossingFacts {
     crossing.tactilePaving = readKerbPaving(nodes, mapped.junction);
   }
   if (hasIsland(tags)) crossing.stageCount = 2;
-  const distanceM = Math.round(mapped.distanceM - SIDEWALK_OFFSET_M);
-  if (distanceM >= MIN_SETBACK_M) {
-    crossing.setback = { side: 'left', distanceM };
-  }
+  if (mapped.distanceM > 0) crossing.armOffsetM = Math.ceil(mapped.distanceM);
   return crossing;
 }

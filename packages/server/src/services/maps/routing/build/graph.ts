@@ -57,12 +57,9 @@ function buildEdges(extract: OsmExtract): Line[] {
   const mappedLines = selectLines(extract);
   const segments = indexSegments(mappedLines);
   const roads = indexRoads(mappedLines);
-  const nodeCount = addMissingNodes(mappedLines, segments, extract.nodes.count);
-  const lines = [
-    ...nameSidewalks(mappedLines, roads),
-    ...buildSquareLines(extract, segments),
-  ];
-  const edges = splitIntoEdges(lines, extract, nodeCount);
+  const lines = [...mappedLines, ...buildSquareLines(extract, segments)];
+  const nodeCount = addMissingNodes(lines, segments, extract.nodes.count);
+  const edges = splitIntoEdges(nameSidewalks(lines, roads), extract, nodeCount);
   markRoadSides(edges, roads);
   markStreetTracks(edges, roads);
   addLandmarks(edges, extract, segments);

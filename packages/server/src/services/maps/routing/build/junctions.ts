@@ -65,7 +65,7 @@ function getNextNode({ edge: { nodeIndexes }, isReversed }: Arm): number {
 }
 
 /** True when two ways are drawn on the same nodes, as with tram tracks in a street. */
-export function areOverlaid(first: Arm, second: Arm): boolean {
+function areOverlaid(first: Arm, second: Arm): boolean {
   return first !== second && getNextNode(first) === getNextNode(second);
 }
 

@@ -13,6 +13,7 @@ import {
   getWalkCostM,
   LIFT_DOOR_COST_M,
   MIN_TURN_ANGLE_DEG,
+  SIDE_CHANGE_ON_RAILWAY_COST_M,
   TURN_COST_M,
 } from '../costs';
 import {
@@ -45,7 +46,7 @@ export interface Link {
   endBearingDeg: number;
   action:
     | { edge: NetworkEdge; travelSide: Side; isReversed: boolean }
-    | { crossing: CrossingFacts };
+    | { crossing: CrossingFacts; armSide: Side };
 }
 
 function getCorner(arm: Arm, side: Side): number {
@@ -92,23 +93,30 @@ function listWalkLinks(arm: Arm): Link[] {
   });
 }
 
+function isOnLevelCrossing({ edge, junction }: Arm): boolean {
+  return (
+    edge.facts.road !== undefined &&
+    junction.dividers.some(other => other.edge.facts.kind === 'railway')
+  );
+}
+
 function listLinksOverArm(nodes: OsmNodes, arm: Arm): Link[] {
-  const facts = describeArmCrossing(nodes, arm);
+  const crossing = describeArmCrossing(nodes, arm);
+  const costM =
+    getCrossingCostM(crossing) +
+    (isOnLevelCrossing(arm) ? SIDE_CHANGE_ON_RAILWAY_COST_M : 0);
   return SIDES.map(fromSide => {
     const toSide = getOppositeSide(fromSide);
     const bearingDeg = getSideBearing(arm.bearingDeg, toSide);
-    const crossing = facts.setback
-      ? { ...facts, setback: { ...facts.setback, side: fromSide } }
-      : facts;
     return {
       fromCorner: getCorner(arm, fromSide),
       toJunction: arm.junction,
       toCorner: getCorner(arm, toSide),
-      costM: getCrossingCostM(crossing),
+      costM,
       lengthM: 0,
       startBearingDeg: bearingDeg,
       endBearingDeg: bearingDeg,
-      action: { crossing },
+      action: { crossing, armSide: fromSide },
     };
   });
 }

@@ -62,6 +62,7 @@ function getLinkFlags({ action }: Link): number {
   if ('crossing' in action) {
     return (
       LINK_FLAGS.crossing |
+      (action.armSide === 'right' ? LINK_FLAGS.armOnRight : 0) |
       (isUnsignalledMainRoad(action.crossing)
         ? LINK_FLAGS.unsignalledMainRoad
         : 0)

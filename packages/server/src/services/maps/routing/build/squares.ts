@@ -2,6 +2,7 @@
 // between the points where other ways meet them.
 import { createRuler, type LonLat } from '@noonward/shared';
 import {
+  getAxisAngle,
   getBounds,
   interpolatePoint,
   intersectsLine,
@@ -11,6 +12,7 @@ import {
 import { getLonLats, isClosedRing } from '../../osm/geometry';
 import type { OsmExtract, Tags } from '../../osm/types';
 import { isObstacle, type WayFacts } from '../facts';
+import { parseLayer } from '../tags/values';
 import { parseSquare } from '../tags/ways';
 import type { Line } from './lines';
 import { findIntersectedSegments, type SegmentIndex } from './segments';
@@ -22,6 +24,7 @@ const MAX_WAYPOINT_COUNT = 48;
  * the square.
  */
 const OBSTACLE_CLEARANCE_M = 2;
+const MIN_CROSSING_ANGLE_DEG = 45;
 /**
  * Intersection tests omit this much of each end, where a line touches what it
  * joins.
@@ -81,10 +84,12 @@ function blocksSquare(way: WayFacts, square: WayFacts): boolean {
   );
 }
 
+/** A line may pass over the `crossableKinds`, where it later gets a crossing, but never along them. */
 function isClearOfObstacles(
   pair: WaypointPair,
-  square: WayFacts,
-  segments: SegmentIndex
+  { facts, tags }: Square,
+  segments: SegmentIndex,
+  crossableKinds: WayFacts['kind'][]
 ): boolean {
   const [from, to] = trimEnds(pair);
   const middle = interpolatePoint(from, to, 0.5);
@@ -93,8 +98,13 @@ function isClearOfObstacles(
     ({ start, end }) =>
       ruler.pointToSegmentDistance(middle, start, end) < OBSTACLE_CLEARANCE_M
   );
-  return ![...grazed, ...findIntersectedSegments(segments, from, to)].some(
-    ({ line }) => blocksSquare(line.facts, square)
+  return [...grazed, ...findIntersectedSegments(segments, from, to)].every(
+    ({ line, start, end }) =>
+      !blocksSquare(line.facts, facts) ||
+      (crossableKinds.includes(line.facts.kind) &&
+        parseLayer(line.tags) === parseLayer(tags) &&
+        getAxisAngle(ruler.bearing(from, to), ruler.bearing(start, end)) >=
+          MIN_CROSSING_ANGLE_DEG)
   );
 }
 
@@ -172,13 +182,18 @@ export function buildSquareLines(
   segments: SegmentIndex
 ): Line[] {
   return selectSquares(extract).flatMap(square =>
-    [...listOutlineSides(square), ...listChords(square, segments)]
-      .filter(pair => isClearOfObstacles(pair, square.facts, segments))
-      .map(pair => ({
-        tags: square.tags,
-        facts: square.facts,
-        nodeIndexes: pair.map(({ nodeIndex }) => nodeIndex),
-        points: pair.map(({ point }) => point),
-      }))
+    [
+      ...listOutlineSides(square).filter(pair =>
+        isClearOfObstacles(pair, square, segments, ['tramway', 'street'])
+      ),
+      ...listChords(square, segments).filter(pair =>
+        isClearOfObstacles(pair, square, segments, [])
+      ),
+    ].map(pair => ({
+      tags: square.tags,
+      facts: square.facts,
+      nodeIndexes: pair.map(({ nodeIndex }) => nodeIndex),
+      points: pair.map(({ point }) => point),
+    }))
   );
 }

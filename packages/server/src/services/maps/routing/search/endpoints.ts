@@ -10,9 +10,9 @@ import {
 import type { TileLoader } from '../tiles/cache';
 import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
 import {
-  CENTRELINE_TIE_TOLERANCE_M,
+  WIDE_TIE_TOLERANCE_M,
+  isPossibleStart,
   selectSnaps,
-  TYPICAL_ACCURACY_M,
   type RouteEnd,
   type Snap,
 } from './snaps';
@@ -88,8 +88,7 @@ async function snapToNearest(
     const best = findBestSnap(snaps);
     if (
       best &&
-      (radiusM === MAX_RADIUS_M ||
-        best.rankM + CENTRELINE_TIE_TOLERANCE_M <= radiusM)
+      (radiusM === MAX_RADIUS_M || best.rankM + WIDE_TIE_TOLERANCE_M <= radiusM)
     ) {
       return snaps.get(best.edge.component) ?? [];
     }
@@ -127,11 +126,6 @@ function listEntranceSnaps(
   return entrances.flatMap(snaps => snaps.get(component) ?? []);
 }
 
-/** A way beyond an obstacle serves only if the walker may really be on it already. */
-function isReachableStart({ isClear, distanceM, end }: Snap): boolean {
-  return isClear || distanceM <= Math.max(end.accuracyM, TYPICAL_ACCURACY_M);
-}
-
 interface Pairing extends Endpoints {
   rankM: number;
 }
@@ -142,7 +136,7 @@ function findBestPairing(
   entrances: SnapsByComponent[]
 ): Pairing | undefined {
   const pairings = [...origin].flatMap(([component, starts]) => {
-    if (!isReachableStart(starts[0])) return [];
+    if (!isPossibleStart(starts[0])) return [];
     const entranceSnaps = listEntranceSnaps(entrances, component);
     if (entranceSnaps.length > 0) {
       return { starts, goals: entranceSnaps, rankM: starts[0].rankM };
@@ -170,7 +164,7 @@ export async function findEndpoints(
   if (measureDistanceM(origin.point, place.point) > MAX_ROUTE_LENGTH_M) {
     throw createTooFarError();
   }
-  if (!isReachableStart(starts[0])) throw createNoRouteError();
+  if (!isPossibleStart(starts[0])) throw createNoRouteError();
   const { component } = starts[0].edge;
 
   const entranceSnaps: SnapsByComponent[] = [];

@@ -41,6 +41,8 @@ export interface CrossingMove {
   crossing: CrossingFacts;
   /** At right angles to what is crossed. */
   bearingDeg: number;
+  /** The side of the walker that the crossed arm leads away to; null between junctions. */
+  armSide: Side | null;
 }
 
 export type Move = WalkMove | CrossingMove;
@@ -104,6 +106,7 @@ export function readLinkMove(tile: Tile, corner: number, link: number): Move {
       type: 'cross',
       crossing: tile.crossings[subject],
       bearingDeg: tile.links.startBearingsDeg[link],
+      armSide: flags & LINK_FLAGS.armOnRight ? 'right' : 'left',
     };
   }
   const isReversed = Boolean(flags & LINK_FLAGS.reversed);

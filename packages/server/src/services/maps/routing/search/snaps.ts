@@ -7,17 +7,16 @@ import {
   SIDES,
   type WayFacts,
 } from '../facts';
-import { isOneOf } from '../tags/values';
 import { getSideOfEdge, ON_WAY_M, type EdgeProjection } from './projections';
-import { isLegClear } from './straightLegs';
+import { findLegObstacle } from './straightLegs';
 
 /** Of a phone's fix in a town. */
 export const TYPICAL_ACCURACY_M = 10;
 const TIE_TOLERANCE_M = 0.02;
 /** A point this near a junction may leave it by any arm. */
 const JUNCTION_TIE_TOLERANCE_M = 0.3;
-/** From a road's centreline, each of its sidewalks is as good as the nearest. */
-export const CENTRELINE_TIE_TOLERANCE_M = 10;
+/** From a centreline each sidewalk is as good as the nearest, as is each line in a square. */
+export const WIDE_TIE_TOLERANCE_M = 10;
 
 /**
  * For a way that a walker may be on but should not be left on: a crossing,
@@ -28,6 +27,7 @@ const UNLIKELY_START_PENALTY_M = 3;
 /** A walker cannot get over an obstacle to start, but a place is seen across one. */
 const BLOCKED_ORIGIN_PENALTY_M = 1000;
 const BLOCKED_PLACE_PENALTY_M = 60;
+const MISPLACED_FIX_PENALTY_M = 15;
 
 export interface RouteEnd {
   kind: 'origin' | Arrival['endpoint'];
@@ -43,8 +43,8 @@ export interface Snap extends EdgeProjection {
   sides: readonly Side[];
   /** The distance plus penalties; the lowest is chosen. */
   rankM: number;
-  /** False when the straight leg to the end would cross an obstacle. */
-  isClear: boolean;
+  /** What the straight leg to the end would cross. With one, there is no leg. */
+  obstacle: EdgeProjection | undefined;
 }
 
 export function isEntrance({ kind }: RouteEnd): boolean {
@@ -68,11 +68,20 @@ function chooseSides(
   const { sidewalks, widthM } = way.road;
   const isUncertain =
     projection.distanceM <= Math.max(end.accuracyM, widthM / 2);
-  return isUncertain &&
-    sidewalks[side] === 'no' &&
-    sidewalks[opposite] === 'yes'
-    ? [opposite]
-    : [side];
+  const isUnlikelySide =
+    sidewalks[side] === 'median' ||
+    (sidewalks[side] === 'no' && sidewalks[opposite] === 'yes');
+  return isUncertain && isUnlikelySide ? [opposite] : [side];
+}
+
+function isBesideMappedSidewalk({ road }: WayFacts, side: Side): boolean {
+  const sidewalk = road?.sidewalks[side];
+  return (
+    sidewalk === 'separate' ||
+    sidewalk === 'path' ||
+    (sidewalk !== 'yes' &&
+      road?.sidewalks[getOppositeSide(side)] === 'separate')
+  );
 }
 
 function getWayPenaltyM(
@@ -86,7 +95,7 @@ function getWayPenaltyM(
     return mayStartOnIt ? UNLIKELY_START_PENALTY_M : UNSUITABLE_WAY_PENALTY_M;
   }
   const isBesideSidewalk = sides.some(side =>
-    isOneOf(way.road?.sidewalks[side], ['separate', 'path'])
+    isBesideMappedSidewalk(way, side)
   );
   return isBesideSidewalk || way.kind === 'corridor'
     ? UNSUITABLE_WAY_PENALTY_M
@@ -103,6 +112,26 @@ function getRankM(
     distanceM * (way.level === 'bridge' ? 2 : 1) +
     getWayPenaltyM(way, sides, end)
   );
+}
+
+/** True when the walker can get to the snap, or may really be beyond the obstacle already. */
+export function isPossibleStart({ obstacle, distanceM, end }: Snap): boolean {
+  if (!obstacle || distanceM <= TYPICAL_ACCURACY_M) return true;
+  return (
+    obstacle.distanceM <= end.accuracyM &&
+    distanceM <= end.accuracyM + TYPICAL_ACCURACY_M
+  );
+}
+
+function getObstaclePenaltyM(snap: Snap): number {
+  const { obstacle, end } = snap;
+  if (!obstacle) return 0;
+  if (end.kind !== 'origin') return BLOCKED_PLACE_PENALTY_M;
+  const mayBeOverRoad =
+    isCarriageway(obstacle.edge.way) &&
+    obstacle.distanceM <= end.accuracyM &&
+    isPossibleStart(snap);
+  return mayBeOverRoad ? MISPLACED_FIX_PENALTY_M : BLOCKED_ORIGIN_PENALTY_M;
 }
 
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
@@ -127,7 +156,7 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
       end,
       sides,
       rankM,
-      isClear: true,
+      obstacle: undefined,
     });
   }
   return snaps.sort((first, second) => first.rankM - second.rankM);
@@ -137,11 +166,12 @@ function getTieToleranceM(
   best: Snap | undefined,
   obstacles: EdgeProjection[]
 ): number {
+  if (best?.edge.way.kind === 'square') return WIDE_TIE_TOLERANCE_M;
   if (best && best.distanceM < ON_WAY_M) return JUNCTION_TIE_TOLERANCE_M;
   const isOnCentreline = obstacles.some(
     ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
   );
-  return isOnCentreline ? CENTRELINE_TIE_TOLERANCE_M : TIE_TOLERANCE_M;
+  return isOnCentreline ? WIDE_TIE_TOLERANCE_M : TIE_TOLERANCE_M;
 }
 
 /**
@@ -164,14 +194,9 @@ export function selectSnaps(
     if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM) {
       continue;
     }
-    snap.isClear = isLegClear(end.point, snap, obstacles);
-    if (!snap.isClear && isEntrance(end)) continue;
-    if (!snap.isClear) {
-      snap.rankM +=
-        end.kind === 'origin'
-          ? BLOCKED_ORIGIN_PENALTY_M
-          : BLOCKED_PLACE_PENALTY_M;
-    }
+    snap.obstacle = findLegObstacle(end.point, snap, obstacles);
+    if (snap.obstacle && isEntrance(end)) continue;
+    snap.rankM += getObstaclePenaltyM(snap);
     const ranked = [...rivals, snap].sort(
       (first, second) => first.rankM - second.rankM
     );

@@ -5,6 +5,7 @@ import {
   interpolatePoint,
   intersectsLine,
 } from '../../geometry';
+import { isCarriageway } from '../facts';
 import {
   getEdgeBearingDeg,
   getSideOfEdge,
@@ -22,15 +23,13 @@ const INSET_M = 0.2;
 function getLegEnd(target: LonLat, projection: EdgeProjection): LonLat {
   const { edge, segmentIndex, point } = projection;
   const ruler = createRuler(point[1]);
-  const middle = interpolatePoint(
-    edge.points[segmentIndex],
-    edge.points[segmentIndex + 1],
-    0.5
-  );
+  const [start, end] = edge.points.slice(segmentIndex);
+  const fartherEnd =
+    ruler.distance(point, start) > ruler.distance(point, end) ? start : end;
   const inside = ruler.destination(
     point,
     2 * INSET_M,
-    ruler.bearing(point, middle)
+    ruler.bearing(point, fartherEnd)
   );
   const outwardDeg = getSideBearing(
     getEdgeBearingDeg(projection),
@@ -39,12 +38,13 @@ function getLegEnd(target: LonLat, projection: EdgeProjection): LonLat {
   return ruler.destination(inside, INSET_M, outwardDeg);
 }
 
-export function isLegClear(
+/** Returns the nearest of `obstacles` that the leg would cross. */
+export function findLegObstacle(
   target: LonLat,
   projection: EdgeProjection,
   obstacles: EdgeProjection[]
-): boolean {
-  if (projection.distanceM < ON_WAY_M) return true;
+): EdgeProjection | undefined {
+  if (projection.distanceM < ON_WAY_M) return undefined;
   const legEnd = getLegEnd(target, projection);
   // A door lies in its own wall, and a position can lie on a centreline.
   const legStart = interpolatePoint(
@@ -52,7 +52,11 @@ export function isLegClear(
     legEnd,
     INSET_M / projection.distanceM
   );
-  return !obstacles.some(({ edge }) =>
-    intersectsLine(legStart, legEnd, edge.points)
+  // A leg to a centreline ends at the sidewalk, short of the tracks in that road.
+  const ignoresStreetTracks = isCarriageway(projection.edge.way);
+  return obstacles.find(
+    ({ edge }) =>
+      !(ignoresStreetTracks && edge.way.runsInStreet) &&
+      intersectsLine(legStart, legEnd, edge.points)
   );
 }

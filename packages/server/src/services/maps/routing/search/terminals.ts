@@ -87,6 +87,7 @@ function crossAtSnap(snap: Snap, side: Side): CrossingMove[] {
     {
       type: 'cross',
       crossing: createUnmappedCrossing(snap.edge.way),
+      armSide: null,
       bearingDeg: getSideBearing(getEdgeBearingDeg(snap), towards),
     },
   ];

@@ -114,7 +114,7 @@ function combineStages(trace: Trace, stages: Stage[]): Crossing {
     tactilePaving: getCommonValue(parts.map(part => part.tactilePaving)),
     stageCount: Math.max(roads.length, ...parts.map(part => part.stageCount)),
     hasTramTracks: hasTramTracks || undefined,
-    setback: parts[0].setback,
+    setback: stages[0].setback,
     stagger: findStagger(trace, roads),
     // Along a centreline, a change of sides has no length in the geometry.
     lengthM: Math.round(

@@ -13,6 +13,7 @@ import {
   getSideBearing,
   reverseBearing,
 } from '../../geometry';
+import { isTrack, type WayFacts } from '../facts';
 import type { Snap } from '../search/snaps';
 import type { Maneuver } from './maneuvers';
 import type { Span } from './spans';
@@ -70,6 +71,11 @@ function getPlaceSide(trace: Trace, lastSpan: Span, goal: Snap): Side | null {
   return isBeside ? getRelativeSide(lastSpan.endBearingDeg, placeDeg) : null;
 }
 
+function getObstacleKind(way: WayFacts): Arrival['placeBeyond'] {
+  if (isTrack(way)) return 'tracks';
+  return way.kind === 'water' ? 'water' : 'road';
+}
+
 export function createArrival(
   trace: Trace,
   lastSpan: Span,
@@ -90,7 +96,8 @@ export function createArrival(
     arrival: {
       endpoint,
       placeName,
-      placeSide: getPlaceSide(trace, lastSpan, goal),
+      placeSide: goal.obstacle ? null : getPlaceSide(trace, lastSpan, goal),
+      placeBeyond: goal.obstacle && getObstacleKind(goal.obstacle.edge.way),
       placeDistanceM:
         endpoint === 'nearestPoint' ? Math.round(goal.distanceM) : undefined,
     },

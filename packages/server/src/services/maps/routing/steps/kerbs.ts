@@ -1,6 +1,7 @@
 // Finds the kerbs on each side of the point where a route meets a centreline.
-import { getAngleBetween } from '../../geometry';
-import { isCarriageway, type CrossingFacts } from '../facts';
+import type { Crossing } from '@noonward/shared';
+import { getAngleBetween, getRelativeSide } from '../../geometry';
+import { getSetbackM, isCarriageway, type CrossingFacts } from '../facts';
 import { findDominant, type Interval } from './spans';
 import {
   measureChordBearingDeg,
@@ -16,10 +17,12 @@ const MAX_APPROACH_ANGLE_DEG = 45;
 /** How far beyond the estimated kerb a mapped one is believed. */
 const KERB_SEARCH_M = 8;
 const MIN_KERB_DISTANCE_M = 1;
+const MAX_BEND_DEG = 25;
 
 /** The crossing of one carriageway or track, from kerb to kerb. */
 export interface Stage extends Interval {
   crossing: CrossingFacts;
+  setback: Crossing['setback'];
   centreM: number;
   bearingDeg: number;
 }
@@ -112,25 +115,74 @@ function findKerb(
   return { distanceM, bearingDeg: isOnStraightLeg ? null : bearingDeg };
 }
 
+/** True when the walker comes along the road that is crossed, and so meets the crossing before the junction's centre. */
+function approachesAlongArm(
+  trace: Trace,
+  { offsetM, move }: CrossingPoint
+): boolean {
+  const backDeg = measureChordBearingDeg(
+    trace,
+    offsetM,
+    offsetM - MIN_KERB_DISTANCE_M
+  );
+  return getRelativeSide(move.bearingDeg, backDeg) === move.armSide;
+}
+
+/** A route that bends on the centreline does not show the line of the crossing. */
+function chooseBearingDeg(near: Kerb, far: Kerb, squareDeg: number): number {
+  const bearingDeg = near.bearingDeg ?? far.bearingDeg ?? squareDeg;
+  const checkDeg =
+    near.bearingDeg === null ? squareDeg : (far.bearingDeg ?? squareDeg);
+  return getAngleBetween(bearingDeg, checkDeg) <= MAX_BEND_DEG
+    ? bearingDeg
+    : squareDeg;
+}
+
+function createStage(
+  trace: Trace,
+  point: CrossingPoint,
+  roomBeforeM: number,
+  roomAfterM: number
+): Stage {
+  const {
+    offsetM,
+    move: { crossing, armSide, bearingDeg },
+  } = point;
+  const near = findKerb(trace, point, -1, roomBeforeM);
+  const far = findKerb(trace, point, 1, roomAfterM);
+  const isMetEarly =
+    near === NO_KERB &&
+    roomBeforeM >= MIN_KERB_DISTANCE_M &&
+    approachesAlongArm(trace, point);
+  const setbackM = isMetEarly ? 0 : getSetbackM(crossing);
+  return {
+    startM:
+      offsetM -
+      (isMetEarly
+        ? Math.min(crossing.armOffsetM, roomBeforeM)
+        : near.distanceM),
+    endM: offsetM + far.distanceM,
+    centreM: offsetM,
+    crossing,
+    setback:
+      armSide && setbackM > 0
+        ? { side: armSide, distanceM: setbackM }
+        : undefined,
+    bearingDeg: chooseBearingDeg(near, far, bearingDeg),
+  };
+}
+
 /** Stages never overlap: each takes at most half of the gap to its neighbour. */
 export function listStages(trace: Trace): Stage[] {
   const points = trace.crossingPoints;
   return points.map((point, index) => {
-    const { offsetM, move } = point;
+    const { offsetM } = point;
     const roomBeforeM =
       index === 0 ? offsetM : (offsetM - points[index - 1].offsetM) / 2;
     const roomAfterM =
       index === points.length - 1
         ? trace.line.lengthM - offsetM
         : (points[index + 1].offsetM - offsetM) / 2;
-    const near = findKerb(trace, point, -1, roomBeforeM);
-    const far = findKerb(trace, point, 1, roomAfterM);
-    return {
-      startM: offsetM - near.distanceM,
-      endM: offsetM + far.distanceM,
-      centreM: offsetM,
-      crossing: move.crossing,
-      bearingDeg: near.bearingDeg ?? far.bearingDeg ?? move.bearingDeg,
-    };
+    return createStage(trace, point, roomBeforeM, roomAfterM);
   });
 }

@@ -16,9 +16,9 @@ const MIN_OPENING_LEG_M = 1;
 function getOffWayDistanceM({
   edge: { way },
   distanceM,
-  isClear,
+  obstacle,
 }: Snap): number {
-  if (!isClear) return 0;
+  if (obstacle) return 0;
   return way.road && isCarriageway(way)
     ? distanceM - way.road.widthM / 2
     : distanceM;

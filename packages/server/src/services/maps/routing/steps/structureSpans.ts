@@ -99,13 +99,20 @@ function createPointSpan(
   };
 }
 
+function isOnlyPassage({ move: { way } }: Stretch): boolean {
+  return way.kind === 'passage' && way.landmark?.relation !== 'under';
+}
+
 function listLevelSpans(trace: Trace): Span[] {
   const stretches = trace.stretches.filter(({ move }) => !move.way.stairs);
   return groupConsecutive(
     stretches,
     (previous, next) => previous.move.way.level === next.move.way.level
   )
-    .filter(([{ move }]) => move.way.level !== 'ground')
+    .filter(
+      group =>
+        group[0].move.way.level !== 'ground' && !group.every(isOnlyPassage)
+    )
     .map(([{ move, startM }]) =>
       createPointSpan(
         trace,

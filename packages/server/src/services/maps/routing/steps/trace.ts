@@ -7,7 +7,7 @@ import {
   type LonLat,
   type Polyline,
 } from '@noonward/shared';
-import { isSamePoint } from '../../geometry';
+import { interpolatePoint, isSamePoint } from '../../geometry';
 import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { ON_WAY_M } from '../search/projections';
@@ -54,10 +54,20 @@ function addVertex(vertices: LonLat[], point: LonLat): number {
   return isRepeated ? vertices.length - 1 : vertices.push(point) - 1;
 }
 
-export function createTrace({ start, moves, goal }: Path): Trace {
+/** Returns the end of the last straight leg: a door, or the far kerb of a closing crossing. */
+function findLastPoint({ moves, goal }: Path): LonLat {
+  if (isEntrance(goal.end)) return goal.end.point;
+  const lastMove = moves.at(-1);
+  if (lastMove?.type !== 'cross' || goal.obstacle) return goal.point;
+  const fraction = Math.min(1, lastMove.crossing.lengthM / 2 / goal.distanceM);
+  return interpolatePoint(goal.point, goal.end.point, fraction);
+}
+
+export function createTrace(path: Path): Trace {
+  const { start, moves } = path;
   const vertices: LonLat[] = [];
   const featuresByVertex: Trace['featuresByVertex'] = new Map();
-  if (start.isClear && start.distanceM >= ON_WAY_M) {
+  if (!start.obstacle && start.distanceM >= ON_WAY_M) {
     addVertex(vertices, start.end.point);
   }
   /** The vertex at which each move starts, then the one at which the last ends. */
@@ -74,7 +84,7 @@ export function createTrace({ start, moves, goal }: Path): Trace {
     }
     moveVertices.push(vertices.length - 1);
   }
-  if (isEntrance(goal.end)) addVertex(vertices, roundPoint(goal.end.point));
+  addVertex(vertices, roundPoint(findLastPoint(path)));
   if (vertices.length === 1) vertices.push(vertices[0]);
 
   const line = createPolyline(vertices);

@@ -50,6 +50,8 @@ export function parseRoad(tags: Tags): RoadFacts | undefined {
     roadClass,
     widthM: estimateWidthM(tags, isOneWay || roadClass === 'service' ? 1 : 2),
     isOneWay,
+    hasTramTracks:
+      tags.railway === 'tram' || isSet(tags.embedded_rails) || undefined,
     sidewalks: {
       left: parseSidewalk(tags, 'left'),
       right: parseSidewalk(tags, 'right'),

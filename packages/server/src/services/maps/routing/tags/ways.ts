@@ -48,6 +48,16 @@ const HANDRAIL_KEYS = [
   'handrail:both',
 ];
 
+/** A tunnel that is tagged as leading through a building at street level. */
+function isPassage(tags: Tags): boolean {
+  const isRoofed =
+    tags.tunnel === 'covered' ||
+    (isSet(tags.tunnel) && (isSet(tags.covered) || isSet(tags.indoor)));
+  return (
+    tags.tunnel === 'building_passage' || (isRoofed && parseLayer(tags) >= 0)
+  );
+}
+
 function parseLevel(tags: Tags): WayFacts['level'] {
   if (isSet(tags.bridge)) return 'bridge';
   const isTunnel = isSet(tags.tunnel) && tags.tunnel !== 'building_passage';
@@ -97,6 +107,7 @@ function parseHighwayKind(
     return 'crossing';
   }
   if (isTaggedSidewalk(tags)) return 'sidewalk';
+  if (isPassage(tags)) return 'passage';
   return tags.highway === 'cycleway' ? 'cyclePath' : 'path';
 }
 

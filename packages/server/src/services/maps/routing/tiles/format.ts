@@ -19,6 +19,8 @@ export const LINK_FLAGS = {
   unsignalledMainRoad: 16,
   /** Against a one-way escalator or path. Stored so that link costs are symmetric. */
   wrongWay: 32,
+  /** The crossed arm leads away to the walker's right. */
+  armOnRight: 64,
 } as const;
 
 /** Odd, so that no anchor lies opposite another and repeats its bound. */

@@ -1,0 +1,64 @@
+// Crossings where only centrelines are mapped, so the kerbs must be inferred.
+import { expect, test } from 'vitest';
+import { drawWay } from '../../dev/mapDrawing';
+import {
+  drawCrossingNode,
+  drawPath,
+  findDrawnRoute,
+  listCrossingSteps,
+  MILL_STREET,
+  PARK_ROAD,
+  SIGNALS,
+  toRoundedXY,
+} from './support';
+
+const parkRoad = drawWay(PARK_ROAD, [-200, 0], [0, 0], [200, 0]);
+const millStreet = drawWay(MILL_STREET, [0, -200], [0, 0], [0, 200]);
+
+async function findCrossings(features, from, to) {
+  return listCrossingSteps(await findDrawnRoute(features, from, to));
+}
+
+test('a turn to cross at a corner comes before the middle of the other road', async () => {
+  const [step] = await findCrossings(
+    [parkRoad, millStreet],
+    [-100, 6],
+    [-6, -100]
+  );
+  expect(toRoundedXY(step.location)).toEqual([-4, 0]);
+});
+
+test('a crossing that is mapped before a junction is said at its own node', async () => {
+  const features = [parkRoad, millStreet, drawCrossingNode(SIGNALS, [12, 0])];
+  const [step] = await findCrossings(features, [100, -6], [6, 100]);
+  expect(toRoundedXY(step.location)).toEqual([12, 0]);
+});
+
+test('paths that meet a road at a slant cross it squarely', async () => {
+  const path = drawPath([-100, 8], [-8, 8], [0, 0], [-8, -8], [-100, -8]);
+  const [step] = await findCrossings([parkRoad, path], [-90, 8], [-90, -8]);
+  expect(step.bearingAfter).toBe(180);
+});
+
+test('a change of sides says the tram tracks drawn beside the centreline', async () => {
+  const features = [
+    parkRoad,
+    drawCrossingNode(SIGNALS, [0, 0]),
+    drawWay({ railway: 'tram' }, [-200, 1.5], [200, 1.5]),
+  ];
+  const [step] = await findCrossings(features, [-100, 8], [100, -8]);
+  expect(step.instruction).toContain('Tram tracks.');
+});
+
+test('sides are never changed on a level crossing', async () => {
+  const tracks = [0, 5].map(y =>
+    drawWay({ railway: 'rail' }, [-200, y], [0, y], [200, y])
+  );
+  const steps = await findCrossings(
+    [millStreet, ...tracks],
+    [-5, -100],
+    [5, 100]
+  );
+  const roadStep = steps.find(step => step.crossing.over === 'road');
+  expect(Math.abs(toRoundedXY(roadStep.location)[1])).toBe(100);
+});
