@@ -63,6 +63,7 @@ test.each([
   [{ barrier: 'gate', access: 'private', foot: 'yes' }, true],
   [{ barrier: 'fence' }, false],
   [{ barrier: 'bollard' }, true],
+  [{ ford: 'yes' }, false],
   [{ entrance: 'emergency' }, false],
 ])('a node tagged %o is passed: %s', async (tags, expected) => {
   expect(
@@ -203,6 +204,14 @@ describe('a pedestrian square', () => {
     expect(listCrossingSteps(route).map(step => step.crossing.over)).toEqual([
       'tramway',
     ]);
+  });
+
+  test.each([
+    ['a wall', drawWay({ barrier: 'retaining_wall' }, [50, -20], [50, 20])],
+    ['a building', drawRectangle({ building: 'yes' }, [40, -20], [60, 20])],
+  ])('is walked round %s', async (_, obstacle) => {
+    const route = await findRouteOver(square, obstacle);
+    expect(route.distanceM).toBeGreaterThan(205);
   });
 
   test('does not hide stairs that lie in it', async () => {

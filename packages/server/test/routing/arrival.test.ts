@@ -184,3 +184,22 @@ test('tram tracks in the street do not cut a door off from it', async () => {
   const { end } = await walkToLibrary({ entrance: SIDE_DOOR }, features);
   expect(end).toEqual(SIDE_DOOR);
 });
+
+test('with no entrance, the street of the address wins over a nearer back lane', async () => {
+  const features = [
+    drawWay(MILL_STREET, [0, 0], [200, 0]),
+    drawPath([0, 0], [0, 40], [200, 40]),
+  ];
+  const place = { ...createLibrary({}), street: 'Mill Street' };
+  const route = await findDrawnRoute(features, [0, 20], [100, 25], { place });
+  expect(listPositions(route).at(-1)).toEqual([100, 0]);
+});
+
+test('a walk towards a place behind a locked gate ends at the gate', async () => {
+  const features = [
+    drawPath([0, 0], [30, 0], [130, 0]),
+    drawNode({ barrier: 'gate', locked: 'yes' }, [30, 0]),
+  ];
+  const route = await findDrawnRoute(features, [0, 0], [130, 0]);
+  expect(listPositions(route).at(-1)).toEqual([30, 0]);
+});

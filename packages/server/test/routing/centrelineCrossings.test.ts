@@ -62,3 +62,29 @@ test('sides are never changed on a level crossing', async () => {
   const roadStep = steps.find(step => step.crossing.over === 'road');
   expect(Math.abs(toRoundedXY(roadStep.location)[1])).toBe(100);
 });
+
+test('a named service road is a crossing', async () => {
+  const depotLane = drawWay(
+    { highway: 'service', name: 'Depot Lane' },
+    [0, 0],
+    [0, 100]
+  );
+  const [step] = await findCrossings(
+    [parkRoad, depotLane],
+    [-100, 6],
+    [100, 6]
+  );
+  expect(step.instruction).toBe('Cross Depot Lane.');
+});
+
+test('a driveway with a crossing at its mouth is a crossing', async () => {
+  const features = [
+    parkRoad,
+    drawWay({ highway: 'service' }, [0, 0], [0, 100]),
+    drawCrossingNode(SIGNALS, [0, 6]),
+  ];
+  const [step] = await findCrossings(features, [-100, 6], [100, 6]);
+  expect(step.instruction).toBe(
+    'Cross a service road at signals. Stay on Park Road.'
+  );
+});

@@ -192,15 +192,22 @@ describe('a dual carriageway', () => {
   });
 
   test('says which way its island is staggered', async () => {
-    const path = drawPath([0, -60], [0, -6], [0, 0], [8, 0], [8, 6], [8, 60]);
+    const path = drawPath(
+      [0, -60],
+      [0, -6],
+      [0, 0],
+      [14, 0],
+      [14, 6],
+      [14, 60]
+    );
     const features = [
       ...carriageways,
       path,
       drawCrossingNode(SIGNALS, [0, -6]),
-      drawCrossingNode(SIGNALS, [8, 6]),
+      drawCrossingNode(SIGNALS, [14, 6]),
     ];
     expect(
-      listMiddleInstructions(await findDrawnRoute(features, [0, -60], [8, 60]))
+      listMiddleInstructions(await findDrawnRoute(features, [0, -60], [14, 60]))
     ).toEqual([
       'Cross Park Road at signals. Two stages, with an island, staggered to the right.',
     ]);

@@ -48,6 +48,7 @@ describe('the first leg', () => {
     ['a road', drawWay({ highway: 'motorway' }, [-90, -5], [90, -5])],
     ['a railway', drawWay({ railway: 'rail' }, [-90, -5], [90, -5])],
     ['a stream', drawWay({ waterway: 'stream' }, [-90, -5], [90, -5])],
+    ['a wall', drawWay({ barrier: 'wall' }, [-90, -5], [90, -5])],
     ['a pond', drawRectangle({ natural: 'water' }, [-90, -7], [90, -3])],
   ])('never crosses %s', async (_, obstacle) => {
     expect(await findJoin(drawNearerWay(FOOTWAY), obstacle)).toEqual([0, 30]);

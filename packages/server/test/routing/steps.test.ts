@@ -95,7 +95,7 @@ describe('turns', () => {
     const positions = [
       [0, 0],
       [100, 0],
-      [200, 55],
+      [200, 32],
     ];
     expect(await followPath(positions)).toEqual([]);
     expect(await followPath(positions, drawPath([100, 0], [200, -10]))).toEqual(

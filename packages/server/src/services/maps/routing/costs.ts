@@ -18,7 +18,7 @@ export const LIFT_DOOR_COST_M = 30;
 /** Added to each flight when the request avoids stairs. */
 export const AVOIDED_STAIRS_COST_M = 5000;
 /** Added to each unsignalled main-road crossing, for routes within the detour below. */
-export const SIGNALS_DETOUR_COST_M = 400;
+export const SIGNALS_DETOUR_COST_M = 500;
 const SIGNALS_DETOUR_SHARE = 0.2;
 const MIN_SIGNALS_DETOUR_M = 200;
 /**

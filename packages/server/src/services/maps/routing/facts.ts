@@ -41,7 +41,8 @@ export interface WayFacts {
     | 'railway'
     | 'tramway'
     | 'water'
-    | 'wall';
+    | 'wall'
+    | 'building';
   name: string | null;
   /** 'limited' is open only to people with business there, such as customers. */
   access: 'public' | 'limited' | 'none';
@@ -69,7 +70,13 @@ export interface CrossingFacts extends Crossing {
 }
 
 /** A vertex's feature is stored as its index in this list. */
-export const VERTEX_FEATURES = [null, 'kerb', 'gate', 'lift'] as const;
+export const VERTEX_FEATURES = [
+  null,
+  'kerb',
+  'gate',
+  'lift',
+  'blocked',
+] as const;
 export type VertexFeature = (typeof VERTEX_FEATURES)[number];
 
 const TRACK_WIDTH_M = 4;
@@ -108,6 +115,10 @@ export function isObstacle(way: WayFacts): boolean {
     way.level !== 'underground' &&
     (isCarriageway(way) || isTrack(way) || way.kind === 'water')
   );
+}
+
+export function isWall({ kind }: WayFacts): boolean {
+  return kind === 'wall' || kind === 'building';
 }
 
 export function allowsDirection(way: WayFacts, isReversed: boolean): boolean {

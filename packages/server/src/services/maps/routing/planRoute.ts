@@ -17,7 +17,7 @@ import { findEndpoints } from './search/endpoints';
 import { findPath } from './search/findPath';
 import type { Path } from './search/moves';
 import { keepPreviousSide } from './search/previousSide';
-import { TYPICAL_ACCURACY_M } from './search/snaps';
+import { TYPICAL_ACCURACY_M } from './search/snapRanks';
 import { buildSteps } from './steps/buildSteps';
 import { createTrace } from './steps/trace';
 import type { TileLoader } from './tiles/cache';
@@ -33,6 +33,8 @@ const PREFETCH_MARGIN_M = 300;
 
 export interface TargetPlace {
   name: string;
+  /** The street of its address, as the map names that street. */
+  street?: string | null;
   /** Public entrances only. */
   entrances: (Point & { kind: Exclude<Arrival['endpoint'], 'nearestPoint'> })[];
 }
@@ -96,7 +98,12 @@ export async function planRoute(
       accuracyM: from.accuracyM ?? 0,
       avoidsStairs: avoidStairs,
     },
-    { kind: 'nearestPoint', point: toLonLat(to), ...exactEnd },
+    {
+      kind: 'nearestPoint',
+      point: toLonLat(to),
+      street: place?.street,
+      ...exactEnd,
+    },
     (place?.entrances ?? []).map(entrance => ({
       kind: entrance.kind,
       point: toLonLat(entrance),

@@ -17,15 +17,15 @@ import {
 import { parseVertexFeature } from '../tags/nodes';
 import {
   getFarArm,
+  isServiceRoadCrossing,
+  STREET_JUNCTION_REACH_M,
   orientAlongArm,
   type Arm,
   type Junction,
 } from './junctions';
 import { getNodeTags } from './lines';
 
-/** A crossing this far up an arm serves the junction of streets. */
-const STREET_JUNCTION_REACH_M = 25;
-/** Elsewhere, only a crossing that is practically at the same spot counts. */
+/** Away from a junction of streets, only a crossing that is practically at the same spot counts. */
 const PATH_JUNCTION_REACH_M = 8;
 const MAX_KERB_DISTANCE_M = 20;
 
@@ -85,6 +85,21 @@ function findCrossingUpArm(firstArm: Arm): MappedCrossing | null {
   return null;
 }
 
+function findMappedCrossing(arm: Arm): MappedCrossing | null {
+  const { edge, junction } = arm;
+  const crossing = readCrossingAt(junction, 0);
+  if (crossing || !edge.facts.road) return crossing;
+  if (isCarriageway(edge.facts)) {
+    return readJunctionSignals(junction) ?? findCrossingUpArm(arm);
+  }
+  const farJunction = getFarArm(arm).junction;
+  const isAtMouth =
+    edge.lengthM <= STREET_JUNCTION_REACH_M &&
+    listCarriageways(junction).length > 0 &&
+    isServiceRoadCrossing(farJunction);
+  return isAtMouth ? readCrossingAt(farJunction, edge.lengthM) : null;
+}
+
 /**
  * Tactile paving is often tagged only on the kerbs. Kerbs that disagree give
  * 'unknown'.
@@ -124,11 +139,7 @@ export function describeArmCrossing(nodes: OsmNodes, arm: Arm): CrossingFacts {
   const { edge, junction } = arm;
   const crossing = createUnmappedCrossing(edge.facts);
   crossing.armOffsetM = estimateArmOffsetM(arm);
-  const mapped =
-    readCrossingAt(junction, 0) ??
-    (isCarriageway(edge.facts)
-      ? (readJunctionSignals(junction) ?? findCrossingUpArm(arm))
-      : null);
+  const mapped = findMappedCrossing(arm);
   crossing.tactilePaving = parseTactilePaving(mapped?.tags ?? junction.tags);
   if (!mapped) return crossing;
 

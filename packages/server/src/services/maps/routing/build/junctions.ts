@@ -9,6 +9,9 @@ import { isBlockedNode } from '../tags/nodes';
 import { getTileKey } from '../tiles/grid';
 import { getNodeTags, isNetworkLine, type Line } from './lines';
 
+/** A crossing this far up an arm serves a junction of streets. */
+export const STREET_JUNCTION_REACH_M = 25;
+
 export interface Junction {
   tags: Tags;
   point: LonLat;
@@ -69,13 +72,31 @@ function areOverlaid(first: Arm, second: Arm): boolean {
   return first !== second && getNextNode(first) === getNextNode(second);
 }
 
+/** A service road counts if it has a name, or a crossing is mapped near its mouth. */
+function isNotableServiceRoad(arm: Arm): boolean {
+  const { facts, lengthM } = arm.edge;
+  if (facts.kind !== 'serviceRoad') return false;
+  return (
+    facts.name !== null ||
+    (lengthM <= STREET_JUNCTION_REACH_M &&
+      isServiceRoadCrossing(getFarArm(arm).junction))
+  );
+}
+
+export function isServiceRoadCrossing({ tags, arms }: Junction): boolean {
+  return (
+    parseControl(tags) !== null &&
+    !arms.some(({ edge }) => isCarriageway(edge.facts))
+  );
+}
+
 function selectDividers({ tags, arms }: Junction): Arm[] {
   const dividers = arms.filter(arm =>
     isTrack(arm.edge.facts)
       ? !arms.some(
           other => !isTrack(other.edge.facts) && areOverlaid(arm, other)
         )
-      : isCarriageway(arm.edge.facts)
+      : isCarriageway(arm.edge.facts) || isNotableServiceRoad(arm)
   );
   if (dividers.length > 1) return dividers;
   // A driveway counts only where a crossing is mapped over it.

@@ -20,6 +20,7 @@ const WALL_FACTS: WayFacts = {
   access: 'none',
   level: 'ground',
 };
+const BUILDING_FACTS: WayFacts = { ...WALL_FACTS, kind: 'building' };
 const NO_TAGS: Tags = {};
 
 export function getNodeTags(nodes: OsmNodes, nodeIndex: number): Tags {
@@ -43,7 +44,8 @@ function parseWall(
   const hasDoor =
     tags.building &&
     nodeIndexes.some(index => getNodeTags(nodes, index).entrance);
-  return hasDoor || isSolidBarrier(tags) ? WALL_FACTS : null;
+  if (hasDoor) return BUILDING_FACTS;
+  return isSolidBarrier(tags) ? WALL_FACTS : null;
 }
 
 export function selectLines({

@@ -9,13 +9,17 @@ import {
   isInsideRings,
   measureDistanceM,
 } from '../../geometry';
-import { getLonLats, isClosedRing } from '../../osm/geometry';
-import type { OsmExtract, Tags } from '../../osm/types';
-import { isObstacle, type WayFacts } from '../facts';
+import type { OsmExtract } from '../../osm/types';
+import { isObstacle, isWall, type WayFacts } from '../facts';
 import { parseLayer } from '../tags/values';
-import { parseSquare } from '../tags/ways';
 import type { Line } from './lines';
 import { findIntersectedSegments, type SegmentIndex } from './segments';
+import {
+  getOutlines,
+  selectSquares,
+  type Square,
+  type Waypoint,
+} from './squareShapes';
 
 /** Bounds the work for one square, which is quadratic in its waypoints. */
 const MAX_WAYPOINT_COUNT = 48;
@@ -31,41 +35,7 @@ const MIN_CROSSING_ANGLE_DEG = 45;
  */
 const END_FRACTION = 0.001;
 
-interface Square {
-  tags: Tags;
-  facts: WayFacts;
-  rings: Waypoint[][];
-}
-
-interface Waypoint {
-  nodeIndex: number;
-  point: LonLat;
-}
-
 type WaypointPair = [Waypoint, Waypoint];
-
-function selectSquares({ nodes, ways, multipolygons }: OsmExtract): Square[] {
-  const areas = [
-    ...ways
-      .filter(({ tags }) => tags.area === 'yes')
-      .map(({ tags, nodeIndexes }) => ({ tags, rings: [nodeIndexes] })),
-    ...multipolygons.map(({ tags, outerRings, innerRings }) => ({
-      tags,
-      rings: [...outerRings, ...innerRings],
-    })),
-  ];
-  return areas.flatMap(({ tags, rings }) => {
-    const facts = parseSquare(tags);
-    if (!facts || rings.length === 0 || !rings.every(isClosedRing)) return [];
-    const waypointRings = rings.map(ring =>
-      getLonLats(nodes, ring).map((point, index) => ({
-        nodeIndex: ring[index],
-        point,
-      }))
-    );
-    return { tags, facts, rings: waypointRings };
-  });
-}
 
 function trimEnds([{ point: from }, { point: to }]: WaypointPair): [
   LonLat,
@@ -108,6 +78,12 @@ function isClearOfObstacles(
   );
 }
 
+function meetsWall(pair: WaypointPair, segments: SegmentIndex): boolean {
+  return findIntersectedSegments(segments, ...trimEnds(pair)).some(({ line }) =>
+    isWall(line.facts)
+  );
+}
+
 function staysInside(pair: WaypointPair, outlines: LonLat[][]): boolean {
   const [from, to] = trimEnds(pair);
   return (
@@ -144,7 +120,7 @@ function findEntries(
 }
 
 function listChords(square: Square, segments: SegmentIndex): WaypointPair[] {
-  const outlines = square.rings.map(ring => ring.map(({ point }) => point));
+  const outlines = getOutlines(square);
   const entries = findEntries(square, outlines, segments);
   // The outline's own corners let a route bend round a building or a fountain.
   const corners = square.rings.flat();
@@ -186,8 +162,10 @@ export function buildSquareLines(
       ...listOutlineSides(square).filter(pair =>
         isClearOfObstacles(pair, square, segments, ['tramway', 'street'])
       ),
-      ...listChords(square, segments).filter(pair =>
-        isClearOfObstacles(pair, square, segments, [])
+      ...listChords(square, segments).filter(
+        pair =>
+          isClearOfObstacles(pair, square, segments, []) &&
+          !meetsWall(pair, segments)
       ),
     ].map(pair => ({
       tags: square.tags,

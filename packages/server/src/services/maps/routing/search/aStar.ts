@@ -139,6 +139,7 @@ export class AStarSearch {
   getPath(): Path | null {
     if (!this.best) return this.terminals.direct ?? null;
     const { sink } = this.best;
+    this.markSinkFork(sink);
     const reversedMoves: Move[] = [];
     let { label } = this.best;
     for (; label.parent; label = label.parent) {
@@ -157,6 +158,20 @@ export class AStarSearch {
       costM: this.bestCostM,
       lengthM: this.best.label.lengthM + sink.lengthM,
     };
+  }
+
+  private markSinkFork({
+    tileKey,
+    corner,
+    snap,
+    moves,
+    bearingDeg,
+  }: Terminal): void {
+    const tile = this.statesByTileKey.get(tileKey)?.tile;
+    const move = moves.at(0);
+    if (tile && move?.type === 'walk' && bearingDeg !== null) {
+      move.startsAtFork = isFork(tile, corner, snap.edge.id, bearingDeg);
+    }
   }
 
   private finishAt(label: Label, sink: Terminal): void {

@@ -1,7 +1,7 @@
 // Chooses where a route starts and ends, so that the two are connected on foot.
 import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
 import { measureDistanceM } from '../../geometry';
-import { isCarriageway, isObstacle } from '../facts';
+import { isCarriageway, isObstacle, isWall } from '../facts';
 import {
   createNoRouteError,
   createOutsideMapError,
@@ -9,13 +9,8 @@ import {
 } from '../refusals';
 import type { TileLoader } from '../tiles/cache';
 import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
-import {
-  WIDE_TIE_TOLERANCE_M,
-  isPossibleStart,
-  selectSnaps,
-  type RouteEnd,
-  type Snap,
-} from './snaps';
+import { isPossibleStart, type RouteEnd, type Snap } from './snapRanks';
+import { selectSnaps, WIDE_TIE_TOLERANCE_M } from './snaps';
 
 /** With no way this near, a point is outside the map. */
 const MAX_RADIUS_M = 400;
@@ -42,7 +37,7 @@ function isApproachWay({ edge: { way }, distanceM }: EdgeProjection): boolean {
     distanceM < ON_WAY_M &&
     way.level === 'ground' &&
     !isObstacle(way) &&
-    way.kind !== 'wall' &&
+    !isWall(way) &&
     way.kind !== 'corridor'
   );
 }

@@ -16,7 +16,7 @@ import {
 } from '../facts';
 import { readEdge, type Edge } from '../tiles/edges';
 import { LINK_FLAGS, type Tile } from '../tiles/format';
-import type { Snap } from './snaps';
+import type { Snap } from './snapRanks';
 
 /**
  * Another way that leaves a corner within this angle of the chosen one makes a
@@ -71,28 +71,19 @@ export function createWalkMove(
   };
 }
 
-function isFork(
-  { corners: { firstLinks }, links }: Tile,
+/** True when an edge other than `edgeId` leaves `corner` close to `bearingDeg`. */
+export function isFork(
+  { corners: { firstLinks }, links, edges }: Tile,
   corner: number,
-  link: number
+  edgeId: number,
+  bearingDeg: number
 ): boolean {
-  for (
-    let other = firstLinks[corner];
-    other < firstLinks[corner + 1];
-    other++
-  ) {
-    const isOtherWay =
-      !(links.flags[other] & LINK_FLAGS.crossing) &&
-      links.subjects[other] !== links.subjects[link];
-    if (
-      isOtherWay &&
-      getAngleBetween(
-        links.startBearingsDeg[other],
-        links.startBearingsDeg[link]
-      ) < MAX_FORK_ANGLE_DEG
-    ) {
-      return true;
-    }
+  for (let link = firstLinks[corner]; link < firstLinks[corner + 1]; link++) {
+    const isOtherEdge =
+      !(links.flags[link] & LINK_FLAGS.crossing) &&
+      edges.ids[links.subjects[link]] !== edgeId;
+    const angleDeg = getAngleBetween(links.startBearingsDeg[link], bearingDeg);
+    if (isOtherEdge && angleDeg < MAX_FORK_ANGLE_DEG) return true;
   }
   return false;
 }
@@ -114,8 +105,14 @@ export function readLinkMove(tile: Tile, corner: number, link: number): Move {
     flags & LINK_FLAGS.keepsRight ? 'right' : 'left',
     isReversed
   );
-  const move = createWalkMove(readEdge(tile, subject), side, isReversed);
-  move.startsAtFork = isFork(tile, corner, link);
+  const edge = readEdge(tile, subject);
+  const move = createWalkMove(edge, side, isReversed);
+  move.startsAtFork = isFork(
+    tile,
+    corner,
+    edge.id,
+    tile.links.startBearingsDeg[link]
+  );
   return move;
 }
 

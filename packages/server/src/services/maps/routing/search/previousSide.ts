@@ -22,7 +22,7 @@ import {
   projectOntoEdges,
   type EdgeProjection,
 } from './projections';
-import { TYPICAL_ACCURACY_M } from './snaps';
+import { TYPICAL_ACCURACY_M } from './snapRanks';
 
 const MAX_ACCURACY_M = 50;
 const MAX_ROAD_DISTANCE_M = 25;

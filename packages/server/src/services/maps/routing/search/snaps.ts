@@ -1,55 +1,29 @@
 // Chooses where a route joins the network near one of its ends.
-import type { Arrival, LonLat, Side } from '@noonward/shared';
+import type { Side } from '@noonward/shared';
+import { isSamePoint } from '../../geometry';
 import {
   getOppositeSide,
   isCarriageway,
   isObstacle,
+  isWall,
   SIDES,
-  type WayFacts,
 } from '../facts';
 import { getSideOfEdge, ON_WAY_M, type EdgeProjection } from './projections';
+import {
+  FENCE_PENALTY_M,
+  getObstaclePenaltyM,
+  getRankM,
+  isEntrance,
+  type RouteEnd,
+  type Snap,
+} from './snapRanks';
 import { findLegObstacle } from './straightLegs';
 
-/** Of a phone's fix in a town. */
-export const TYPICAL_ACCURACY_M = 10;
 const TIE_TOLERANCE_M = 0.02;
 /** A point this near a junction may leave it by any arm. */
 const JUNCTION_TIE_TOLERANCE_M = 0.3;
 /** From a centreline each sidewalk is as good as the nearest, as is each line in a square. */
 export const WIDE_TIE_TOLERANCE_M = 10;
-
-/**
- * For a way that a walker may be on but should not be left on: a crossing,
- * stairs or a carriageway.
- */
-const UNSUITABLE_WAY_PENALTY_M = 30;
-const UNLIKELY_START_PENALTY_M = 3;
-/** A walker cannot get over an obstacle to start, but a place is seen across one. */
-const BLOCKED_ORIGIN_PENALTY_M = 1000;
-const BLOCKED_PLACE_PENALTY_M = 60;
-const MISPLACED_FIX_PENALTY_M = 15;
-
-export interface RouteEnd {
-  kind: 'origin' | Arrival['endpoint'];
-  point: LonLat;
-  /** How far `point` may be from the true position. */
-  accuracyM: number;
-  avoidsStairs: boolean;
-}
-
-export interface Snap extends EdgeProjection {
-  end: RouteEnd;
-  /** The sides of the edge that are reached without crossing it. */
-  sides: readonly Side[];
-  /** The distance plus penalties; the lowest is chosen. */
-  rankM: number;
-  /** What the straight leg to the end would cross. With one, there is no leg. */
-  obstacle: EdgeProjection | undefined;
-}
-
-export function isEntrance({ kind }: RouteEnd): boolean {
-  return kind !== 'origin' && kind !== 'nearestPoint';
-}
 
 /**
  * When the position cannot tell the side, the one with the only sidewalk is
@@ -74,64 +48,15 @@ function chooseSides(
   return isUncertain && isUnlikelySide ? [opposite] : [side];
 }
 
-function isBesideMappedSidewalk({ road }: WayFacts, side: Side): boolean {
-  const sidewalk = road?.sidewalks[side];
+/** A leg that ends on a locked gate would lead through it. */
+function isAtBlockedNode({ edge, point, distanceM }: EdgeProjection): boolean {
   return (
-    sidewalk === 'separate' ||
-    sidewalk === 'path' ||
-    (sidewalk !== 'yes' &&
-      road?.sidewalks[getOppositeSide(side)] === 'separate')
+    distanceM >= ON_WAY_M &&
+    edge.features.some(
+      (feature, index) =>
+        feature === 'blocked' && isSamePoint(edge.points[index], point)
+    )
   );
-}
-
-function getWayPenaltyM(
-  way: WayFacts,
-  sides: readonly Side[],
-  end: RouteEnd
-): number {
-  if (way.kind === 'crossing' || way.stairs) {
-    const mayStartOnIt =
-      end.kind === 'origin' && !(way.stairs && end.avoidsStairs);
-    return mayStartOnIt ? UNLIKELY_START_PENALTY_M : UNSUITABLE_WAY_PENALTY_M;
-  }
-  const isBesideSidewalk = sides.some(side =>
-    isBesideMappedSidewalk(way, side)
-  );
-  return isBesideSidewalk || way.kind === 'corridor'
-    ? UNSUITABLE_WAY_PENALTY_M
-    : 0;
-}
-
-function getRankM(
-  { edge: { way }, distanceM }: EdgeProjection,
-  sides: readonly Side[],
-  end: RouteEnd
-): number {
-  // A bridge can be joined only at its ends, so it counts when the point is practically on it.
-  return (
-    distanceM * (way.level === 'bridge' ? 2 : 1) +
-    getWayPenaltyM(way, sides, end)
-  );
-}
-
-/** True when the walker can get to the snap, or may really be beyond the obstacle already. */
-export function isPossibleStart({ obstacle, distanceM, end }: Snap): boolean {
-  if (!obstacle || distanceM <= TYPICAL_ACCURACY_M) return true;
-  return (
-    obstacle.distanceM <= end.accuracyM &&
-    distanceM <= end.accuracyM + TYPICAL_ACCURACY_M
-  );
-}
-
-function getObstaclePenaltyM(snap: Snap): number {
-  const { obstacle, end } = snap;
-  if (!obstacle) return 0;
-  if (end.kind !== 'origin') return BLOCKED_PLACE_PENALTY_M;
-  const mayBeOverRoad =
-    isCarriageway(obstacle.edge.way) &&
-    obstacle.distanceM <= end.accuracyM &&
-    isPossibleStart(snap);
-  return mayBeOverRoad ? MISPLACED_FIX_PENALTY_M : BLOCKED_ORIGIN_PENALTY_M;
 }
 
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
@@ -146,6 +71,7 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
     ) {
       continue;
     }
+    if (end.kind !== 'nearestPoint' && isAtBlockedNode(projection)) continue;
     const sides = chooseSides(projection, end);
     const rankM = isOnOwnWay ? distanceM : getRankM(projection, sides, end);
     snaps.push({
@@ -183,8 +109,13 @@ export function selectSnaps(
   end: RouteEnd
 ): Map<number, Snap[]> {
   const obstacles = projections.filter(
-    ({ edge: { way } }) =>
-      isObstacle(way) || (way.kind === 'wall' && isEntrance(end))
+    ({ edge: { way } }) => isObstacle(way) || (isWall(way) && isEntrance(end))
+  );
+  const fences = projections.filter(
+    ({ edge, distanceM }) =>
+      end.kind === 'origin' &&
+      edge.way.kind === 'wall' &&
+      distanceM > end.accuracyM
   );
   const candidates = listCandidates(projections, end);
   const toleranceM = getTieToleranceM(candidates.at(0), obstacles);
@@ -197,6 +128,7 @@ export function selectSnaps(
     snap.obstacle = findLegObstacle(end.point, snap, obstacles);
     if (snap.obstacle && isEntrance(end)) continue;
     snap.rankM += getObstaclePenaltyM(snap);
+    if (findLegObstacle(end.point, snap, fences)) snap.rankM += FENCE_PENALTY_M;
     const ranked = [...rivals, snap].sort(
       (first, second) => first.rankM - second.rankM
     );

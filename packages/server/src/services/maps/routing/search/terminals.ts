@@ -22,7 +22,7 @@ import {
   type WalkMove,
 } from './moves';
 import { getEdgeBearingDeg, type EdgePosition } from './projections';
-import { isEntrance, type Snap } from './snaps';
+import { isEntrance, type Snap } from './snapRanks';
 
 /** Off the mapped ways, each metre counts as this many. */
 const STRAIGHT_LEG_FACTOR = 2;

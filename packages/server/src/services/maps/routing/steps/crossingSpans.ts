@@ -45,7 +45,26 @@ function isSlipLane({ name, over, isOneWay }: CrossingFacts): boolean {
   return name === null && (isOneWay || over === 'serviceRoad');
 }
 
+/** Returns where `stage`'s centreline lies from the near kerb of `first`. */
+function locateStage(
+  { line }: Trace,
+  first: Stage,
+  stage: Stage
+): { aheadM: number; rightwardM: number } {
+  const kerb = getPointAtOffset(line, first.startM);
+  const centre = getPointAtOffset(line, stage.centreM);
+  const angle =
+    (getTurnAngle(first.bearingDeg, getBearingDeg(kerb, centre)) * Math.PI) /
+    180;
+  const distanceM = getDistanceM(kerb, centre);
+  return {
+    aheadM: distanceM * Math.cos(angle),
+    rightwardM: distanceM * Math.sin(angle),
+  };
+}
+
 function continuesCrossing(
+  trace: Trace,
   previous: Stage,
   next: Stage,
   group: Stage[]
@@ -53,7 +72,8 @@ function continuesCrossing(
   if (
     getAngleBetween(previous.bearingDeg, next.bearingDeg) >
       MAX_STAGE_ANGLE_DEG ||
-    next.centreM - group[0].startM > MAX_STAGE_DISTANCE_M ||
+    next.startM - previous.endM > MAX_ISLAND_WIDTH_M ||
+    locateStage(trace, group[0], next).aheadM > MAX_STAGE_DISTANCE_M ||
     (previous.crossing.over === 'railway') !==
       (next.crossing.over === 'railway')
   ) {
@@ -69,24 +89,12 @@ function continuesCrossing(
   ) {
     return gapM <= MAX_ADJACENT_GAP_M;
   }
-  return (
-    road.name !== null &&
-    road.name === next.crossing.name &&
-    gapM <= MAX_ISLAND_WIDTH_M
-  );
+  return road.name !== null && road.name === next.crossing.name;
 }
 
 function findStagger(trace: Trace, roads: Stage[]): Side | undefined {
   if (roads.length !== 2) return undefined;
-  const [first, second] = roads.map(({ centreM }) =>
-    getPointAtOffset(trace.line, centreM)
-  );
-  const angleDeg = getTurnAngle(
-    roads[0].bearingDeg,
-    getBearingDeg(first, second)
-  );
-  const rightwardM =
-    getDistanceM(first, second) * Math.sin((angleDeg * Math.PI) / 180);
+  const { rightwardM } = locateStage(trace, roads[0], roads[1]);
   if (Math.abs(rightwardM) < MIN_STAGGER_M) return undefined;
   return rightwardM < 0 ? 'left' : 'right';
 }
@@ -139,7 +147,9 @@ function isOnlyDrawnOverTracks({ stretches }: Trace, stages: Stage[]): boolean {
 }
 
 export function listCrossingSpans(trace: Trace): Span[] {
-  return groupConsecutive(listStages(trace), continuesCrossing)
+  return groupConsecutive(listStages(trace), (previous, next, group) =>
+    continuesCrossing(trace, previous, next, group)
+  )
     .filter(stages => !isOnlyDrawnOverTracks(trace, stages))
     .map(stages => ({
       type: 'cross',

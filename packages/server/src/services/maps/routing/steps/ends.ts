@@ -14,7 +14,7 @@ import {
   reverseBearing,
 } from '../../geometry';
 import { isTrack, type WayFacts } from '../facts';
-import type { Snap } from '../search/snaps';
+import type { Snap } from '../search/snapRanks';
 import type { Maneuver } from './maneuvers';
 import type { Span } from './spans';
 import type { Trace } from './trace';

@@ -6,7 +6,7 @@ import { measureChordBearingDeg, type Trace } from './trace';
 import { findWayRun, isSameWay, MIN_WAY_M, type WayDescription } from './ways';
 
 /** The least change of direction that is called a turn. */
-const MIN_FORK_TURN_DEG = 20;
+const MIN_FORK_TURN_DEG = 16;
 const MIN_NEW_WAY_TURN_DEG = 35;
 const MIN_BEND_TURN_DEG = 50;
 /** Beyond this, the two bearings no longer show which way round the walker turns. */

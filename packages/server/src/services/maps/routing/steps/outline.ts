@@ -2,7 +2,7 @@
 // between them, and the straight leg at each end.
 import { isCarriageway } from '../facts';
 import type { Path } from '../search/moves';
-import { isEntrance, TYPICAL_ACCURACY_M, type Snap } from '../search/snaps';
+import { isEntrance, TYPICAL_ACCURACY_M, type Snap } from '../search/snapRanks';
 import { listCrossingSpans } from './crossingSpans';
 import { createLeg, listLegs } from './legs';
 import { MIN_LEG_M, type Span } from './spans';

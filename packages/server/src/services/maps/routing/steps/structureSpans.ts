@@ -132,7 +132,7 @@ function listGateAndLiftSpans(trace: Trace): Span[] {
       const offsetM = trace.line.offsetsM[vertexIndex];
       const isPassed =
         offsetM > END_MARGIN_M && offsetM < trace.line.lengthM - END_MARGIN_M;
-      return feature !== 'kerb' && isPassed
+      return (feature === 'gate' || feature === 'lift') && isPassed
         ? createPointSpan(trace, feature, offsetM)
         : [];
     }),

@@ -11,7 +11,7 @@ import { interpolatePoint, isSamePoint } from '../../geometry';
 import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { ON_WAY_M } from '../search/projections';
-import { isEntrance } from '../search/snaps';
+import { isEntrance } from '../search/snapRanks';
 import { roundPoint } from '../tiles/format';
 import type { Interval } from './spans';
 import { listWayRuns, type WayRun } from './ways';

@@ -1,7 +1,7 @@
 // Reads gates, kerbs and lifts from a node's tags.
 import type { Tags } from '../../osm/types';
 import type { VertexFeature } from '../facts';
-import { isOneOf, parseAccess } from './values';
+import { isOneOf, isSet, parseAccess } from './values';
 
 const GATES = [
   'gate',
@@ -19,8 +19,9 @@ export function isSolidBarrier(tags: Tags): boolean {
   return isOneOf(tags.barrier, SOLID_BARRIERS);
 }
 
-/** True for a locked or private gate or door, and for a barrier with no opening. */
+/** True for a locked or private gate or door, a barrier with no opening, or a ford. */
 export function isBlockedNode(tags: Tags): boolean {
+  if (isSet(tags.ford)) return true;
   if (!tags.barrier && !tags.entrance && !tags.door) return false;
   if (tags.locked === 'yes' || tags.entrance === 'emergency') return true;
   const access = parseAccess(tags.foot) ?? parseAccess(tags.access);
@@ -28,6 +29,7 @@ export function isBlockedNode(tags: Tags): boolean {
 }
 
 export function parseVertexFeature(tags: Tags): VertexFeature {
+  if (isBlockedNode(tags)) return 'blocked';
   if (isOneOf(tags.barrier, GATES)) return 'gate';
   if (tags.highway === 'elevator') return 'lift';
   // On a crossing node, `kerb` describes kerbs that are elsewhere.

@@ -75,6 +75,7 @@ function parseHighwayAccess(
   if (tags.sac_scale && !isOneOf(tags.sac_scale, ['strolling', 'hiking'])) {
     return 'none';
   }
+  if (isSet(tags.ford)) return 'none';
   const footAccess = parseAccess(tags.foot);
   if (footAccess) return footAccess;
   const isWalkableByDefault = road
