@@ -14,7 +14,7 @@ import {
   estimateDistanceM,
   type GoalBounds,
 } from './goalBounds';
-import { readLinkMove, type Move, type Path } from './moves';
+import { isFork, readLinkMove, type Move, type Path } from './moves';
 import type { Terminal, Terminals } from './terminals';
 
 /** One way of having reached a corner. */
