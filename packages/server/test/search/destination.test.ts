@@ -9,7 +9,12 @@ import {
 } from '../../dev/mapDrawing';
 import { createMapReader } from '../../src/services/maps/activeMap';
 import { findDestination } from '../../src/services/maps/search/findDestination';
-import { drawStreet, searchMap, setUpMap } from '../support/drawnMap';
+import {
+  drawAddress,
+  drawStreet,
+  searchMap,
+  setUpMap,
+} from '../support/drawnMap';
 
 /** Draws a 40 m wide outline from `x`, with vertices for entrances at x + 10, x + 30 and the back. */
 function drawOutline(tags, x, depthM = 30) {
@@ -86,6 +91,9 @@ const fixture = setUpMap([
   ),
   drawOutline({ building: 'school' }, 800),
   drawNode({ entrance: 'main' }, [810, 10]),
+
+  drawStreet('Back Street', [1200, 0], [1200, 40], [1000, 40]),
+  drawAddress('9', 'Mill Street', [1100, 25]),
 ]);
 
 function resolveDestination(to) {
@@ -186,4 +194,15 @@ test('a route to a search result ends at its main entrance', async () => {
   });
 
   expect(toXY(route.destination).map(Math.round)).toEqual([10, 10]);
+});
+
+test('a route to a house with no entrance ends on its own street, not the nearer one behind it', async () => {
+  const [place] = await searchMap(fixture, '9 mill street');
+
+  const route = await fixture.maps.findRoute({
+    from: toMapPoint([1197, 20]),
+    to: place,
+  });
+
+  expect(toXY(route.destination)[1]).toBeLessThan(10);
 });

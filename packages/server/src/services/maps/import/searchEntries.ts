@@ -12,6 +12,7 @@ import { getHouseNumberScopes } from './houseNumbers';
 import type { Locality, LocalityFinder } from './localities';
 import type { MappedPlace } from './mappedPlace';
 import {
+  findAddressStreet,
   findFrontingStreet,
   isRoad,
   type Street,
@@ -28,7 +29,10 @@ export interface SearchEntry {
   address: string;
   position: Point;
   bounds: Bounds;
+  /** Set only for a street. */
   streetId: number | null;
+  /** Where a route ends when there is no entrance: the street of the address. */
+  addressStreetName: string | null;
   entrances: Entrance[];
   terms: SearchTerms;
 }
@@ -93,7 +97,7 @@ function appendLocality(
 function createBaseEntry(
   place: MappedPlace,
   { entrancesByPlace }: EntrySources
-): Omit<SearchEntry, 'address' | 'terms'> {
+): Omit<SearchEntry, 'address' | 'addressStreetName' | 'terms'> {
   const {
     object,
     names,
@@ -129,6 +133,8 @@ export function createPlaceEntry(
   return {
     ...entry,
     address: address ? formatAddress(address) : (inferredAddress ?? ''),
+    addressStreetName:
+      findAddressStreet(sources.network, place)?.names[0] ?? null,
     terms: {
       scopes: getNameScopes(entry.bounds),
       names: listNameTerms(place),
@@ -147,10 +153,7 @@ export function createAddressEntry(
   const { houseNumber = '', street = '' } = place.address ?? {};
   const entry = createBaseEntry(place, sources);
   const locality = sources.findLocality(position);
-  const streetNames = [
-    street,
-    ...(sources.streetsByAddress.get(place)?.names ?? []),
-  ];
+  const mappedStreetNames = sources.streetsByAddress.get(place)?.names ?? [];
   const context = listContext(tags, locality);
   return {
     ...entry,
@@ -159,9 +162,10 @@ export function createAddressEntry(
       entry.name,
       cleanText(tags['addr:city']) ?? locality.spokenName
     ),
+    addressStreetName: mappedStreetNames.at(0) ?? null,
     terms: {
       scopes: getHouseNumberScopes(houseNumber),
-      names: [...new Set(streetNames)],
+      names: [...new Set([street, ...mappedStreetNames])],
       labels: [],
       // The "Unit" of "Unit 5".
       context: startsWithDigit(houseNumber)
@@ -199,6 +203,7 @@ export function createStreetEntry(
     position,
     bounds,
     streetId: id,
+    addressStreetName: null,
     entrances: [],
     terms: {
       scopes: getNameScopes(bounds),

@@ -9,12 +9,14 @@ import {
   listOutlinedObjects,
   type OutlinedObject,
 } from './mapObjects';
+import type { MappedPlace } from './mappedPlace';
 import { ShapeIndex } from './shapeIndex';
 import { cleanText, readNames } from './tagText';
 
 /** A street continues across a gap, such as a square or a roundabout, up to this length. */
 const MAX_STREET_GAP_M = 150;
 const MAX_FRONTAGE_DISTANCE_M = 60;
+const MAX_ADDRESS_SETBACK_M = 150;
 
 const ROAD_PATTERN =
   /^((motorway|trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|pedestrian|service|busway|road)$/;
@@ -166,4 +168,19 @@ export function findFrontingStreet(
     highwayIndex.findNearest(position, MAX_FRONTAGE_DISTANCE_M, isFrontage)
       ?.street ?? null
   );
+}
+
+/** Returns the mapped street that the place's address names. */
+export function findAddressStreet(
+  network: StreetNetwork,
+  { address, object }: MappedPlace
+): Street | null {
+  return address
+    ? findStreetByName(
+        network,
+        address.street,
+        object.position,
+        MAX_ADDRESS_SETBACK_M
+      )
+    : null;
 }

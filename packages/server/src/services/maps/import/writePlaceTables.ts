@@ -21,6 +21,7 @@ function* listPlaceRows(
       entry.position.lon,
       formatSqlBox(entry.bounds),
       entry.streetId,
+      entry.addressStreetName,
       JSON.stringify(entry.entrances),
       tokenizer.formatTsvector(entry.terms),
     ];
@@ -49,6 +50,7 @@ export async function writePlaceTables(
       lon float8 not null,
       bounds box not null,
       street_id integer,
+      address_street_name text,
       entrances json not null,
       tokens tsvector not null
     );

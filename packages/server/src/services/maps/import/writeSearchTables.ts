@@ -16,17 +16,10 @@ import {
   type EntrySources,
   type SearchEntry,
 } from './searchEntries';
-import {
-  buildStreetNetwork,
-  findStreetByName,
-  isMotorway,
-  type Street,
-  type StreetNetwork,
-} from './streets';
+import { buildStreetNetwork, findAddressStreet, isMotorway } from './streets';
 import { writePlaceTables } from './writePlaceTables';
 import { writeStreetTables } from './writeStreetTables';
 
-const MAX_ADDRESS_SETBACK_M = 150;
 const CLUSTER_CELL_SIZE_DEG = 0.005;
 
 export interface MapCounts {
@@ -43,20 +36,6 @@ function clusterByPosition(places: MappedPlace[]): MappedPlace[] {
       .join()
   );
   return [...cells.values()].flat();
-}
-
-function findAddressStreet(
-  network: StreetNetwork,
-  { address, object }: MappedPlace
-): Street | null {
-  return address
-    ? findStreetByName(
-        network,
-        address.street,
-        object.position,
-        MAX_ADDRESS_SETBACK_M
-      )
-    : null;
 }
 
 function* listEntries(

@@ -14,7 +14,8 @@ export async function findDestination(
 ): Promise<TargetPlace | null> {
   if (!to.providerId) return null;
   const { rows } = await pool.query<TargetPlace>(
-    `select name, entrances from ${schema}.places where provider_id = $1 and bounds && $2::box`,
+    `select name, address_street_name as street, entrances
+     from ${schema}.places where provider_id = $1 and bounds && $2::box`,
     [to.providerId, formatSqlBoxAround(to, MAX_DISPLACEMENT_M)]
   );
   return rows.at(0) ?? null;
