@@ -3,6 +3,7 @@
 import { INITIAL_GUIDANCE_STATE } from '../stores/guidance';
 import { createActiveWalk, type ActiveWalk } from './activeWalk';
 import { announceDoor } from './doorAnnouncer';
+import { isCrossingLeft } from './engine/arrival';
 import { isOptionalSpeechAllowed } from './engine/dueAnnouncements';
 import type { Walk, WalkPlan } from './engine/walk';
 import { getGuidanceSession, getGuidanceStatus } from './guidanceSession';
@@ -159,7 +160,10 @@ export function createGuidanceRunner(
       arrivedWalk = null;
       stores.guidance.setState({ state: 'idle', arrivedPlace: null });
     },
-    isOptionalSpeechAllowed: () =>
-      !run || isOptionalSpeechAllowed(run.getWalk()),
+    isOptionalSpeechAllowed: () => {
+      if (run) return isOptionalSpeechAllowed(run.getWalk());
+      const { fix } = stores.position.getState();
+      return !(arrivedWalk && fix && isCrossingLeft(arrivedWalk, fix));
+    },
   };
 }

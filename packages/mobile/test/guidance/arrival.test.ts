@@ -91,6 +91,41 @@ test('says when the route to the door is much longer than the straight line', as
   ]);
 });
 
+describe('delayed by a phone call', () => {
+  async function arriveInCall(moveOn) {
+    const walk = await startTestWalk(STRAIGHT_ROUTE);
+    walk.store.setState({ isInCall: true });
+    await walk.jumpTo(0, 590);
+    await moveOn(walk);
+    walk.store.setState({ isInCall: false });
+    await walk.clock.advanceTime(2000);
+    return walk.getSpokenTexts();
+  }
+
+  test('gives the distance from where the walker now is', async () => {
+    expect(await arriveInCall(walk => walk.walkTo(0, 640))).toEqual([
+      expect.stringContaining('40 metres away'),
+    ]);
+  });
+
+  test('gives no distance without a current fix', async () => {
+    expect(await arriveInCall(walk => walk.clock.advanceTime(30_000))).toEqual([
+      'You have arrived.',
+    ]);
+  });
+});
+
+test('optional speech stays off until a crossing that was still ahead is behind', async () => {
+  const walk = await startArrivedWalk(
+    drawRoute([0, 0], [0, 588, CROSSING], [0, 600])
+  );
+  walk.position.acquireSensors('background');
+  await walk.walkTo(0, 592);
+  expect(walk.guidance.isOptionalSpeechAllowed()).toBe(false);
+  await walk.walkTo(0, 600);
+  expect(walk.guidance.isOptionalSpeechAllowed()).toBe(true);
+});
+
 describe('Find the door', () => {
   test('works the distance and direction out afresh', async () => {
     const walk = await startArrivedWalk();

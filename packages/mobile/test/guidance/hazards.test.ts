@@ -141,3 +141,26 @@ test('a returning connection is not announced at the kerb', async () => {
   await walk.walkTo(0, 120);
   expect(walk.findSpokenTexts(/^Connection is back/)).toHaveLength(1);
 });
+
+test('stairs behind a gate are cued before their edge', async () => {
+  const walk = await startTestWalk(
+    drawRoute(
+      [0, 0],
+      [0, 100, { maneuverType: 'gate' }],
+      [0, 100, STAIRS],
+      [0, 300]
+    )
+  );
+  await walk.walkTo(0, 96);
+  expect(walk.getSpokenTexts().at(-1)).toMatch(/^Stairs down ahead/);
+});
+
+test('stairs at a hairpin are ahead, with their side', async () => {
+  const walk = await startTestWalk(
+    drawRoute([0, 0], [0, 100, STAIRS], [50, -100])
+  );
+  await walk.walkTo(0, 97);
+  expect(walk.getSpokenTexts().at(-1)).toMatch(
+    /^Stairs down ahead, to your right, 6 o'clock/
+  );
+});

@@ -132,6 +132,14 @@ describe('rerouting', () => {
     ]);
   });
 
+  test('uses the first reply for a walker who has walked straight away from the route', async () => {
+    const walk = await startTestWalk(RIGHT_TURN_ROUTE);
+    await walk.walkTo(0, -28);
+    walk.routeRequests[0].resolve(NEW_ROUTE);
+    await walk.clock.advanceTime(0);
+    expect(walk.getState().session.route).toBe(NEW_ROUTE);
+  });
+
   test('gives no turn cue while off route', async () => {
     const walk = await startStrayedWalk();
     await walk.walkTo(-40, 110);

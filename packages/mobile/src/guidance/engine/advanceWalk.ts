@@ -3,6 +3,7 @@ import type { Fix } from '../../devices/sensors';
 import { updateEstimate } from '../progress/updateEstimate';
 import { checkArrival } from './arrival';
 import { selectHapticCue } from './hapticCues';
+import { checkMissedTurn } from './missedTurn';
 import { addNotice } from './notices';
 import { checkOffRoute } from './offRoute';
 import { checkReplacedRoute } from './replacedRoute';
@@ -13,7 +14,7 @@ import {
   reportConnectivity,
   requestReroute,
 } from './rerouting';
-import { patchSignal, updateSignal } from './signal';
+import { getSignalFault, patchSignal, updateSignal } from './signal';
 import { recordSpeechOutcome, selectSpeechCue } from './speechCues';
 import { updateSteps } from './stepSchedule';
 import {
@@ -27,21 +28,30 @@ import { checkWrongWay } from './wrongWay';
 
 // Bridges a skipped fix or two. Any longer, and the walker may have stopped.
 const MAX_EXTRAPOLATION_MS = 2000;
+const HAZARD_SENTENCE_S = 5;
 
 const FIX_CHECKS = [
   checkOffRoute,
   checkReplacedRoute,
   checkRouteDistance,
+  checkMissedTurn,
   checkWrongWay,
   checkArrival,
 ];
 
-function applyFix(walk: Walk, fix: Fix): Walk {
+function locateWalker(walk: Walk, fix: Fix): Walk {
   const estimate = updateEstimate(walk.track.estimate, walk.track.line, fix);
-  const located = patchSignal(patchTrack(walk, { estimate }), {
-    fixAtMs: walk.conditions.timeMs,
-  });
-  return FIX_CHECKS.reduce((next, check) => check(next, fix), located);
+  return patchSignal(
+    patchTrack(walk, { estimate, offsetM: estimate.offsetM }),
+    { fixAtMs: walk.conditions.timeMs }
+  );
+}
+
+function applyFix(walk: Walk, fix: Fix): Walk {
+  return FIX_CHECKS.reduce(
+    (next, check) => check(next, fix),
+    locateWalker(walk, fix)
+  );
 }
 
 function requestRepeat(walk: Walk): Walk {
@@ -68,7 +78,7 @@ function applyInput(walk: Walk, input: WalkInput): Walk {
   }
 }
 
-function extrapolateOffset(walk: Walk): Walk {
+function extrapolateMotion(walk: Walk): Walk {
   const {
     conditions,
     signal,
@@ -80,6 +90,9 @@ function extrapolateOffset(walk: Walk): Walk {
   );
   return patchTrack(walk, {
     offsetM: estimate.offsetM + (estimate.velocityMps * elapsedMs) / 1000,
+    speechLeadM:
+      (Math.max(0, estimate.velocityMps) * HAZARD_SENTENCE_S) /
+      conditions.speechRate,
   });
 }
 
@@ -88,7 +101,7 @@ function advanceGuidance(previous: Walk, event: WalkEvent): WalkUpdate {
   let walk = { ...previous, conditions };
   if (conditions.isOnline !== previous.conditions.isOnline)
     walk = reportConnectivity(walk);
-  walk = extrapolateOffset(applyInput(walk, event));
+  walk = extrapolateMotion(applyInput(walk, event));
   if (walk.hasArrived) return selectHapticCue(previous, walk, []);
 
   const firstUnreachedIndex = walk.track.reachedStepIndex + 1;
@@ -105,15 +118,8 @@ function advanceGuidance(previous: Walk, event: WalkEvent): WalkUpdate {
 function advanceArrival(previous: Walk, event: WalkEvent): WalkUpdate {
   let walk = { ...previous, conditions: event.conditions };
   if (event.type === 'speechEnded') walk = applyInput(walk, event);
-  if (event.type === 'fix') {
-    const estimate = updateEstimate(
-      walk.track.estimate,
-      walk.track.line,
-      event.fix
-    );
-    walk = patchTrack(walk, { estimate, offsetM: estimate.offsetM });
-  }
-  return { walk, cues: [] };
+  if (event.type === 'fix') walk = locateWalker(walk, event.fix);
+  return { walk: patchSignal(walk, { fault: getSignalFault(walk) }), cues: [] };
 }
 
 export function advanceWalk(previous: Walk, event: WalkEvent): WalkUpdate {

@@ -5,13 +5,14 @@ import {
   getPointAtOffset,
   type RouteStep,
 } from '@noonward/shared';
-import type { Track, Walk } from './walk';
+import type { Track } from './track';
+import type { Walk } from './walk';
 
 // The longest distances that still round to the spoken 50 m and 15 m.
 export const FAR_CUE_M = 52;
 export const NEAR_CUE_M = 17;
-// About two seconds of walking: the time it takes to hear which way to turn.
-const TURN_LEAD_M = 2;
+// The distance walked while "Now turn right" is spoken.
+const TURN_LEAD_M = 1.5;
 export const PASSED_M = 3;
 const MAX_UNCERTAINTY_M = 20;
 const LATE_CUE_M = 8;
@@ -97,8 +98,19 @@ export function getFixDeviationM({ estimate, line }: Track): number {
 /** The offset from which the cue at `step` is due. */
 export function getCuePointM(track: Track, step: RouteStep): number {
   if (step.arrival) return Infinity;
+  if (!isHazard(step)) {
+    // A gate at the top of stairs must not delay the cue for the stairs.
+    const next = track.route.steps.at(step.index + 1);
+    const leadsToHazard =
+      !step.turn && next && isHazard(next) && step.distanceM <= PASSED_M;
+    return leadsToHazard
+      ? getCuePointM(track, next) - PASSED_M
+      : step.offsetM - TURN_LEAD_M;
+  }
+  // A walker who is heading straight for the edge has to hear the whole sentence first.
+  const speechLeadM = step.turn ? 0 : track.speechLeadM;
   return (
-    step.offsetM - TURN_LEAD_M - (isHazard(step) ? getUncertaintyM(track) : 0)
+    step.offsetM - TURN_LEAD_M - Math.hypot(getUncertaintyM(track), speechLeadM)
   );
 }
 
@@ -112,7 +124,8 @@ export function hasCueExpired(track: Track, step: RouteStep): boolean {
     return true;
   // Beside the route, a corner is rounded in fewer metres than the offset gains.
   const lateM =
-    LATE_CUE_M + (track.estimate.filter ? 0 : getFixDeviationM(track));
+    LATE_CUE_M +
+    (step.turn && !track.estimate.filter ? getFixDeviationM(track) : 0);
   return track.offsetM > Math.max(getStepEndM(step), step.offsetM + lateM);
 }
 
@@ -167,6 +180,7 @@ export function areCuesHeld({
     deviation.isOffRoute ||
     signal.fault !== null ||
     track.estimate.fix === null ||
+    track.isPastMissedStep ||
     track.wrongWayAtM !== null
   );
 }

@@ -9,7 +9,7 @@ import {
   isStillCrossing,
 } from './cuePoints';
 import { orientStep } from './orientStep';
-import { patchTrack, type Walk, type WalkUpdate } from './walk';
+import { patchTrack, type Notice, type Walk, type WalkUpdate } from './walk';
 
 const ALIGNED_ANGLE_DEG = 15;
 const ALIGNMENT_RANGE_M = 15;
@@ -28,14 +28,17 @@ function getStepPattern(walk: Walk, step: RouteStep): HapticPattern | null {
 
 function getStatusPattern(
   previous: Walk,
-  { deviation, hasArrived, track }: Walk
+  { deviation, hasArrived, notices, track }: Walk
 ): HapticPattern | null {
   if (hasArrived) return 'arrival';
+  const isNew = (notice: Notice): boolean =>
+    notices.includes(notice) && !previous.notices.includes(notice);
+  if (isNew('hazardBehind') || isNew('hazardNearby')) return 'crossing';
   const hasLeftRoute = deviation.isOffRoute && !previous.deviation.isOffRoute;
   const hasWarned =
     track.wrongWayAtM !== null &&
     track.wrongWayAtM !== previous.track.wrongWayAtM;
-  return hasLeftRoute || hasWarned ? 'offRoute' : null;
+  return hasLeftRoute || hasWarned || isNew('missedTurn') ? 'offRoute' : null;
 }
 
 function hasBodyAligned(walk: Walk): boolean {

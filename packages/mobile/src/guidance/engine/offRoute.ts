@@ -4,7 +4,8 @@ import { isPoorFix } from '../../position/fixQuality';
 import type { Estimate } from '../progress/estimate';
 import { OFF_ROUTE_M } from '../progress/matchFix';
 import { addNotice, removeNotices, reverseNotice } from './notices';
-import { patchTrack, type DeviationState, type Track, type Walk } from './walk';
+import type { Track } from './track';
+import { patchTrack, type DeviationState, type Walk } from './walk';
 
 const MAX_ACCURACY_M = 30;
 export const CONSECUTIVE_FIX_COUNT = 2;

@@ -1,18 +1,44 @@
-// Makes a turn relative to the body, for both speech and haptics.
+// Makes a step relative to the way that the walker faces, for speech and haptics.
 import { getClockHour, getTurnAngle, type RouteStep } from '@noonward/shared';
-import { isStillCrossing } from './cuePoints';
+import { isHazard, isStillCrossing } from './cuePoints';
 import type { Walk } from './walk';
 
-/** With the wearable, returns the step as a turn from where the body faces. */
-export function orientStep(
+// A course or a compass this far from the incoming leg shows a real change of direction.
+const TURNED_AWAY_DEG = 45;
+const ENTERED_M = 1;
+
+/** Returns null when the walker may be facing any way. */
+function getFacingDeg(
   { conditions: { heading }, track }: Walk,
   step: RouteStep
-): RouteStep {
-  if (!step.turn || heading?.source !== 'wearable') return step;
+): number | null {
+  const { bearingBefore, bearingAfter, index, offsetM, turn } = step;
+  const wasMissed = index === track.missedStepIndex;
+  const isRevisited = wasMissed || index <= track.spokenStepIndex;
+  if (!heading) {
+    const mayHaveTurned =
+      wasMissed || (isRevisited && turn && track.offsetM > offsetM + ENTERED_M);
+    return mayHaveTurned ? null : bearingBefore;
+  }
+  const isWorn = heading.source === 'wearable';
+  if (isWorn && turn) return heading.trueDeg;
+  const hasTurned =
+    Math.abs(getTurnAngle(bearingBefore ?? bearingAfter, heading.trueDeg)) >
+    TURNED_AWAY_DEG;
+  return hasTurned && (isWorn || isRevisited) ? heading.trueDeg : bearingBefore;
+}
+
+/** In the result, a null `bearingBefore` means that only a compass point is true. */
+export function orientStep(walk: Walk, step: RouteStep): RouteStep {
   // Until a crossing is over, the body says nothing about the turn beyond it.
-  if (isStillCrossing(track, step)) return step;
-  const { trueDeg } = heading;
-  const side = getTurnAngle(trueDeg, step.bearingAfter) < 0 ? 'left' : 'right';
-  const isFacing = getClockHour(step.bearingAfter, trueDeg) === 12;
-  return { ...step, bearingBefore: trueDeg, turn: isFacing ? null : side };
+  if (!(step.turn || isHazard(step)) || isStillCrossing(walk.track, step))
+    return step;
+  const facingDeg = getFacingDeg(walk, step);
+  if (facingDeg === step.bearingBefore) return step;
+  if (facingDeg === null || getClockHour(step.bearingAfter, facingDeg) === 12) {
+    return { ...step, bearingBefore: facingDeg, turn: null };
+  }
+  const turn =
+    getTurnAngle(facingDeg, step.bearingAfter) < 0 ? 'left' : 'right';
+  return { ...step, bearingBefore: facingDeg, turn };
 }

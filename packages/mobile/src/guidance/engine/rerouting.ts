@@ -10,7 +10,8 @@ import {
   patchDeviation,
   switchTrack,
 } from './offRoute';
-import { createTrack, type Track, type Walk } from './walk';
+import { createTrack, type Track } from './track';
+import type { Walk } from './walk';
 
 const REROUTE_INTERVAL_MS = 15_000;
 // After this long off route, a new route is accepted whatever the filter believes.

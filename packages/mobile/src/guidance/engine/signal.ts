@@ -1,5 +1,6 @@
 // Poor GPS: cues are held at once, but the warning and the recovery are rate-limited.
 import { FIX_TIMEOUT_MS, isPoorFix } from '../../position/fixQuality';
+import { warnOfHazardNearby } from './hazardWarnings';
 import { addNotice, removeNotices } from './notices';
 import type { SignalState, Walk } from './walk';
 
@@ -10,7 +11,11 @@ export function patchSignal(walk: Walk, changes: Partial<SignalState>): Walk {
   return { ...walk, signal: { ...walk.signal, ...changes } };
 }
 
-function getFault({ conditions, signal, track }: Walk): SignalState['fault'] {
+export function getSignalFault({
+  conditions,
+  signal,
+  track,
+}: Walk): SignalState['fault'] {
   if (conditions.timeMs - signal.fixAtMs >= FIX_TIMEOUT_MS) return 'lost';
   return track.estimate.fix && isPoorFix(track.estimate.fix) ? 'weak' : null;
 }
@@ -22,17 +27,19 @@ function reportFault(walk: Walk, fault: SignalState['fault']): Walk {
   );
   const isWarningDue =
     walk.conditions.timeMs - walk.signal.warnedAtMs >= WARNING_INTERVAL_MS;
-  return isWarningDue ? addNotice(next, 'uncertain') : next;
+  if (isWarningDue) return addNotice(next, 'uncertain');
+  return walk.signal.isWarningActive ? next : warnOfHazardNearby(next);
 }
 
 export function updateSignal(walk: Walk): Walk {
   const { conditions, signal, track } = walk;
-  const fault = getFault(walk);
+  const fault = getSignalFault(walk);
   if (fault) return reportFault(walk, fault);
   if (signal.fault) {
     return removeNotices(
       patchSignal(walk, { fault, recoveringSinceMs: conditions.timeMs }),
-      'uncertain'
+      'uncertain',
+      'hazardNearby'
     );
   }
   if (

@@ -25,7 +25,7 @@ import {
 
 // Every instruction leads with its action, which takes no longer than this to say.
 const MIN_INSTRUCTION_MS = 3000;
-// A hazard's facts follow its name, and all of them matter.
+// A hazard's facts follow its name, and only the next hazard matters more.
 const MIN_HAZARD_MS = 7000;
 // A cue is overdue when the walker is this near to its step.
 const OVERDUE_LEADS_M = { turn: 1.5, hazard: 4 };
@@ -161,18 +161,19 @@ function preemptForOverdueStep(
   walk: Walk,
   { announcement, sinceMs }: Speaking
 ): WalkUpdate {
-  const minDurationMs = isHazardCue(walk, announcement)
-    ? MIN_HAZARD_MS
-    : MIN_INSTRUCTION_MS;
-  const { speechRate, timeMs } = walk.conditions;
-  if (timeMs - sinceMs < minDurationMs / speechRate) return { walk, cues: [] };
   const cutShort = INSTRUCTION_KINDS.includes(announcement.kind)
     ? markSpoken(walk, announcement)
     : walk;
   const next = listDueAnnouncements(cutShort).at(0);
-  return next && isOverdue(cutShort, next)
-    ? startAnnouncement(cutShort, next)
-    : { walk, cues: [] };
+  if (!next || !isOverdue(cutShort, next)) return { walk, cues: [] };
+  const isProtected =
+    isHazardCue(walk, announcement) && !isHazardCue(walk, next);
+  const { speechRate, timeMs } = walk.conditions;
+  const minDurationMs =
+    (isProtected ? MIN_HAZARD_MS : MIN_INSTRUCTION_MS) / speechRate;
+  return timeMs - sinceMs < minDurationMs
+    ? { walk, cues: [] }
+    : startAnnouncement(cutShort, next);
 }
 
 export function selectSpeechCue(walk: Walk): WalkUpdate {

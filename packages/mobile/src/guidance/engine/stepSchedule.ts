@@ -6,30 +6,42 @@ import {
   getChainedStep,
   getCuePointM,
   findManeuver,
+  isHazard,
   isManeuver,
   getStepEndM,
   getUncertaintyM,
   hasCueExpired,
   NEAR_CUE_M,
 } from './cuePoints';
-import {
-  patchTrack,
-  type WalkAnnouncement,
-  type Track,
-  type Walk,
-} from './walk';
+import type { Track } from './track';
+import { patchTrack, type WalkAnnouncement, type Walk } from './walk';
 
 // A step that was announced this near to a threshold is not announced again at it.
 const REPEAT_MARGIN_M = 5;
 // An approach cue needs this much walking before the cue at the step.
 const MIN_APPROACH_M = 2;
 const REWIND_M = 25;
+const HAZARD_REWIND_M = 6;
+
+/** Only the thresholds that are still ahead give their cues again. */
+function getRewoundAnnouncement(
+  track: Track,
+  fromIndex: number,
+  offsetM: number
+): Track['announced'] {
+  const step = findManeuver(track, fromIndex);
+  return step && { stepIndex: step.index, distanceM: step.offsetM - offsetM };
+}
 
 /**
  * Makes the cues of the steps beyond `offsetM` due again. A cue that was spoken
- * also has to be `marginM` further on, so that noise does not repeat it.
+ * also has to be its margin further on, so that noise does not repeat it.
  */
-function rewindSteps(walk: Walk, offsetM: number, marginM: number): Walk {
+function rewindSteps(
+  walk: Walk,
+  offsetM: number,
+  getMarginM: (step: RouteStep) => number
+): Walk {
   const {
     route,
     reachedStepIndex,
@@ -37,9 +49,10 @@ function rewindSteps(walk: Walk, offsetM: number, marginM: number): Walk {
     spokenStepIndex,
     passedStepIndices,
   } = walk.track;
-  const isAhead = ({ index, offsetM: stepM }: RouteStep): boolean => {
-    const wasSkipped = index > spokenStepIndex && index <= cuedStepIndex;
-    return stepM > offsetM + (wasSkipped ? 0 : marginM);
+  const isAhead = (step: RouteStep): boolean => {
+    const wasSkipped =
+      step.index > spokenStepIndex && step.index <= cuedStepIndex;
+    return step.offsetM > offsetM + (wasSkipped ? 0 : getMarginM(step));
   };
   let index = reachedStepIndex;
   while (index > 0 && isAhead(route.steps[index])) index--;
@@ -49,14 +62,14 @@ function rewindSteps(walk: Walk, offsetM: number, marginM: number): Walk {
     cuedStepIndex: Math.min(cuedStepIndex, index),
     spokenStepIndex: Math.min(spokenStepIndex, index),
     passedStepIndices: passedStepIndices.filter(passed => passed <= index),
-    announced: index < spokenStepIndex ? null : walk.track.announced,
+    announced: getRewoundAnnouncement(walk.track, index + 1, offsetM),
     unalignedStepIndex: null,
   });
 }
 
 /** After walking back to `offsetM`, every threshold that is ahead again gives its cue. */
 export function restartSchedule(walk: Walk, offsetM: number): Walk {
-  const rewound = rewindSteps(walk, offsetM, 0);
+  const rewound = rewindSteps(walk, offsetM, () => 0);
   const { announced, route } = rewound.track;
   if (!announced) return rewound;
   const distanceM = route.steps[announced.stepIndex].offsetM - offsetM;
@@ -79,12 +92,21 @@ function expireCues(walk: Walk): Walk {
   );
 }
 
+/** A hazard is cued again sooner: a repeat costs less than a silent kerb. */
+function getRewindMarginM(track: Track, step: RouteStep): number {
+  if (!isHazard(step)) return REWIND_M + 2 * getUncertaintyM(track);
+  return (
+    step.offsetM -
+    getCuePointM(track, step) +
+    HAZARD_REWIND_M +
+    3 * track.estimate.sigmaM
+  );
+}
+
 export function updateSteps(walk: Walk): Walk {
   if (areCuesHeld(walk)) return walk;
-  const rewound = rewindSteps(
-    walk,
-    walk.track.offsetM,
-    REWIND_M + 2 * getUncertaintyM(walk.track)
+  const rewound = rewindSteps(walk, walk.track.offsetM, step =>
+    getRewindMarginM(walk.track, step)
   );
   const { track } = rewound;
   const isReached = (step?: RouteStep): boolean =>

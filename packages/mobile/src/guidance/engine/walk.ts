@@ -4,8 +4,7 @@ import type { HapticPattern } from '../../devices/haptics';
 import type { Fix } from '../../devices/sensors';
 import type { SpeechOutcome } from '../../speech/types';
 import type { Heading } from '../../stores/position';
-import { createEstimate, type Estimate } from '../progress/estimate';
-import { createRouteLine, type RouteLine } from '../progress/routeLine';
+import { createTrack, type Track } from './track';
 
 /** Something that happened, which stays due until it has been spoken. */
 export type Notice =
@@ -16,6 +15,9 @@ export type Notice =
   | 'routeDirection'
   | 'rejoined'
   | 'wrongWay'
+  | 'missedTurn'
+  | 'hazardBehind'
+  | 'hazardNearby'
   | 'uncertain'
   | 'recovered'
   | 'offline'
@@ -57,33 +59,6 @@ export type WalkInput =
   | { type: 'rerouteFailed'; requestedAtMs: number; reason: string };
 
 export type WalkEvent = WalkInput & { conditions: Conditions };
-
-/** Progress on one route. */
-export interface Track {
-  route: Route;
-  line: RouteLine;
-  estimate: Estimate;
-  /** The estimated offset, extrapolated to the current time. */
-  offsetM: number;
-  /** The last step whose cue point the walker has reached. */
-  reachedStepIndex: number;
-  /** The last step whose cue was spoken, or that was passed without it. */
-  cuedStepIndex: number;
-  spokenStepIndex: number;
-  /** Steps passed without their cue, until that has been said. */
-  passedStepIndices: number[];
-  /** The last step that was announced in advance, and its distance then. */
-  announced: { stepIndex: number; distanceM: number } | null;
-  /** The next maneuver is to be announced without waiting for a threshold. */
-  isPreviewDue: boolean;
-  /** The step whose direction the body has yet to face. */
-  unalignedStepIndex: number | null;
-  /** The offset at which progress stopped, and the lowest offset since. */
-  peakM: number;
-  troughM: number;
-  /** The offset of the last "Wrong way"; null while the direction is right. */
-  wrongWayAtM: number | null;
-}
 
 export interface SignalState {
   /** When the last fix arrived; the walk's start before the first. */
@@ -147,26 +122,6 @@ export interface WalkPlan {
   route: Route;
   /** Set when a stored walk is resumed. */
   offsetM?: number;
-}
-
-export function createTrack(route: Route, offsetM: number): Track {
-  const line = createRouteLine(route.geometry);
-  return {
-    route,
-    line,
-    estimate: createEstimate(line, offsetM),
-    offsetM,
-    reachedStepIndex: 0,
-    cuedStepIndex: 0,
-    spokenStepIndex: 0,
-    passedStepIndices: [],
-    announced: null,
-    isPreviewDue: true,
-    unalignedStepIndex: 0,
-    peakM: offsetM,
-    troughM: offsetM,
-    wrongWayAtM: null,
-  };
 }
 
 export function createWalk(

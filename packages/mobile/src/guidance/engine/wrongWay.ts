@@ -6,11 +6,14 @@ import {
   isPoorFix,
   MIN_MOVING_SPEED_MPS,
 } from '../../position/fixQuality';
+import { getUncertaintyM } from './cuePoints';
+import { warnOfHazardBehind } from './hazardWarnings';
 import { addNotice, removeNotices, reverseNotice } from './notices';
 import { restartSchedule } from './stepSchedule';
 import { patchTrack, type Walk } from './walk';
 
 const LOST_PROGRESS_M = 20;
+const RETREAT_M = 3;
 const REGAINED_PROGRESS_M = 4;
 const REVERSED_ANGLE_DEG = 120;
 
@@ -33,13 +36,21 @@ function isReversed(
 }
 
 function resumeProgress(walk: Walk, offsetM: number): Walk {
+  const { hasRetreated, wrongWayAtM } = walk.track;
   const next = patchTrack(walk, {
     peakM: offsetM,
     troughM: offsetM,
     wrongWayAtM: null,
+    hasRetreated: false,
   });
-  if (walk.track.wrongWayAtM === null) return next;
-  return reverseNotice(restartSchedule(next, offsetM), 'wrongWay', 'rejoined');
+  if (!hasRetreated) return next;
+  const restarted = patchTrack(
+    restartSchedule(removeNotices(next, 'hazardBehind'), offsetM),
+    { warnedStepIndex: null }
+  );
+  return wrongWayAtM === null
+    ? restarted
+    : reverseNotice(restarted, 'wrongWay', 'rejoined');
 }
 
 export function checkWrongWay(walk: Walk, fix: Fix): Walk {
@@ -55,11 +66,17 @@ export function checkWrongWay(walk: Walk, fix: Fix): Walk {
   if (hasRegained || offsetM >= peakM) return resumeProgress(walk, offsetM);
 
   const next = patchTrack(walk, { troughM: Math.min(troughM, offsetM) });
-  const isWarningDue =
-    (wrongWayAtM ?? peakM) - offsetM >= LOST_PROGRESS_M && isGoingBack;
-  if (!isWarningDue) return next;
+  const minRetreatM = Math.min(
+    LOST_PROGRESS_M,
+    Math.max(RETREAT_M, getUncertaintyM(walk.track))
+  );
+  if (!isGoingBack || peakM - offsetM < minRetreatM) return next;
+
+  const retreating = patchTrack(next, { hasRetreated: true });
+  if ((wrongWayAtM ?? peakM) - offsetM < LOST_PROGRESS_M)
+    return warnOfHazardBehind(retreating);
   return addNotice(
-    removeNotices(patchTrack(next, { wrongWayAtM: offsetM }), 'rejoined'),
+    removeNotices(patchTrack(retreating, { wrongWayAtM: offsetM }), 'rejoined'),
     'wrongWay'
   );
 }

@@ -10,11 +10,16 @@ const HALF_NORMAL_MEDIAN = 0.6745;
 
 export interface NoiseLevel {
   samplesM: number[];
+  lastChangeM: number;
   /** The standard deviation of the position error on each axis. */
   sigmaM: number;
 }
 
-export const INITIAL_NOISE_LEVEL: NoiseLevel = { samplesM: [], sigmaM: 0 };
+export const INITIAL_NOISE_LEVEL: NoiseLevel = {
+  samplesM: [],
+  lastChangeM: 0,
+  sigmaM: 0,
+};
 
 /** The share of a position error that remains after `elapsedS`. */
 export function getErrorCorrelation(elapsedS: number): number {
@@ -26,13 +31,21 @@ export function getErrorChangeRatio(elapsedS: number): number {
   return Math.sqrt(2 * (1 - getErrorCorrelation(elapsedS)));
 }
 
-/** Uses the median, so a jump or a real sidestep does not count as noise. */
+/**
+ * Successive changes are subtracted, so walking across the route is not noise.
+ * The median is taken, so a jump is not noise either.
+ */
 export function updateNoiseLevel(
   noise: NoiseLevel,
   crossTrackChangeM: number,
   elapsedS: number
 ): NoiseLevel {
-  const sampleM = Math.abs(crossTrackChangeM) / getErrorChangeRatio(elapsedS);
+  const changeM = crossTrackChangeM / getErrorChangeRatio(elapsedS);
+  const sampleM = Math.abs(changeM - noise.lastChangeM) / Math.SQRT2;
   const samplesM = [...noise.samplesM, sampleM].slice(-SAMPLE_COUNT);
-  return { samplesM, sigmaM: getMedian(samplesM) / HALF_NORMAL_MEDIAN };
+  return {
+    samplesM,
+    lastChangeM: changeM,
+    sigmaM: getMedian(samplesM) / HALF_NORMAL_MEDIAN,
+  };
 }

@@ -8,16 +8,24 @@ import {
 import { isReroutingUnavailable } from '../engine/rerouting';
 import type { WalkAnnouncement, Walk } from '../engine/walk';
 import { OFF_ROUTE_M } from '../progress/matchFix';
+import { describeApproach } from './approachSentences';
 import {
   describeDoor,
-  describeHazardBehind,
   describeHeadingCorrection,
+  describeMissedTurn,
   describePassedSteps,
   describeRouteHeading,
   describeSettingOff,
   describeWayBack,
 } from './positionSentences';
-import { describeApproach, describeStepCue } from './stepSentences';
+import { describeStepCue } from './stepSentences';
+import {
+  describeHazardBehind,
+  describeHazardNearby,
+  describeRejoining,
+  describeWrongWay,
+  getWarnedStep,
+} from './warningSentences';
 
 const NO_CONNECTION = 'no connection';
 const REROUTING_UNAVAILABLE = 'rerouting is unavailable';
@@ -41,14 +49,6 @@ function describeRouteDirection(walk: Walk): string {
   );
 }
 
-function describeWrongWay(walk: Walk): string {
-  return joinSentences(
-    'wrong way',
-    describeHazardBehind(walk.track),
-    `turn around and ${describeRouteHeading(walk)}`
-  );
-}
-
 /** Returns why cues are held, or null while the walker is being guided. */
 function describeHold(walk: Walk): string | null {
   const { deviation, signal, track } = walk;
@@ -64,6 +64,7 @@ function describeHold(walk: Walk): string | null {
       isReroutingUnavailable(walk) && describeRouteDirection(walk)
     );
   }
+  if (track.isPastMissedStep) return describeMissedTurn(walk);
   if (track.wrongWayAtM === null) return null;
   // The walker may have turned around since the warning.
   return joinSentences(
@@ -86,6 +87,16 @@ function describeNextManeuver(walk: Walk, introduction: string | null): string {
   const step = findManeuver(track, upcomingStep.index) ?? upcomingStep;
   if (step.index <= track.reachedStepIndex) return describeStepCue(walk, step);
   return joinSentences(introduction, describeApproach(walk, step));
+}
+
+/** A phone call can delay this sentence until the walker is somewhere else. */
+function describeArrival(walk: Walk): string {
+  const { fix, outlierDurationS, position } = walk.track.estimate;
+  return joinSentences(
+    'you have arrived',
+    !walk.signal.fault &&
+      describeDoor(walk, fix && outlierDurationS > 0 ? fix : position)
+  );
 }
 
 export function describeAnnouncement(
@@ -111,11 +122,13 @@ export function describeAnnouncement(
     case 'routeDirection':
       return describeRouteDirection(walk);
     case 'rejoined':
-      return joinSentences(
-        'back on route',
-        describePassedSteps(track),
-        describeHeadingCorrection(walk)
-      );
+      return describeRejoining(walk);
+    case 'missedTurn':
+      return describeMissedTurn(walk);
+    case 'hazardBehind':
+      return describeHazardBehind(track, getWarnedStep(track));
+    case 'hazardNearby':
+      return describeHazardNearby(getWarnedStep(track));
     case 'wrongWay':
       return describeWrongWay(walk);
     case 'uncertain':
@@ -141,9 +154,6 @@ export function describeAnnouncement(
         describeNextManeuver(walk, describeCurrentWay(walk))
       );
     case 'arrived':
-      return joinSentences(
-        'you have arrived',
-        describeDoor(walk, track.estimate.position)
-      );
+      return describeArrival(walk);
   }
 }

@@ -17,6 +17,7 @@ import {
   getWayName,
   joinClauses,
   joinSentences,
+  toPoint,
   type Point,
   type RouteStep,
   type WordingOptions,
@@ -25,21 +26,19 @@ import {
   getCurrentStep,
   getRouteBearingDeg,
   getStepEndM,
-  isHazard,
 } from '../engine/cuePoints';
-import type { Track, Walk } from '../engine/walk';
+import type { Track } from '../engine/track';
+import type { Walk } from '../engine/walk';
 import { findNearestProjection } from '../progress/routeLine';
 
 const FACING_TOLERANCE_DEG = 45;
 const MAX_PASSED_STEP_COUNT = 2;
-// Longer than the interval between two "Wrong way" warnings.
-const HAZARD_BEHIND_RANGE_M = 30;
 // Nearer than this, a bearing from GPS is noise.
 const MIN_BEARING_DISTANCE_M = 3;
 // A longer detour suggests a wall or a fence on the straight line.
 const MAX_UNSTATED_DETOUR_M = 10;
 
-function describeBearing(
+export function describeBearing(
   { conditions: { heading, wording } }: Walk,
   bearingDeg: number
 ): string {
@@ -109,6 +108,15 @@ export function describePassedSteps({
   return `meanwhile the route ${actions.join(', then ')}`;
 }
 
+export function describeMissedTurn(walk: Walk): string {
+  const { estimate, missedStepIndex, route } = walk.track;
+  const step = route.steps[missedStepIndex ?? 0];
+  return joinSentences(
+    `you may have missed the ${step.crossing ? 'crossing' : 'turn'}`,
+    `it is ${describeVector(walk, estimate.fix ?? estimate.position, toPoint(step.location))}`
+  );
+}
+
 export function describeWayBack(walk: Walk): string {
   const { estimate, line } = walk.track;
   const position = estimate.fix ?? estimate.position;
@@ -116,25 +124,6 @@ export function describeWayBack(walk: Walk): string {
     `the route is ${describeVector(walk, position, findNearestProjection(line, position).point)}`,
     'roads in between are unknown'
   );
-}
-
-/** Warns a walker who is going backwards of the hazard that they will reach first. */
-export function describeHazardBehind({
-  offsetM,
-  reachedStepIndex,
-  route,
-}: Track): string | null {
-  const step = route.steps
-    .slice(0, reachedStepIndex + 1)
-    .filter(passed => isHazard(passed) && passed.offsetM < offsetM)
-    .at(-1);
-  if (!step || offsetM - getStepEndM(step) > HAZARD_BEHIND_RANGE_M) return null;
-  const hazard = step.crossing
-    ? `a crossing: ${getCrossingName(step.crossing)}`
-    : 'stairs';
-  return offsetM > getStepEndM(step)
-    ? `you are heading back to ${hazard}`
-    : `you may be on ${hazard}`;
 }
 
 function describePlaceBeyondEnd(

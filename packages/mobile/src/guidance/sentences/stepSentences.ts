@@ -1,4 +1,4 @@
-// Words the cues before and at a step. A crossing or stairs is described, never commanded.
+// Words the cue at a step. A crossing or stairs is described, never commanded.
 import {
   describeCrossing,
   describeDirection,
@@ -6,114 +6,31 @@ import {
   describeManeuver,
   describeStairsFacts,
   describeStepFacts,
-  describeTurn,
-  getCrossingName,
+  getCompassPoint,
   getStairsName,
+  getTurnAngle,
   joinClauses,
   joinSentences,
-  roundToMultiple,
   type RouteStep,
   type WordingOptions,
 } from '@noonward/shared';
 import {
-  FAR_CUE_M,
   findManeuver,
-  getChainedStep,
   getFixDeviationM,
-  getStepEndM,
   isAfterCrossing,
   isHazard,
   PASSED_M,
 } from '../engine/cuePoints';
 import { orientStep } from '../engine/orientStep';
 import type { Walk } from '../engine/walk';
+import { describeChainedStep, describeCueDistance } from './approachSentences';
 
-const ROUNDING_M = 5;
 export const MAX_PRECISE_ERROR_M = 15;
-// From further away, a second maneuver is only more to remember.
-const MAX_CHAIN_DISTANCE_M = 30;
+const BEHIND_DEG = 150;
 // A hazard that is announced earlier than this gets a distance too.
 const MAX_UNSTATED_LEAD_M = 12;
 // On a shorter leg, the next approach cue gives the distance within seconds.
 const MIN_STATED_LEG_M = 75;
-
-function describeCueDistance(
-  distanceM: number,
-  { units }: WordingOptions
-): string {
-  return describeDistance(
-    Math.max(ROUNDING_M, roundToMultiple(distanceM, ROUNDING_M)),
-    units
-  );
-}
-
-/** Returns "turn right, 3 o'clock, for a crossing", "stairs up", or null for other steps. */
-function describeHazardApproach(
-  step: RouteStep,
-  wording: WordingOptions,
-  crossingNoun: string = 'a crossing'
-): string | null {
-  if (!isHazard(step)) return null;
-  const hazard = step.stairs ? getStairsName(step.stairs) : crossingNoun;
-  const turn = describeTurn(step, wording);
-  return turn ? `${turn}, for ${hazard}` : hazard;
-}
-
-function describeGap(
-  step: RouteStep,
-  next: RouteStep,
-  wording: WordingOptions
-): string {
-  const gapM = next.offsetM - getStepEndM(step);
-  if (gapM < ROUNDING_M / 2) return 'then, just after it';
-  const gap = describeCueDistance(gapM, wording);
-  return step.crossing ? `then, ${gap} after it` : `then after ${gap}`;
-}
-
-function describeChainedStep(
-  { conditions: { wording }, track }: Walk,
-  step: RouteStep
-): string | null {
-  const next = getChainedStep(track, step);
-  if (!next) return null;
-  const action =
-    describeHazardApproach(
-      next,
-      wording,
-      step.crossing ? 'another crossing' : undefined
-    ) ??
-    describeTurn(next, wording) ??
-    (next.arrival ? 'your destination' : describeManeuver(next, wording));
-  return joinClauses(describeGap(step, next, wording), action);
-}
-
-function describeApproachAction(
-  step: RouteStep,
-  wording: WordingOptions
-): string {
-  const hazard = describeHazardApproach(step, wording);
-  if (!hazard) return describeManeuver(step, wording);
-  return step.crossing
-    ? `${hazard}: ${getCrossingName(step.crossing)}`
-    : hazard;
-}
-
-export function describeApproach(walk: Walk, step: RouteStep): string {
-  const {
-    conditions: { wording },
-    track,
-  } = walk;
-  const distanceM = step.offsetM - track.offsetM;
-
-  return joinSentences(
-    joinClauses(
-      distanceM > FAR_CUE_M && 'next',
-      `in ${describeCueDistance(distanceM, wording)}`,
-      describeApproachAction(step, wording)
-    ),
-    distanceM <= MAX_CHAIN_DISTANCE_M && describeChainedStep(walk, step)
-  );
-}
 
 function describeHazardDistance(
   distanceM: number,
@@ -125,17 +42,33 @@ function describeHazardDistance(
     : 'ahead';
 }
 
-/** Returns "crossing ahead, to your right, 3 o'clock: Park Road, signals with sound". */
-function describeHazard(
+function locateHazard(
   { conditions: { wording }, track }: Walk,
-  step: RouteStep
+  { bearingAfter, bearingBefore, index, offsetM, turn }: RouteStep
 ): string {
-  const { bearingAfter, bearingBefore, crossing, stairs, turn } = step;
-  const headline = joinClauses(
-    `${stairs ? getStairsName(stairs) : 'crossing'} ${describeHazardDistance(step.offsetM - track.offsetM, wording)}`,
-    turn &&
-      `to your ${turn}, ${describeDirection(bearingAfter, bearingBefore, wording.directionStyle)}`
+  const direction = describeDirection(
+    bearingAfter,
+    bearingBefore,
+    wording.directionStyle
   );
+  if (bearingBefore === null) return `here, going ${direction}`;
+  const isBehind =
+    Math.abs(getTurnAngle(bearingBefore, bearingAfter)) > BEHIND_DEG;
+  // At a hairpin in the route itself, the hazard is still ahead.
+  const hasBodyTurned =
+    bearingBefore !== track.route.steps[index].bearingBefore;
+  if (hasBodyTurned && isBehind) return `behind you, ${direction}`;
+  return joinClauses(
+    describeHazardDistance(offsetM - track.offsetM, wording),
+    turn && `to your ${turn}, ${direction}`
+  );
+}
+
+/** Returns "crossing ahead, to your right, 3 o'clock: Park Road, signals with sound". */
+function describeHazard(walk: Walk, step: RouteStep): string {
+  const { wording } = walk.conditions;
+  const { crossing, stairs } = step;
+  const headline = `${stairs ? getStairsName(stairs) : 'crossing'} ${locateHazard(walk, step)}`;
   const facts = crossing
     ? describeCrossing(crossing, wording)
     : stairs && describeStairsFacts(stairs, wording);
@@ -147,6 +80,7 @@ function describeTurnHere(
   step: RouteStep
 ): string {
   const action = joinClauses(
+    step.bearingBefore === null && `head ${getCompassPoint(step.bearingAfter)}`,
     describeManeuver(step, wording),
     describeStepFacts(step, wording)
   );
