@@ -203,3 +203,16 @@ test('a walk towards a place behind a locked gate ends at the gate', async () =>
   const route = await findDrawnRoute(features, [0, 0], [130, 0]);
   expect(listPositions(route).at(-1)).toEqual([30, 0]);
 });
+
+test('a walk to a halt on the track ends short of the level crossing', async () => {
+  const features = [
+    drawPath([-100, 0], [100, 0], [160, 0]),
+    drawWay({ railway: 'rail' }, [100, -100], [100, 100]),
+  ];
+  const { route, end } = await walkToLibrary({}, features);
+  expect(end).toEqual([93, 0]);
+  expect(route.steps.at(-1).arrival).toMatchObject({
+    placeSide: null,
+    placeBeyond: 'tracks',
+  });
+});

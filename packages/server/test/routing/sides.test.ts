@@ -204,6 +204,16 @@ describe('a separately mapped sidewalk', () => {
     ]);
   });
 
+  test('does not close its side of the road when it is joined to nothing', async () => {
+    const features = [
+      street,
+      drawStreet('Quay Lane', [150, 0], [150, 100]),
+      drawWay(SIDEWALK, [0, 7], [140, 7]),
+    ];
+    const route = await findDrawnRoute(features, [10, 7], [290, 6]);
+    expect(listMiddleInstructions(route)).toEqual(['Cross Quay Lane.']);
+  });
+
   test('is not a path 40 m from the road', async () => {
     const { steps } = await findDrawnRoute(
       [street, drawPath([0, 40], [300, 40])],

@@ -117,7 +117,7 @@ describe('the first step', () => {
   });
 
   test('assumes the only sidewalk when the fix cannot tell the side', async () => {
-    const features = [street, drawWay(SIDEWALK, [-200, 8], [200, 8])];
+    const features = [street, drawWay(SIDEWALK, [-200, 8], [200, 8], [200, 0])];
     const route = await findDrawnRoute(features, [0, -3], [150, 8], {
       accuracyM: 10,
     });

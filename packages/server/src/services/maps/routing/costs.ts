@@ -76,7 +76,7 @@ const SIDE_ROAD_FACTORS: Record<Sidewalk, number> = {
   separate: 20,
 };
 /** For the side of a road that may have no sidewalk when the other side has one. */
-const OPPOSITE_SIDEWALK_FACTOR = 3;
+const OPPOSITE_SIDEWALK_FACTOR = 2.5;
 /** An open square has no edge for a cane to follow, and indoors there is no GPS. */
 const WAY_KIND_FACTORS: Partial<Record<WayFacts['kind'], number>> = {
   cyclePath: 1.05,

@@ -11,7 +11,7 @@ import type {
 
 /**
  * 'separate': the sidewalk on this side is mapped as its own way.
- * 'path': a path that is not tagged as a sidewalk runs along this side.
+ * 'path': an untagged path or a cut-off sidewalk runs along this side.
  * 'median': this side faces a central reservation or a roundabout's island.
  */
 export type Sidewalk = Mapped | 'separate' | 'path' | 'median';
@@ -151,7 +151,10 @@ export function createUnmappedCrossing(way: WayFacts): CrossingFacts {
   };
 }
 
-/** Returns how far the crossing is out of the sidewalk's line, or 0 if not enough to matter. */
+/**
+ * Returns how far the crossing is out of the sidewalk's line, or 0 if not
+ * enough to matter.
+ */
 export function getSetbackM({ armOffsetM, isMapped }: CrossingFacts): number {
   const setbackM = armOffsetM - SIDEWALK_OFFSET_M;
   return isMapped && setbackM >= MIN_SETBACK_M ? setbackM : 0;

@@ -39,7 +39,10 @@ export interface TargetPlace {
   entrances: (Point & { kind: Exclude<Arrival['endpoint'], 'nearestPoint'> })[];
 }
 
-/** A walker who is nearer to the place than the nearest way is, is not sent to that way. */
+/**
+ * A walker who is nearer to the place than the nearest way is, is not sent to
+ * that way.
+ */
 function stayIfAlreadyThere(path: Path): Path {
   const { start, moves, goal } = path;
   const point = roundPoint(start.end.point);

@@ -25,7 +25,10 @@ import {
 } from './junctions';
 import { getNodeTags } from './lines';
 
-/** Away from a junction of streets, only a crossing that is practically at the same spot counts. */
+/**
+ * Away from a junction of streets, only a crossing that is practically at the
+ * same spot counts.
+ */
 const PATH_JUNCTION_REACH_M = 8;
 const MAX_KERB_DISTANCE_M = 20;
 

@@ -53,21 +53,21 @@ function splitIntoEdges(
   );
 }
 
-function buildEdges(extract: OsmExtract): Line[] {
+export function buildGraph(extract: OsmExtract): Network {
   const mappedLines = selectLines(extract);
   const segments = indexSegments(mappedLines);
   const roads = indexRoads(mappedLines);
   const lines = [...mappedLines, ...buildSquareLines(extract, segments)];
   const nodeCount = addMissingNodes(lines, segments, extract.nodes.count);
-  const edges = splitIntoEdges(nameSidewalks(lines, roads), extract, nodeCount);
+  const network = buildNetwork(
+    splitIntoEdges(nameSidewalks(lines, roads), extract, nodeCount),
+    extract.nodes
+  );
+
+  const { edges } = network;
+  labelComponents(edges);
   markRoadSides(edges, roads);
   markStreetTracks(edges, roads);
   addLandmarks(edges, extract, segments);
-  return edges;
-}
-
-export function buildGraph(extract: OsmExtract): Network {
-  const network = buildNetwork(buildEdges(extract), extract.nodes);
-  labelComponents(network.edges);
   return network;
 }

@@ -12,6 +12,7 @@ import { parseLayer } from '../tags/values';
 import type { Line } from './lines';
 import {
   findIntersectedSegments,
+  indexSegments,
   listSegments,
   type Segment,
   type SegmentIndex,
@@ -35,9 +36,7 @@ function isWalkedOnGround({ facts }: Line): boolean {
 }
 
 function isCrossedAtGrade(way: Line, other: Line): boolean {
-  const isHazard =
-    isTrack(other.facts) ||
-    (isCarriageway(other.facts) && !isCarriageway(way.facts));
+  const isHazard = isTrack(other.facts) || isCarriageway(other.facts);
   return (
     isHazard &&
     other.facts.level === 'ground' &&
@@ -84,28 +83,29 @@ export function addMissingNodes(
   nodeCount: number
 ): number {
   const insertionsByLine = new Map<Line, Insertion[]>();
+  const tracks = indexSegments(lines.filter(({ facts }) => isTrack(facts)));
   let nodeIndex = nodeCount;
-  for (const segment of lines.filter(isWalkedOnGround).flatMap(listSegments)) {
-    for (const other of findIntersectedSegments(
-      segments,
-      segment.start,
-      segment.end
-    )) {
-      const point =
-        isCrossedAtGrade(segment.line, other.line) &&
-        findCrossingPoint(segment, other);
-      if (!point) continue;
-      appendToMultimap(insertionsByLine, segment.line, {
-        segment,
-        nodeIndex,
-        point,
-      });
-      appendToMultimap(insertionsByLine, other.line, {
-        segment: other,
-        nodeIndex,
-        point,
-      });
-      nodeIndex++;
+  for (const line of lines.filter(isWalkedOnGround)) {
+    // A road needs a node only at tracks, and their own index is far smaller.
+    const search = isCarriageway(line.facts) ? tracks : segments;
+    for (const segment of listSegments(line)) {
+      for (const other of findIntersectedSegments(
+        search,
+        segment.start,
+        segment.end
+      )) {
+        const point =
+          isCrossedAtGrade(line, other.line) &&
+          findCrossingPoint(segment, other);
+        if (!point) continue;
+        appendToMultimap(insertionsByLine, line, { segment, nodeIndex, point });
+        appendToMultimap(insertionsByLine, other.line, {
+          segment: other,
+          nodeIndex,
+          point,
+        });
+        nodeIndex++;
+      }
     }
   }
   for (const [line, insertions] of insertionsByLine) {

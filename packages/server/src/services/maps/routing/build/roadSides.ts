@@ -19,6 +19,7 @@ import {
 } from '../facts';
 import { isRoundabout } from '../tags/roads';
 import { isTaggedSidewalk } from '../tags/ways';
+import type { NetworkEdge } from './junctions';
 import type { Line } from './lines';
 import {
   findParallelNeighbours,
@@ -168,16 +169,19 @@ function markJunctionStubs(roadEdges: Line[]): void {
 }
 
 /** Replaces the facts of the affected `edges`. */
-export function markRoadSides(edges: Line[], roads: SegmentIndex): void {
-  const roadsideEdges = edges.filter(({ facts }) => facts.roadSide);
-  const sidewalks = indexSegments(
-    roadsideEdges.filter(({ tags }) => isTaggedSidewalk(tags))
-  );
-  const paths = indexSegments(
-    roadsideEdges.filter(({ tags }) => !isTaggedSidewalk(tags))
-  );
+export function markRoadSides(edges: NetworkEdge[], roads: SegmentIndex): void {
   const roadEdges = edges.filter(
     ({ facts }) => isCarriageway(facts) && facts.access !== 'none'
+  );
+  const roadComponents = new Set(roadEdges.map(edge => edge.component));
+  /** A sidewalk that is joined to no road cannot stand in for that side of one. */
+  function replacesRoadSide({ tags, component }: NetworkEdge): boolean {
+    return isTaggedSidewalk(tags) && roadComponents.has(component);
+  }
+  const roadsideEdges = edges.filter(({ facts }) => facts.roadSide);
+  const sidewalks = indexSegments(roadsideEdges.filter(replacesRoadSide));
+  const paths = indexSegments(
+    roadsideEdges.filter(edge => !replacesRoadSide(edge))
   );
   for (const edge of roadEdges) {
     for (const side of findMedianSides(edge, roads)) {

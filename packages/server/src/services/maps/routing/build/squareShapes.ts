@@ -50,7 +50,10 @@ function listMappedSquares({
   });
 }
 
-/** A building that stands wholly in a square is a hole in it, even if not mapped as one. */
+/**
+ * A building that stands wholly in a square is a hole in it, even if not mapped
+ * as one.
+ */
 function addBuildingHoles(
   squares: Square[],
   { nodes, ways }: OsmExtract

@@ -54,7 +54,10 @@ function blocksSquare(way: WayFacts, square: WayFacts): boolean {
   );
 }
 
-/** A line may pass over the `crossableKinds`, where it later gets a crossing, but never along them. */
+/**
+ * A line may pass over the `crossableKinds`, where it later gets a crossing,
+ * but never along them.
+ */
 function isClearOfObstacles(
   pair: WaypointPair,
   { facts, tags }: Square,

@@ -11,7 +11,10 @@ const DRAWING_ERROR_M = 3;
 /** Wide enough for a track that curves from one street into another. */
 const MAX_ANGLE_DEG = 50;
 
-/** True when most of `edge` shares a carriageway with the indexed lines: roads for a track, tracks for a road. */
+/**
+ * True when most of `edge` shares a carriageway with the indexed lines: roads
+ * for a track, tracks for a road.
+ */
 function runsWith(edge: Line, others: SegmentIndex): boolean {
   const candidates = others(getBounds(edge.points, SEARCH_RADIUS_M));
   if (candidates.length === 0) return false;

@@ -41,7 +41,10 @@ export interface CrossingMove {
   crossing: CrossingFacts;
   /** At right angles to what is crossed. */
   bearingDeg: number;
-  /** The side of the walker that the crossed arm leads away to; null between junctions. */
+  /**
+   * The side of the walker that the crossed arm leads away to; null between
+   * junctions.
+   */
   armSide: Side | null;
 }
 

@@ -82,7 +82,10 @@ export function getRankM(
   );
 }
 
-/** True when the walker can get to the snap, or may really be beyond the obstacle already. */
+/**
+ * True when the walker can get to the snap, or may really be beyond the
+ * obstacle already.
+ */
 export function isPossibleStart({ obstacle, distanceM, end }: Snap): boolean {
   if (!obstacle || distanceM <= TYPICAL_ACCURACY_M) return true;
   return (

@@ -5,6 +5,7 @@ import {
   getOppositeSide,
   isCarriageway,
   isObstacle,
+  isTrack,
   isWall,
   SIDES,
 } from '../facts';
@@ -18,11 +19,15 @@ import {
   type Snap,
 } from './snapRanks';
 import { findLegObstacle } from './straightLegs';
+import { moveOffTracks } from './trackClearance';
 
 const TIE_TOLERANCE_M = 0.02;
 /** A point this near a junction may leave it by any arm. */
 const JUNCTION_TIE_TOLERANCE_M = 0.3;
-/** From a centreline each sidewalk is as good as the nearest, as is each line in a square. */
+/**
+ * From a centreline each sidewalk is as good as the nearest, as is each line in
+ * a square.
+ */
 export const WIDE_TIE_TOLERANCE_M = 10;
 
 /**
@@ -59,21 +64,42 @@ function isAtBlockedNode({ edge, point, distanceM }: EdgeProjection): boolean {
   );
 }
 
+function isEntranceOnWay(
+  { distanceM }: EdgeProjection,
+  end: RouteEnd
+): boolean {
+  return isEntrance(end) && distanceM < ON_WAY_M;
+}
+
+function isUsable(projection: EdgeProjection, end: RouteEnd): boolean {
+  const { access, level, onlyDirection } = projection.edge.way;
+  if (access === 'none') return false;
+  if (isEntranceOnWay(projection, end)) return true;
+  if (level === 'underground' || onlyDirection) return false;
+  return end.kind === 'nearestPoint' || !isAtBlockedNode(projection);
+}
+
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
+  const tracks = projections.filter(
+    ({ edge: { way } }) =>
+      end.kind === 'nearestPoint' &&
+      isTrack(way) &&
+      way.level === 'ground' &&
+      !way.runsInStreet
+  );
   const snaps: Snap[] = [];
-  for (const projection of projections) {
+  for (const nearest of projections) {
+    if (!isUsable(nearest, end)) continue;
+    const projection =
+      nearest.edge.way.level === 'ground'
+        ? moveOffTracks(nearest, tracks)
+        : nearest;
+    if (!projection) continue;
     const { edge, segmentIndex, point, distanceM } = projection;
-    const isOnOwnWay = isEntrance(end) && distanceM < ON_WAY_M;
-    const { access, level, onlyDirection } = edge.way;
-    if (
-      access === 'none' ||
-      (!isOnOwnWay && (level === 'underground' || onlyDirection))
-    ) {
-      continue;
-    }
-    if (end.kind !== 'nearestPoint' && isAtBlockedNode(projection)) continue;
     const sides = chooseSides(projection, end);
-    const rankM = isOnOwnWay ? distanceM : getRankM(projection, sides, end);
+    const rankM = isEntranceOnWay(projection, end)
+      ? distanceM
+      : getRankM(projection, sides, end);
     snaps.push({
       edge,
       segmentIndex,
@@ -117,6 +143,14 @@ export function selectSnaps(
       edge.way.kind === 'wall' &&
       distanceM > end.accuracyM
   );
+  // A station is often mapped on its track, and must not be pointed to along it.
+  const railwayUnderPlace = obstacles.find(
+    ({ edge, distanceM }) =>
+      end.kind === 'nearestPoint' &&
+      edge.way.kind === 'railway' &&
+      edge.way.level === 'ground' &&
+      distanceM < ON_WAY_M
+  );
   const candidates = listCandidates(projections, end);
   const toleranceM = getTieToleranceM(candidates.at(0), obstacles);
   const snapsByComponent = new Map<number, Snap[]>();
@@ -125,7 +159,8 @@ export function selectSnaps(
     if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM) {
       continue;
     }
-    snap.obstacle = findLegObstacle(end.point, snap, obstacles);
+    snap.obstacle =
+      findLegObstacle(end.point, snap, obstacles) ?? railwayUnderPlace;
     if (snap.obstacle && isEntrance(end)) continue;
     snap.rankM += getObstaclePenaltyM(snap);
     if (findLegObstacle(end.point, snap, fences)) snap.rankM += FENCE_PENALTY_M;

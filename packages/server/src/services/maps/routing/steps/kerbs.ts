@@ -115,7 +115,10 @@ function findKerb(
   return { distanceM, bearingDeg: isOnStraightLeg ? null : bearingDeg };
 }
 
-/** True when the walker comes along the road that is crossed, and so meets the crossing before the junction's centre. */
+/**
+ * True when the walker comes along the road that is crossed, and so meets the
+ * crossing before the junction's centre.
+ */
 function approachesAlongArm(
   trace: Trace,
   { offsetM, move }: CrossingPoint

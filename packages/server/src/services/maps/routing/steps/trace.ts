@@ -54,7 +54,10 @@ function addVertex(vertices: LonLat[], point: LonLat): number {
   return isRepeated ? vertices.length - 1 : vertices.push(point) - 1;
 }
 
-/** Returns the end of the last straight leg: a door, or the far kerb of a closing crossing. */
+/**
+ * Returns the end of the last straight leg: a door, or the far kerb of a
+ * closing crossing.
+ */
 function findLastPoint({ moves, goal }: Path): LonLat {
   if (isEntrance(goal.end)) return goal.end.point;
   const lastMove = moves.at(-1);
