@@ -5,6 +5,7 @@ import type { Fix } from '../devices/sensors';
 import { isPoorFix } from '../position/fixQuality';
 import type { SpeechQueue } from '../speech/types';
 import type { Stores } from '../stores';
+import type { GuidanceState } from '../stores/guidance';
 import { choosePassingPlace, PASSING_RADIUS_M } from './placeSelection';
 import { describeNearbyPlace } from './placeWording';
 import { getCurrentViewpoint, type Viewpoint } from './viewpoint';
@@ -24,7 +25,7 @@ interface PassingSpeaker {
 
 export interface PassingSpeakerDependencies {
   devices: Pick<Devices, 'clock'>;
-  stores: Pick<Stores, 'position' | 'settings'>;
+  stores: Pick<Stores, 'guidance' | 'position' | 'settings'>;
   speech: SpeechQueue;
   isOptionalSpeechAllowed: () => boolean;
 }
@@ -32,6 +33,15 @@ export interface PassingSpeakerDependencies {
 /** False in a vehicle, and when the location is uncertain. */
 export function isWalkingFix(fix: Fix): boolean {
   return !isPoorFix(fix) && (fix.speedMps ?? 0) <= MAX_WALKING_SPEED_MPS;
+}
+
+function isWalkDisrupted({ session }: GuidanceState): boolean {
+  return (
+    session !== null &&
+    (session.routeVector !== null ||
+      session.isWrongWay ||
+      session.isLocationUncertain)
+  );
 }
 
 export function createPassingSpeaker({
@@ -47,7 +57,10 @@ export function createPassingSpeaker({
   function getViewpoint(): Viewpoint | null {
     const position = stores.position.getState();
     const canSpeak =
-      position.fix && isWalkingFix(position.fix) && isOptionalSpeechAllowed();
+      position.fix &&
+      isWalkingFix(position.fix) &&
+      !isWalkDisrupted(stores.guidance.getState()) &&
+      isOptionalSpeechAllowed();
     return canSpeak ? getCurrentViewpoint(position) : null;
   }
 
@@ -76,6 +89,11 @@ export function createPassingSpeaker({
       REPEAT_INTERVAL_MS
     );
   }
+
+  // "Off route" has status priority, so the queue would let a place finish first.
+  stores.guidance.subscribe(state => {
+    if (isWalkDisrupted(state)) speech.cancelSpeech(SPEECH_KEY);
+  });
 
   return {
     offerPlaces: places => {

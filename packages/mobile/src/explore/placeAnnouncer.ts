@@ -36,7 +36,10 @@ export interface PlaceAnnouncer {
 }
 
 interface PlaceAnnouncerDependencies extends PassingSpeakerDependencies {
-  stores: Pick<Stores, 'account' | 'explore' | 'position' | 'settings'>;
+  stores: Pick<
+    Stores,
+    'account' | 'explore' | 'guidance' | 'position' | 'settings'
+  >;
   background: BackgroundExecution;
   maps: Pick<MapsService, 'placesNear'>;
   permissions: Pick<PermissionsManager, 'ensurePermission'>;

@@ -107,6 +107,20 @@ describe('on a busy high street', () => {
     expect(await listCues(createShops(100, 2))).toEqual(cues);
   });
 
+  test('stays silent while the walker is off route', async () => {
+    const app = await startAutoAnnounce(createShops(100, 2));
+    await app.standStill(1);
+    app.phone.store.setState({ isOnline: false });
+    app.runtime.guidance.startGuidance(LIBRARY, createFixedRoute());
+    await app.moveNorth(110);
+    app.phone.store.setState({ utterances: [] });
+    await app.moveNorth(40);
+    expect(app.runtime.stores.guidance.getState().state).toBe('offRoute');
+    expect(app.getSpokenTexts()).not.toContainEqual(
+      expect.stringMatching(/^Shop/)
+    );
+  });
+
   test.each([
     ['above 5 m/s', { speedMps: 5.5 }],
     ['when the location is uncertain', { accuracyM: 60 }],

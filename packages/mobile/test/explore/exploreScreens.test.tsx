@@ -183,7 +183,10 @@ describe('Ahead of Me', () => {
 
   test('without a heading it says how to get one, and lists once it has one', async () => {
     const app = await openExplore();
+    // The last compass reading stands until the sensors stop, as they do on Settings.
+    await app.openTab('Settings');
     await app.setPhoneState({ compassDeg: null });
+    await app.openTab('Explore');
     await app.openTab('Ahead of Me');
     expect(app.getFocusedLabel()).toMatch(/^No heading.*Hold the phone/);
     await turnWalker(app, { bearingDeg: 0 });
