@@ -87,6 +87,15 @@ describe('on a road that is mapped as one line', () => {
     ]);
   });
 
+  test('the turn is still cued beyond the far kerb', async () => {
+    const walk = await startTestWalk(route);
+    await walk.jumpTo(0, 97, 10);
+    await walk.jumpTo(0, 112);
+    expect(walk.getSpokenTexts().at(-1)).toMatch(
+      /^After the crossing, turn left/
+    );
+  });
+
   test('the turn beyond the crossing gives no haptic at the near kerb', async () => {
     const walk = await startTestWalk(route);
     await walk.walkTo(0, 100);
@@ -152,7 +161,10 @@ test('stairs behind a gate are cued before their edge', async () => {
     )
   );
   await walk.walkTo(0, 96);
-  expect(walk.getSpokenTexts().at(-1)).toMatch(/^Stairs down ahead/);
+  expect(walk.getSpokenTexts().slice(-2)).toEqual([
+    expect.stringMatching(/^Just ahead, go through the gate/),
+    expect.stringMatching(/^Stairs down ahead/),
+  ]);
 });
 
 test('stairs at a hairpin are ahead, with their side', async () => {

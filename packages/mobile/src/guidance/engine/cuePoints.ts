@@ -126,7 +126,8 @@ export function hasCueExpired(track: Track, step: RouteStep): boolean {
   const lateM =
     LATE_CUE_M +
     (step.turn && !track.estimate.filter ? getFixDeviationM(track) : 0);
-  return track.offsetM > Math.max(getStepEndM(step), step.offsetM + lateM);
+  const startM = Math.max(step.offsetM, getPreviousKerbM(track, step));
+  return track.offsetM > Math.max(getStepEndM(step), startM + lateM);
 }
 
 /** Returns the step that the walker is at or approaching. */

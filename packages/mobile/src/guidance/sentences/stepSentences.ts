@@ -85,6 +85,8 @@ function describeTurnHere(
     describeStepFacts(step, wording)
   );
   if (isAfterCrossing(track, step)) return action;
+  if (!step.turn && step.offsetM - track.offsetM > PASSED_M)
+    return `just ahead, ${action}`;
   const errorM = Math.max(
     track.estimate.fix?.accuracyM ?? Infinity,
     getFixDeviationM(track)
