@@ -15,6 +15,7 @@ import {
   listCrossingSteps,
   listPositions,
   MILL_STREET,
+  PARK_ROAD,
   SIGNALS,
   toRoundedXY,
 } from './support';
@@ -176,13 +177,16 @@ test('a place beyond a motorway is given no direction, and the road is said', as
   );
 });
 
-test('tram tracks in the street do not cut a door off from it', async () => {
+test('no leg is drawn over the tram tracks in a street, but the door is pointed out', async () => {
   const features = [
     drawWay(MILL_STREET, [-100, -8], [160, -8]),
     drawWay({ railway: 'tram' }, [-100, -6], [160, -6]),
   ];
-  const { end } = await walkToLibrary({ entrance: SIDE_DOOR }, features);
-  expect(end).toEqual(SIDE_DOOR);
+  expect(await walkToLibrary({ entrance: SIDE_DOOR }, features)).toMatchObject({
+    end: [80, -8],
+    instruction:
+      'Arrive at the nearest point to Central Library, on your left.',
+  });
 });
 
 test('with no entrance, the street of the address wins over a nearer back lane', async () => {
@@ -215,4 +219,13 @@ test('a walk to a halt on the track ends short of the level crossing', async () 
     placeSide: null,
     placeBeyond: 'tracks',
   });
+});
+
+test('a walk to a place on a main road stops short of its centreline', async () => {
+  const features = [
+    drawWay(MILL_STREET, [-100, 0], [-100, 50], [100, 50]),
+    drawWay(PARK_ROAD, [100, -100], [100, 200]),
+  ];
+  const { end } = await walkToLibrary({}, features);
+  expect(end).toEqual([93, 50]);
 });

@@ -105,6 +105,7 @@ export async function planRoute(
       kind: 'nearestPoint',
       point: toLonLat(to),
       street: place?.street,
+      isPlace: place !== null,
       ...exactEnd,
     },
     (place?.entrances ?? []).map(entrance => ({

@@ -25,6 +25,8 @@ export interface RouteEnd {
   avoidsStairs: boolean;
   /** The street of a place's address, where its door is likely to be. */
   street?: string | null;
+  /** Set for a place from search, as opposed to a bare point. */
+  isPlace?: boolean;
 }
 
 export interface Snap extends EdgeProjection {
@@ -33,8 +35,10 @@ export interface Snap extends EdgeProjection {
   sides: readonly Side[];
   /** The distance plus penalties; the lowest is chosen. */
   rankM: number;
-  /** What the straight leg to the end would cross. With one, there is no leg. */
+  /** What the straight leg to the end would cross.  */
   obstacle: EdgeProjection | undefined;
+  /** False when the leg is left out: it would meet an obstacle or a road's tram tracks. */
+  hasLeg: boolean;
 }
 
 export function isEntrance({ kind }: RouteEnd): boolean {

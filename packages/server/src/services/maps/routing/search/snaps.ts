@@ -5,10 +5,10 @@ import {
   getOppositeSide,
   isCarriageway,
   isObstacle,
-  isTrack,
   isWall,
   SIDES,
 } from '../facts';
+import { listEndHazards, moveOffHazards } from './endClearance';
 import { getSideOfEdge, ON_WAY_M, type EdgeProjection } from './projections';
 import {
   FENCE_PENALTY_M,
@@ -18,8 +18,7 @@ import {
   type RouteEnd,
   type Snap,
 } from './snapRanks';
-import { findLegObstacle } from './straightLegs';
-import { moveOffTracks } from './trackClearance';
+import { crossesStreetTracks, findLegObstacle } from './straightLegs';
 
 const TIE_TOLERANCE_M = 0.02;
 /** A point this near a junction may leave it by any arm. */
@@ -80,20 +79,11 @@ function isUsable(projection: EdgeProjection, end: RouteEnd): boolean {
 }
 
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
-  const tracks = projections.filter(
-    ({ edge: { way } }) =>
-      end.kind === 'nearestPoint' &&
-      isTrack(way) &&
-      way.level === 'ground' &&
-      !way.runsInStreet
-  );
+  const hazards = listEndHazards(projections, end);
   const snaps: Snap[] = [];
   for (const nearest of projections) {
     if (!isUsable(nearest, end)) continue;
-    const projection =
-      nearest.edge.way.level === 'ground'
-        ? moveOffTracks(nearest, tracks)
-        : nearest;
+    const projection = moveOffHazards(nearest, hazards);
     if (!projection) continue;
     const { edge, segmentIndex, point, distanceM } = projection;
     const sides = chooseSides(projection, end);
@@ -109,6 +99,7 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
       sides,
       rankM,
       obstacle: undefined,
+      hasLeg: true,
     });
   }
   return snaps.sort((first, second) => first.rankM - second.rankM);
@@ -162,6 +153,8 @@ export function selectSnaps(
     snap.obstacle =
       findLegObstacle(end.point, snap, obstacles) ?? railwayUnderPlace;
     if (snap.obstacle && isEntrance(end)) continue;
+    snap.hasLeg =
+      !snap.obstacle && !crossesStreetTracks(end.point, snap, obstacles);
     snap.rankM += getObstaclePenaltyM(snap);
     if (findLegObstacle(end.point, snap, fences)) snap.rankM += FENCE_PENALTY_M;
     const ranked = [...rivals, snap].sort(

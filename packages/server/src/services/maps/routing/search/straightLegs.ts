@@ -60,3 +60,14 @@ export function findLegObstacle(
       intersectsLine(legStart, legEnd, edge.points)
   );
 }
+
+export function crossesStreetTracks(
+  target: LonLat,
+  { point }: EdgeProjection,
+  obstacles: EdgeProjection[]
+): boolean {
+  return obstacles.some(
+    ({ edge }) =>
+      edge.way.runsInStreet && intersectsLine(target, point, edge.points)
+  );
+}

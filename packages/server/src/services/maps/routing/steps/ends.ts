@@ -83,7 +83,7 @@ export function createArrival(
   placeName: string | null
 ): Maneuver {
   const endpoint: Arrival['endpoint'] =
-    goal.end.kind === 'origin' ? 'nearestPoint' : goal.end.kind;
+    goal.end.kind === 'origin' || !goal.hasLeg ? 'nearestPoint' : goal.end.kind;
   return {
     maneuverType: 'arrive',
     offsetM: trace.line.lengthM,

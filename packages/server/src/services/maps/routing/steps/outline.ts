@@ -16,9 +16,9 @@ const MIN_OPENING_LEG_M = 1;
 function getOffWayDistanceM({
   edge: { way },
   distanceM,
-  obstacle,
+  hasLeg,
 }: Snap): number {
-  if (obstacle) return 0;
+  if (!hasLeg) return 0;
   return way.road && isCarriageway(way)
     ? distanceM - way.road.widthM / 2
     : distanceM;

@@ -59,9 +59,10 @@ function addVertex(vertices: LonLat[], point: LonLat): number {
  * closing crossing.
  */
 function findLastPoint({ moves, goal }: Path): LonLat {
+  if (!goal.hasLeg) return goal.point;
   if (isEntrance(goal.end)) return goal.end.point;
   const lastMove = moves.at(-1);
-  if (lastMove?.type !== 'cross' || goal.obstacle) return goal.point;
+  if (lastMove?.type !== 'cross') return goal.point;
   const fraction = Math.min(1, lastMove.crossing.lengthM / 2 / goal.distanceM);
   return interpolatePoint(goal.point, goal.end.point, fraction);
 }
@@ -70,7 +71,7 @@ export function createTrace(path: Path): Trace {
   const { start, moves } = path;
   const vertices: LonLat[] = [];
   const featuresByVertex: Trace['featuresByVertex'] = new Map();
-  if (!start.obstacle && start.distanceM >= ON_WAY_M) {
+  if (start.hasLeg && start.distanceM >= ON_WAY_M) {
     addVertex(vertices, start.end.point);
   }
   /** The vertex at which each move starts, then the one at which the last ends. */
