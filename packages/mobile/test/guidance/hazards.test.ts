@@ -33,6 +33,16 @@ test('a crossing to the side is located, with no command to turn into the road',
   ]);
 });
 
+test('a crossing to the side is described in full at 50 m', async () => {
+  const walk = await startTestWalk(
+    drawRoute([0, 0], [0, 100, CROSSING], [200, 100])
+  );
+  await walk.walkTo(0, 60);
+  expect(walk.getSpokenTexts()).toEqual([
+    "In 50 metres, turn right, 3 o'clock, for a crossing: Park Road, signals with sound.",
+  ]);
+});
+
 test.each([
   [3, 5],
   [8, 10],

@@ -1,5 +1,6 @@
 // Words the cues before a step, and the step that is chained to one.
 import {
+  describeCrossing,
   describeDistance,
   describeManeuver,
   describeTurn,
@@ -75,13 +76,22 @@ export function describeChainedStep(
 
 function describeApproachAction(
   step: RouteStep,
+  distanceM: number,
   wording: WordingOptions
 ): string {
   const hazard = describeHazardApproach(step, wording);
   if (!hazard) return describeManeuver(step, wording);
-  return step.crossing
-    ? `${hazard}: ${getCrossingName(step.crossing)}`
-    : hazard;
+  if (!step.crossing) return hazard;
+  // The last cue for a crossing to the side cannot come early, or the walker would
+  // turn into the road. Its details therefore also come while there is time for them.
+  const hasDetails =
+    step.turn !== null &&
+    distanceM > MAX_CHAIN_DISTANCE_M &&
+    distanceM <= FAR_CUE_M;
+  const description = hasDetails
+    ? describeCrossing(step.crossing, wording)
+    : getCrossingName(step.crossing);
+  return `${hazard}: ${description}`;
 }
 
 export function describeApproach(walk: Walk, step: RouteStep): string {
@@ -95,7 +105,7 @@ export function describeApproach(walk: Walk, step: RouteStep): string {
     joinClauses(
       distanceM > FAR_CUE_M && 'next',
       `in ${describeCueDistance(distanceM, wording)}`,
-      describeApproachAction(step, wording)
+      describeApproachAction(step, distanceM, wording)
     ),
     distanceM <= MAX_CHAIN_DISTANCE_M && describeChainedStep(walk, step)
   );
