@@ -95,4 +95,10 @@ test('My Places is accessible when it cannot sync', async ({ app, stack }) => {
   await app.openTab('Navigate');
   await app.openTab('My Places');
   await auditWhenShown(app, 'Sign in again', 'places-sign-in-required');
+  await app.openTab('Explore');
+  await auditWhenShown(
+    app,
+    'Your sign-in has ended',
+    'explore-sign-in-required'
+  );
 });

@@ -2,7 +2,7 @@
 import { EXPIRED_LOGIN } from '../../packages/server/dev/testLogins';
 import { authenticate, createLogin } from '../support/accountFlows';
 import { auditWhenShown } from '../support/audit';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test("Explore's gate is accessible to a guest and to an expired account", async ({
   app,
@@ -40,4 +40,28 @@ test("Explore's empty and offline states are accessible", async ({ app }) => {
   await app.simulator.getByLabel('Offline').check();
   await app.pressButton('Refresh');
   await auditWhenShown(app, 'No connection', 'explore-offline');
+});
+
+test('Ahead of Me without a heading is accessible', async ({ app }) => {
+  await authenticate(app, 'Create Account', createLogin());
+  await app.simulator.getByLabel('Compass calibrated').uncheck();
+  await app.openTab('Explore');
+  await app.openTab('Ahead of Me');
+  await auditWhenShown(app, 'No heading yet', 'explore-no-heading');
+});
+
+test('a list made from a poor fix is accessible', async ({ app }) => {
+  await authenticate(app, 'Create Account', createLogin());
+  await app.openTab('Explore');
+  await app.pressButton('Food');
+  await app.simulator.getByLabel('GPS').selectOption('Canyon');
+  await app.simulator.getByLabel('Pace').selectOption('Fast');
+  // About one Canyon fix in eight is poor, and a list keeps the fix it was made from.
+  await expect(async () => {
+    await app.pressButton('Refresh');
+    await expect(app.phone.getByText('Location uncertain')).toBeVisible({
+      timeout: 500,
+    });
+  }).toPass({ intervals: [0] });
+  await auditWhenShown(app, 'Location uncertain', 'explore-uncertain');
 });

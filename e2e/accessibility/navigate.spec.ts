@@ -68,3 +68,17 @@ test("Navigate's offers to return, resume and find the door are accessible", asy
   await app.waitForSpeech('You have arrived');
   await auditWhenShown(app, 'Find the door', 'navigate-arrived');
 });
+
+test('a server fault is accessible', async ({ app }) => {
+  await app.page.route('**/maps/route', route => route.abort());
+  await app.previewRoute();
+  await auditWhenShown(app, 'not responding', 'route-preview-unavailable');
+});
+
+test('the wrong-way warning is accessible', async ({ app }) => {
+  await app.startGuidance();
+  await app.walkFast();
+  await app.waitForSpeech('In 15 metres');
+  await app.pressSimulatorButton('Walk backwards');
+  await auditWhenShown(app, 'Wrong way', 'guidance-wrong-way');
+});

@@ -15,7 +15,7 @@ interface Timer {
   callback: () => void;
 }
 
-export async function flushMicrotasks(): Promise<void> {
+async function flushMicrotasks(): Promise<void> {
   for (let turn = 0; turn < MICROTASK_FLUSH_COUNT; turn++)
     await Promise.resolve();
 }

@@ -35,6 +35,7 @@ export interface PhoneState {
   isScreenReaderSpeaking: boolean;
   /** What the microphone hears; empty for silence. */
   microphoneText: string;
+  isCompassCalibrated: boolean;
   /** Magnetic; null for a phone without a compass. */
   compassDeg: number | null;
   permissions: Record<PermissionName, PermissionStatus>;
@@ -61,6 +62,7 @@ export function createPhoneStore(overrides: Partial<PhoneState>): PhoneStore {
     screenReader: 'none',
     isScreenReaderSpeaking: false,
     microphoneText: 'central library',
+    isCompassCalibrated: true,
     compassDeg: null,
     permissions: {
       location: 'granted',

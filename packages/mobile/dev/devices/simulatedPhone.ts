@@ -25,7 +25,8 @@ import {
 } from './storage';
 import { createSimulatedSystem } from './system';
 
-const COMPASS_ACCURACY_DEG = 10;
+const CALIBRATED_ACCURACY_DEG = 10;
+const UNCALIBRATED_ACCURACY_DEG = 180;
 
 export interface SimulatedPhone {
   /** Everything except the Bluetooth link, which the simulated wearable supplies. */
@@ -50,12 +51,22 @@ export function createSimulatedPhone(
   const focusMoves = createEmitter<HostInstance>();
 
   function emitCompassReading(): void {
-    const magneticDeg = store.getState().compassDeg;
+    const { compassDeg: magneticDeg, isCompassCalibrated } = store.getState();
     if (magneticDeg === null) return;
-    compassReadings.emit({ magneticDeg, accuracyDeg: COMPASS_ACCURACY_DEG });
+    compassReadings.emit({
+      magneticDeg,
+      accuracyDeg: isCompassCalibrated
+        ? CALIBRATED_ACCURACY_DEG
+        : UNCALIBRATED_ACCURACY_DEG,
+    });
   }
   const watchCompassChange = createWatcher(store, state => state.compassDeg);
+  const watchCalibration = createWatcher(
+    store,
+    state => state.isCompassCalibrated
+  );
   watchCompassChange(emitCompassReading);
+  watchCalibration(emitCompassReading);
 
   const devices: SimulatedPhone['devices'] = {
     ...createSimulatedSystem(store, notificationActions.subscribe),

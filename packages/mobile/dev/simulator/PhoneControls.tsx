@@ -38,6 +38,13 @@ export function PhoneControls({
         value={state.isInCall}
         onChange={isInCall => store.setState({ isInCall })}
       />
+      <CheckboxField
+        label="Compass calibrated"
+        value={state.isCompassCalibrated}
+        onChange={isCompassCalibrated =>
+          store.setState({ isCompassCalibrated })
+        }
+      />
       <SelectField
         label="Text size"
         options={FONT_SCALES}
