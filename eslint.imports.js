@@ -149,7 +149,10 @@ export const importDirectionConfigs = [
     ]
   ),
   restrictImports(
-    [`${MOBILE}/{theme,config}/**/*.ts`, `${MOBILE}/navigation/types.ts`],
+    [
+      `${MOBILE}/{theme,config}/**/*.ts`,
+      `${MOBILE}/navigation/screenParams.ts`,
+    ],
     [
       NO_NATIVE_LIBRARIES,
       { regex: '^\\.\\./', message: 'This module imports no other app layer.' },

@@ -17,7 +17,7 @@ import {
 } from './devKeys';
 
 /** Newer than the version that the simulated wearable starts with. */
-export const SAMPLE_FIRMWARE_VERSION = '1.3.0';
+const SAMPLE_FIRMWARE_VERSION = '1.3.0';
 const SAMPLE_BODY_SIZE = 24 * 1024;
 const HEADER_SIZE = 32;
 const TLV_PREFIX_SIZE = 4;

@@ -10,7 +10,7 @@ import {
   NavigateStack,
   SettingsStack,
 } from './tabStacks';
-import type { TabParams } from './types';
+import type { TabParams } from './screenParams';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

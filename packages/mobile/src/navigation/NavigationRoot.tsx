@@ -12,7 +12,7 @@ import type { RouteMapComponent } from '../devices/routeMap';
 import { useAppStore } from '../hooks/useAppStore';
 import { PALETTES } from '../theme/tokens';
 import { RootStack } from './RootStack';
-import type { ScreenParams } from './types';
+import type { ScreenParams } from './screenParams';
 import { useWalkNavigation } from './useWalkNavigation';
 
 type ColorScheme = 'light' | 'dark';

@@ -15,7 +15,7 @@ import { TabList } from '../components/TabList';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePalette } from '../hooks/usePalette';
 import { RADII, SPACING } from '../theme/tokens';
-import type { TabParams } from './types';
+import type { TabParams } from './screenParams';
 
 interface TabDescription {
   label: string;

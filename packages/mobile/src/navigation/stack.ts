@@ -1,6 +1,6 @@
 // The stack navigator that the root and every tab use.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ScreenParams } from './types';
+import type { ScreenParams } from './screenParams';
 
 export const Stack = createNativeStackNavigator<ScreenParams>();
 

@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRuntime } from '../hooks/useRuntime';
-import type { ScreenParams } from './types';
+import type { ScreenParams } from './screenParams';
 
 const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 const WALK_STATE = { routes: [{ name: 'Tabs' }, { name: 'Guidance' }] };

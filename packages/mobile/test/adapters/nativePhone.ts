@@ -16,17 +16,17 @@ const createEmitterMethods = () => ({
 });
 
 function createPermissionsModule(statuses) {
-  const getStatus = async permission =>
+  const getPermissionStatus = async permission =>
     statuses[permission.split('.').at(-1)] ?? 'granted';
   const getStatuses = async permissions =>
     Object.fromEntries(
       await Promise.all(
-        permissions.map(async name => [name, await getStatus(name)])
+        permissions.map(async name => [name, await getPermissionStatus(name)])
       )
     );
   return {
-    check: getStatus,
-    request: jest.fn(getStatus),
+    check: getPermissionStatus,
+    request: jest.fn(getPermissionStatus),
     checkMultiple: getStatuses,
     requestMultiple: jest.fn(getStatuses),
     checkLocationAccuracy: mockResolved('full'),

@@ -44,7 +44,7 @@ export const CAFE = createPlace('Millstone Cafe', -10, 120, {
   category: 'food',
   kind: 'Cafe',
 });
-export const DISTANT_PUB = createPlace('The Ferryman', 0, -450, {
+const DISTANT_PUB = createPlace('The Ferryman', 0, -450, {
   address: '17 Quay Lane',
   category: 'food',
   kind: 'Pub',

@@ -71,3 +71,17 @@ export function interceptConnections({ wearable: { link } }, getOverrides) {
     return { ...connection, ...getOverrides(connection) };
   };
 }
+
+export const REPORT_INTERVAL_MS = 250;
+
+/** Reports each distance in turn, as the wearable does while an object stays in range. */
+export async function reportDistances(
+  { wearable, clock },
+  bearingDeg,
+  distancesM
+) {
+  for (const distanceM of distancesM) {
+    wearable.reportObstacle({ bearingDeg, distanceM });
+    await clock.advanceTime(REPORT_INTERVAL_MS);
+  }
+}

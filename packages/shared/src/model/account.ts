@@ -7,7 +7,7 @@ export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 const PASSWORD_MESSAGE = 'Enter a password.';
 
-export const emailSchema = z
+const emailSchema = z
   .string(EMAIL_MESSAGE)
   // Pasted text can carry invisible direction marks and zero-width spaces.
   .overwrite(email => email.replace(/\p{Cf}/gu, ''))
@@ -24,7 +24,7 @@ const enteredPasswordSchema = z
     `The password can have at most ${PASSWORD_LENGTH_RANGE.max} characters.`
   );
 
-export const passwordSchema = enteredPasswordSchema.min(
+const passwordSchema = enteredPasswordSchema.min(
   PASSWORD_LENGTH_RANGE.min,
   `The password needs at least ${PASSWORD_LENGTH_RANGE.min} characters.`
 );

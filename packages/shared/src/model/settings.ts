@@ -8,7 +8,7 @@ export interface NumberRange {
 
 export const SPEECH_RATE_RANGE: NumberRange = { min: 0.5, max: 2 };
 export const EXPLORE_RADIUS_RANGE_M: NumberRange = { min: 100, max: 1000 };
-export const WALK_SPEED_RANGE_MPS: NumberRange = { min: 0.4, max: 2.5 };
+const WALK_SPEED_RANGE_MPS: NumberRange = { min: 0.4, max: 2.5 };
 
 export function createRangeSchema({ min, max }: NumberRange): z.ZodNumber {
   return z.number().min(min).max(max);

@@ -15,19 +15,19 @@ import type { PermissionName, Permissions, PermissionStatus } from '../system';
 const BLUETOOTH_PERMISSIONS_API_LEVEL = 31;
 
 interface Operation {
-  getStatuses: typeof checkMultiple;
+  queryPermissionStatuses: typeof checkMultiple;
   getNotificationStatus: typeof checkNotifications;
   /** The library's 'denied' means "not granted, but can be requested". */
   deniedStatus: PermissionStatus;
 }
 
 const CHECK: Operation = {
-  getStatuses: checkMultiple,
+  queryPermissionStatuses: checkMultiple,
   getNotificationStatus: checkNotifications,
   deniedStatus: 'undetermined',
 };
 const REQUEST: Operation = {
-  getStatuses: requestMultiple,
+  queryPermissionStatuses: requestMultiple,
   getNotificationStatus: requestNotifications,
   deniedStatus: 'denied',
 };
@@ -63,7 +63,7 @@ async function getNativeStatuses(
 ): Promise<NativeStatus[]> {
   if (name !== 'notifications') {
     return Object.values(
-      await operation.getStatuses(getNativePermissions(name))
+      await operation.queryPermissionStatuses(getNativePermissions(name))
     );
   }
   // Only Android's foreground service posts a notification.
@@ -80,7 +80,7 @@ async function isLocationApproximate(
     : (await checkLocationAccuracy()) === 'reduced';
 }
 
-async function getStatus(
+async function queryPermissionStatus(
   name: PermissionName,
   operation: Operation
 ): Promise<PermissionStatus> {
@@ -100,10 +100,12 @@ function openAppSettings(): void {
 export function createPhonePermissions(): Permissions {
   let previousRequest: Promise<unknown> = Promise.resolve();
   return {
-    checkPermission: name => getStatus(name, CHECK),
+    checkPermission: name => queryPermissionStatus(name, CHECK),
     // Android answers "denied" to a request made while another prompt is showing.
     requestPermission: name => {
-      const status = previousRequest.then(() => getStatus(name, REQUEST));
+      const status = previousRequest.then(() =>
+        queryPermissionStatus(name, REQUEST)
+      );
       previousRequest = Promise.allSettled([status]);
       return status;
     },

@@ -12,7 +12,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import type { Confirmation } from '../../devices/system';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { RequestButton } from './RequestButton';
 import { SignInBanner } from './SignInBanner';
 

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { NEW_PASSWORD_FIELD } from './credentialFields';
 import { LoginFields } from './LoginFields';
 import { SubmitButton } from './SubmitButton';

@@ -9,7 +9,7 @@ import { FormField } from '../../components/FormField';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { NEW_PASSWORD_FIELD, RESET_CODE_FIELD } from './credentialFields';
 import { RequestButton } from './RequestButton';
 import { SubmitButton } from './SubmitButton';

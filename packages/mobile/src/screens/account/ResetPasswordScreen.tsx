@@ -6,7 +6,7 @@ import { FormField } from '../../components/FormField';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { EMAIL_FIELD } from './credentialFields';
 import { SubmitButton } from './SubmitButton';
 

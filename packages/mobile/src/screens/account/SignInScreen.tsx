@@ -7,7 +7,10 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
-import type { AccountFormParams, ScreenProps } from '../../navigation/types';
+import type {
+  AccountFormParams,
+  ScreenProps,
+} from '../../navigation/screenParams';
 import { CURRENT_PASSWORD_FIELD } from './credentialFields';
 import { LoginFields } from './LoginFields';
 import { SubmitButton } from './SubmitButton';

@@ -2,7 +2,7 @@
 import type { Place } from '@noonward/shared';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
-import type { ScreenParams } from '../../navigation/types';
+import type { ScreenParams } from '../../navigation/screenParams';
 
 const FORM_SCREEN_NAMES: (keyof ScreenParams)[] = [
   'SignIn',

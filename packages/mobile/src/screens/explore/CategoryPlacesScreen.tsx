@@ -1,6 +1,6 @@
 // Around Me's places of one category, nearest first.
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { CATEGORY_DETAILS } from './categories';
 import { NearbyListFrame } from './NearbyListFrame';
 

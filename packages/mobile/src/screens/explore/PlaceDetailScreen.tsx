@@ -17,7 +17,7 @@ import { describeRelativePosition } from '../../explore/placeWording';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSettings } from '../../hooks/useSettings';
 import { useViewpoint } from '../../hooks/useViewpoint';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { ICON_SIZES, SPACING } from '../../theme/tokens';
 import { CATEGORY_DETAILS } from './categories';
 

@@ -11,7 +11,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useForegroundSensors } from '../../hooks/useForegroundSensors';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { MyLocationButton } from './MyLocationButton';
 import { SearchForm } from './SearchForm';
 import { WalkCard } from './WalkCard';

@@ -22,7 +22,7 @@ import { useRequest } from '../../hooks/useRequest';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useViewpoint } from '../../hooks/useViewpoint';
 import { useVoiceFallback } from '../../hooks/useVoiceFallback';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { searchPlaces } from '../../search/searchPlaces';
 import type { Stores } from '../../stores';
 

@@ -12,7 +12,7 @@ import { useForegroundSensors } from '../../hooks/useForegroundSensors';
 import { useRequest, type RequestResult } from '../../hooks/useRequest';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSettings } from '../../hooks/useSettings';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { locateWalker } from '../../position/locateWalker';
 import { RouteOverview } from './RouteOverview';
 import { StepRow } from './StepRow';

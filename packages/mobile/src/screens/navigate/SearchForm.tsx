@@ -9,7 +9,7 @@ import { InputBox } from '../../components/InputBox';
 import { Notice } from '../../components/Notice';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { ScreenParams } from '../../navigation/types';
+import type { ScreenParams } from '../../navigation/screenParams';
 import { SPACING } from '../../theme/tokens';
 import { VoiceSearchButton } from './VoiceSearchButton';
 

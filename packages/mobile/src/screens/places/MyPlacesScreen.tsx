@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { EmptyState } from '../../components/StateViews';
 import { useAppStore } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { PlaceLists } from './PlaceLists';
 
 export function MyPlacesScreen({

@@ -8,7 +8,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import type { Confirmation } from '../../devices/system';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpokenForm } from '../../hooks/useSpokenForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 
 const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard the new name?',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { ChoiceRows } from '../../components/ChoiceRows';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { useChoiceSetting } from './useChoiceSetting';
 
 export function SettingChoiceScreen({

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useScreenNavigation } from '../../hooks/useScreenNavigation';
-import type { ChoiceSettingName } from '../../navigation/types';
+import type { ChoiceSettingName } from '../../navigation/screenParams';
 import { useChoiceSetting } from './useChoiceSetting';
 
 export function AccountRow(): ReactElement {

@@ -6,7 +6,7 @@ import {
   type Units,
 } from '@noonward/shared';
 import type { Choice } from '../../components/ChoiceRows';
-import type { ChoiceSettingName } from '../../navigation/types';
+import type { ChoiceSettingName } from '../../navigation/screenParams';
 import type { Appearance } from '../../stores/settings';
 
 export type ChoiceValues = Settings & { appearance: Appearance };

@@ -2,7 +2,7 @@
 import type { Choice } from '../../components/ChoiceRows';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { ChoiceSettingName } from '../../navigation/types';
+import type { ChoiceSettingName } from '../../navigation/screenParams';
 import type { Appearance } from '../../stores/settings';
 import { CHOICE_SETTINGS, type ChoiceValues } from './choiceSettings';
 
