@@ -11,7 +11,7 @@ export type MapFeature =
   | { type: 'way'; tags: Tags; positions: XY[] }
   | { type: 'multipolygon'; tags: Tags; outerWays: XY[][]; innerWays: XY[][] };
 
-export const DRAWING_ORIGIN: Point = { lat: 52, lon: -1 };
+const DRAWING_ORIGIN: Point = { lat: 52, lon: -1 };
 
 export function toMapPoint(
   [eastM, northM]: XY,

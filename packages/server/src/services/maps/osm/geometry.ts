@@ -1,4 +1,4 @@
-// Converts an extract's node indexes to coordinates.
+// Operations on lines that are given as an extract's node indexes.
 import type { LonLat, Point } from '@noonward/shared';
 import type { OsmNodes } from './types';
 
