@@ -1,4 +1,5 @@
 // `npm run map:import -- FILE`: replaces the map with an OpenStreetMap extract.
+import { describeCount } from '@noonward/shared';
 import { Presets, SingleBar } from 'cli-progress';
 import { loadEnvironment, parseDatabaseUrl } from '../config/env';
 import { closeDatabase } from '../services/db/connection';
@@ -6,10 +7,6 @@ import { connectOrCreateDatabase } from '../services/db/createDatabase';
 import { migrateDatabase } from '../services/db/migrate';
 import { importMap } from '../services/maps';
 import { getFileArgument, runCommand } from './runCommand';
-
-function formatCount(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
 
 runCommand(async () => {
   const filePath = getFileArgument('map:import');
@@ -35,8 +32,8 @@ runCommand(async () => {
   ).finally(() => progressBar.stop());
   await closeDatabase(database);
 
-  const streets = formatCount(streetCount, 'street', 'streets');
-  const addresses = formatCount(addressCount, 'address', 'addresses');
-  const places = formatCount(placeCount, 'place', 'places');
+  const streets = describeCount(streetCount, 'street');
+  const addresses = describeCount(addressCount, 'address', 'addresses');
+  const places = describeCount(placeCount, 'place');
   console.log(`Imported ${streets}, ${addresses} and ${places}.`);
 });
