@@ -1,5 +1,5 @@
 // Fails with one line when PostgreSQL is unreachable, before dev or test starts.
-import { loadEnvironment, parseDatabaseUrl } from '../src/config/env';
+import { loadEnvironment, parseDatabaseUrl } from '../src/config/environment';
 import { runCommand } from '../src/scripts/runCommand';
 import { runAdminStatement } from '../src/services/db/createDatabase';
 

@@ -4,7 +4,7 @@ import {
   loadEnvironment,
   parseDatabaseUrl,
   parseServerConfig,
-} from '../src/config/env';
+} from '../src/config/environment';
 import { runCommand } from '../src/scripts/runCommand';
 import { closeDatabase } from '../src/services/db/connection';
 import { connectOrCreateDatabase } from '../src/services/db/createDatabase';

@@ -2,7 +2,7 @@
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
-import type { ServerConfig } from './config/env';
+import type { ServerConfig } from './config/environment';
 import { createEntitlementGuard } from './middleware/authentication';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createJsonParser } from './middleware/jsonBody';

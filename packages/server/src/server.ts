@@ -1,5 +1,5 @@
 // The production entry point.
-import { loadEnvironment, parseServerConfig } from './config/env';
+import { loadEnvironment, parseServerConfig } from './config/environment';
 import { runCommand } from './scripts/runCommand';
 import { startServer } from './startServer';
 

@@ -1,6 +1,6 @@
 // Migrates the database and listens. The production and dev entry points both call this.
 import { buildApi } from './app';
-import type { ServerConfig } from './config/env';
+import type { ServerConfig } from './config/environment';
 import { startHttpServer, type RunningServer } from './httpServer';
 import { startJobs } from './jobs';
 import { buildServices } from './services';

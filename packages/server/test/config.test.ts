@@ -1,7 +1,7 @@
 // The settings, and the one-line failures at startup.
 import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
-import { parseServerConfig } from '../src/config/env';
+import { parseServerConfig } from '../src/config/environment';
 import { startHttpServer } from '../src/httpServer';
 import { startDatabaseProxy } from './support/databaseProxy';
 import { runScript } from './support/runScript';

@@ -5,7 +5,7 @@ import type { InlineConfig } from 'vite';
 import {
   parseDatabaseUrl,
   type Environment,
-} from '../../../server/src/config/env';
+} from '../../../server/src/config/environment';
 import { createStartPosePlugin } from './startPosePlugin.mts';
 
 const BASE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];

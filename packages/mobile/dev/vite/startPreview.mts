@@ -1,6 +1,6 @@
 // Serves the browser preview with hot reloading.
 import { createServer } from 'vite';
-import { loadEnvironment } from '../../../server/src/config/env';
+import { loadEnvironment } from '../../../server/src/config/environment';
 import { runCommand } from '../../../server/src/scripts/runCommand';
 import { createViteConfig } from './config.mts';
 

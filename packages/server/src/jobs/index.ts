@@ -1,7 +1,7 @@
 // Starts the background jobs. Each is safe to run in several processes at once.
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Logger } from 'pino';
-import type { ServerConfig } from '../config/env';
+import type { ServerConfig } from '../config/environment';
 import { ResetOutbox } from '../services/accounts/resetOutbox';
 import type { Queryable } from '../services/db/tables';
 import { createMailSender } from '../services/mail/mailer';

@@ -1,7 +1,7 @@
 // `npm run map:import -- FILE`: replaces the map with an OpenStreetMap extract.
 import { describeCount } from '@noonward/shared';
 import { Presets, SingleBar } from 'cli-progress';
-import { loadEnvironment, parseDatabaseUrl } from '../config/env';
+import { loadEnvironment, parseDatabaseUrl } from '../config/environment';
 import { closeDatabase } from '../services/db/connection';
 import { connectOrCreateDatabase } from '../services/db/createDatabase';
 import { migrateDatabase } from '../services/db/migrate';

@@ -1,6 +1,6 @@
 // npm run firmware:publish -- FILE: offers a signed MCUboot image to wearables.
 import { readFile, stat } from 'node:fs/promises';
-import { loadEnvironment, parseDatabaseUrl } from '../config/env';
+import { loadEnvironment, parseDatabaseUrl } from '../config/environment';
 import { closeDatabase } from '../services/db/connection';
 import { connectOrCreateDatabase } from '../services/db/createDatabase';
 import { migrateDatabase } from '../services/db/migrate';

@@ -1,5 +1,5 @@
 // Builds the services that the routes call.
-import type { ServerConfig } from '../config/env';
+import type { ServerConfig } from '../config/environment';
 import { AttemptLimiter } from './accounts/attemptLimits';
 import { CredentialService } from './accounts/credentials';
 import { PasswordResetService } from './accounts/passwordReset';

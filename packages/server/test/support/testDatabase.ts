@@ -1,6 +1,9 @@
 // A migrated temporary database on the server at DATABASE_URL.
 import { randomBytes } from 'node:crypto';
-import { loadEnvironment, parseDatabaseUrl } from '../../src/config/env';
+import {
+  loadEnvironment,
+  parseDatabaseUrl,
+} from '../../src/config/environment';
 import { closeDatabase } from '../../src/services/db/connection';
 import {
   connectOrCreateDatabase,

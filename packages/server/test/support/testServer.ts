@@ -1,6 +1,6 @@
 // The real server on a free loopback port.
 import { startMailbox } from '../../dev/mailbox';
-import { parseServerConfig } from '../../src/config/env';
+import { parseServerConfig } from '../../src/config/environment';
 import { startServer } from '../../src/startServer';
 
 export const TEST_ENVIRONMENT = {

@@ -18,7 +18,7 @@ export interface Router {
 export function createRouter(pool: pg.Pool): Router {
   let current: { schema: string; cache: TileCache } | null = null;
 
-  function getCache(schema: string): TileCache {
+  function getTileCache(schema: string): TileCache {
     if (current?.schema !== schema) {
       current = {
         schema,
@@ -32,6 +32,6 @@ export function createRouter(pool: pg.Pool): Router {
 
   return {
     findRoute: (schema, request, place) =>
-      planRoute(getCache(schema).loadTiles, request, place),
+      planRoute(getTileCache(schema).loadTiles, request, place),
   };
 }

@@ -99,7 +99,7 @@ function packLinks(
     subjects: new Int32Array(
       links.map(({ action }) =>
         'crossing' in action
-          ? crossings.intern(action.crossing)
+          ? crossings.internValue(action.crossing)
           : (edgeIndexes.get(action.edge.id) ?? -1)
       )
     ),
@@ -156,7 +156,7 @@ function packEdges(
 ): EdgeTable {
   return {
     ids: new Int32Array(edges.map(edge => edge.id)),
-    wayIndexes: new Int32Array(edges.map(edge => ways.intern(edge.facts))),
+    wayIndexes: new Int32Array(edges.map(edge => ways.internValue(edge.facts))),
     components: new Int32Array(edges.map(edge => edge.component)),
     firstVertices: accumulateOffsets(edges.map(edge => edge.points.length)),
     starts: packEdgeEnds(edges.map(edge => edge.arms.at(0))),

@@ -2,14 +2,14 @@
 export interface ValueTable<Value> {
   values: Value[];
   /** Returns the index of an equal value, adding `value` if there is none. */
-  intern: (value: Value) => number;
+  internValue: (value: Value) => number;
 }
 
 export function createValueTable<Value>(): ValueTable<Value> {
   const values: Value[] = [];
   const indexesByJson = new Map<string, number>();
   const indexesByValue = new Map<Value, number>();
-  function intern(value: Value): number {
+  function internValue(value: Value): number {
     const knownIndex = indexesByValue.get(value);
     if (knownIndex !== undefined) return knownIndex;
     const json = JSON.stringify(value);
@@ -18,5 +18,5 @@ export function createValueTable<Value>(): ValueTable<Value> {
     indexesByValue.set(value, index);
     return index;
   }
-  return { values, intern };
+  return { values, internValue };
 }
