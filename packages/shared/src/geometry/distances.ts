@@ -1,6 +1,6 @@
 // Distances and bearings between points, accurate to 0.1% within 500 km.
 import CheapRuler from 'cheap-ruler';
-import { toLonLat, toPoint, type Point } from '../model/point';
+import { toLonLat, toPoint, type LonLat, type Point } from '../model/point';
 import { normalizeBearing } from './bearings';
 
 export type Ruler = CheapRuler;
@@ -10,14 +10,31 @@ export function createRuler(lat: number): Ruler {
   return new CheapRuler(lat, 'meters');
 }
 
+export function measureDistanceM(from: LonLat, to: LonLat): number {
+  return createRuler((from[1] + to[1]) / 2).distance(from, to);
+}
+
+export function measureBearingDeg(from: LonLat, to: LonLat): number {
+  return normalizeBearing(createRuler((from[1] + to[1]) / 2).bearing(from, to));
+}
+
 export function getDistanceM(from: Point, to: Point): number {
-  const ruler = createRuler((from.lat + to.lat) / 2);
-  return ruler.distance(toLonLat(from), toLonLat(to));
+  return measureDistanceM(toLonLat(from), toLonLat(to));
 }
 
 export function getBearingDeg(from: Point, to: Point): number {
-  const ruler = createRuler((from.lat + to.lat) / 2);
-  return normalizeBearing(ruler.bearing(toLonLat(from), toLonLat(to)));
+  return measureBearingDeg(toLonLat(from), toLonLat(to));
+}
+
+export function interpolatePoint(
+  from: LonLat,
+  to: LonLat,
+  fraction: number
+): LonLat {
+  return [
+    from[0] + (to[0] - from[0]) * fraction,
+    from[1] + (to[1] - from[1]) * fraction,
+  ];
 }
 
 export function movePoint(

@@ -1,6 +1,12 @@
 // Linear referencing: converts between points and offsets along a line.
 import { toLonLat, toPoint, type LonLat, type Point } from '../model/point';
-import { createRuler, getBearingDeg, getDistanceM } from './distances';
+import {
+  createRuler,
+  getDistanceM,
+  interpolatePoint,
+  measureBearingDeg,
+  measureDistanceM,
+} from './distances';
 
 export interface Polyline {
   /** At least two vertices. */
@@ -21,10 +27,7 @@ export function createPolyline(vertices: LonLat[]): Polyline {
   const offsetsM = [0];
   let lengthM = 0;
   for (let index = 1; index < vertices.length; index++) {
-    lengthM += getDistanceM(
-      toPoint(vertices[index - 1]),
-      toPoint(vertices[index])
-    );
+    lengthM += measureDistanceM(vertices[index - 1], vertices[index]);
     offsetsM.push(lengthM);
   }
   return { vertices, offsetsM, lengthM };
@@ -45,27 +48,24 @@ export function findSegmentIndex(
   return low;
 }
 
-export function getPointAtOffset(line: Polyline, offsetM: number): Point {
+export function getLonLatAtOffset(line: Polyline, offsetM: number): LonLat {
   const index = findSegmentIndex(line, offsetM);
-  const start = toPoint(line.vertices[index]);
-  const end = toPoint(line.vertices[index + 1]);
+  const start = line.vertices[index];
+  const end = line.vertices[index + 1];
   const startM = line.offsetsM[index];
   const endM = line.offsetsM[index + 1];
   if (offsetM <= startM) return start;
   if (offsetM >= endM) return end;
-  const fraction = (offsetM - startM) / (endM - startM);
-  return {
-    lat: start.lat + (end.lat - start.lat) * fraction,
-    lon: start.lon + (end.lon - start.lon) * fraction,
-  };
+  return interpolatePoint(start, end, (offsetM - startM) / (endM - startM));
+}
+
+export function getPointAtOffset(line: Polyline, offsetM: number): Point {
+  return toPoint(getLonLatAtOffset(line, offsetM));
 }
 
 export function getBearingAtOffset(line: Polyline, offsetM: number): number {
   const index = findSegmentIndex(line, offsetM);
-  return getBearingDeg(
-    toPoint(line.vertices[index]),
-    toPoint(line.vertices[index + 1])
-  );
+  return measureBearingDeg(line.vertices[index], line.vertices[index + 1]);
 }
 
 /** Projects `position` onto the segments that overlap `fromM` to `toM`. */

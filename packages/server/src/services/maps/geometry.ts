@@ -1,23 +1,17 @@
 // Plane geometry on [lon, lat] tuples, for distances of up to a few kilometres.
 import {
   createRuler,
-  getBearingDeg,
-  getDistanceM,
   getTurnAngle,
-  toPoint,
+  interpolatePoint,
+  measureBearingDeg,
+  measureDistanceM,
   type LonLat,
   type Side,
 } from '@noonward/shared';
 
+export { interpolatePoint, measureBearingDeg, measureDistanceM };
+
 export type Bounds = [west: number, south: number, east: number, north: number];
-
-export function measureDistanceM(from: LonLat, to: LonLat): number {
-  return getDistanceM(toPoint(from), toPoint(to));
-}
-
-export function measureBearingDeg(from: LonLat, to: LonLat): number {
-  return getBearingDeg(toPoint(from), toPoint(to));
-}
 
 export function measureLengthM(points: LonLat[]): number {
   return createRuler(points[0][1]).lineDistance(points);
@@ -46,17 +40,6 @@ export function getSideBearing(headingDeg: number, side: Side): number {
 
 export function reverseBearing(bearingDeg: number): number {
   return (bearingDeg + 180) % 360;
-}
-
-export function interpolatePoint(
-  from: LonLat,
-  to: LonLat,
-  fraction: number
-): LonLat {
-  return [
-    from[0] + (to[0] - from[0]) * fraction,
-    from[1] + (to[1] - from[1]) * fraction,
-  ];
 }
 
 /** Returns the midpoints of equal parts of a segment, each at most `spacingM` long. */
@@ -88,6 +71,15 @@ export function getBounds(points: LonLat[], marginM: number = 0): Bounds {
   return marginM > 0
     ? createRuler(bounds[1]).bufferBBox(bounds, marginM)
     : bounds;
+}
+
+export function isInsideBounds(point: LonLat, bounds: Bounds): boolean {
+  return (
+    point[0] >= bounds[0] &&
+    point[1] >= bounds[1] &&
+    point[0] <= bounds[2] &&
+    point[1] <= bounds[3]
+  );
 }
 
 /** Returns the fraction of `from`-`to` at which it meets `start`-`end`, or null. */
@@ -145,7 +137,7 @@ export function isInsideRings([lon, lat]: LonLat, rings: LonLat[][]): boolean {
  * points.
  */
 export function measureStartBearingDeg(points: LonLat[]): number {
-  const [start] = points;
+  const start = points[0];
   return measureBearingDeg(
     start,
     points.find(point => !isSamePoint(point, start)) ?? start

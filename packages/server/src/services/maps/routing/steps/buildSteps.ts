@@ -2,8 +2,7 @@
 import {
   DEFAULT_SETTINGS,
   describeStep,
-  getPointAtOffset,
-  toLonLat,
+  getLonLatAtOffset,
   type RouteStep,
 } from '@noonward/shared';
 import { roundBearing } from '../../geometry';
@@ -26,7 +25,7 @@ function createStep(
     index,
     instruction: '',
     maneuverType: maneuver.maneuverType,
-    location: roundPoint(toLonLat(getPointAtOffset(trace.line, offsetM))),
+    location: roundPoint(getLonLatAtOffset(trace.line, offsetM)),
     offsetM,
     distanceM: endM - offsetM,
     bearingBefore: bearingBefore && roundBearing(bearingBefore),

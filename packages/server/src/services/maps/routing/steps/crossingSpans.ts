@@ -1,13 +1,15 @@
 // Joins the carriageways and tracks that a walker crosses in one go into one crossing.
 import {
-  getBearingDeg,
-  getDistanceM,
-  getPointAtOffset,
+  getLonLatAtOffset,
   getTurnAngle,
   type Crossing,
   type Side,
 } from '@noonward/shared';
-import { getAngleBetween } from '../../geometry';
+import {
+  getAngleBetween,
+  measureBearingDeg,
+  measureDistanceM,
+} from '../../geometry';
 import { isCarriageway, type CrossingFacts } from '../facts';
 import { listStages, type Stage } from './kerbs';
 import {
@@ -51,12 +53,13 @@ function locateStage(
   first: Stage,
   stage: Stage
 ): { aheadM: number; rightwardM: number } {
-  const kerb = getPointAtOffset(line, first.startM);
-  const centre = getPointAtOffset(line, stage.centreM);
+  const kerb = getLonLatAtOffset(line, first.startM);
+  const centre = getLonLatAtOffset(line, stage.centreM);
   const angle =
-    (getTurnAngle(first.bearingDeg, getBearingDeg(kerb, centre)) * Math.PI) /
+    (getTurnAngle(first.bearingDeg, measureBearingDeg(kerb, centre)) *
+      Math.PI) /
     180;
-  const distanceM = getDistanceM(kerb, centre);
+  const distanceM = measureDistanceM(kerb, centre);
   return {
     aheadM: distanceM * Math.cos(angle),
     rightwardM: distanceM * Math.sin(angle),

@@ -2,8 +2,7 @@
 import {
   createRuler,
   findSegmentIndex,
-  getPointAtOffset,
-  toLonLat,
+  getLonLatAtOffset,
 } from '@noonward/shared';
 import { getLengthM, MIN_LEG_M, type Interval, type Span } from './spans';
 import { measureChordBearingDeg, type Trace } from './trace';
@@ -24,9 +23,8 @@ const BEARING_REACH_M = 18;
  */
 function findBends(trace: Trace, startM: number, endM: number): number[] {
   const { line } = trace;
-  const [start, end] = [startM, endM].map(offsetM =>
-    toLonLat(getPointAtOffset(line, offsetM))
-  );
+  const start = getLonLatAtOffset(line, startM);
+  const end = getLonLatAtOffset(line, endM);
   const ruler = createRuler(start[1]);
   let farthestM = BEND_TOLERANCE_M;
   let bendM = null;
@@ -77,14 +75,15 @@ export function listLegs(trace: Trace, interval: Interval): Span[] {
   const changesM = listWayChanges(trace, interval).filter(changeM =>
     cornersM.every(cornerM => Math.abs(cornerM - changeM) >= MIN_LEG_M)
   );
-  const breaksM = [...cornersM, ...changesM].sort(
-    (first, second) => first - second
-  );
-  return breaksM
-    .slice(1)
-    .flatMap((legEndM, index) =>
-      legEndM - breaksM[index] >= MIN_LEG_M
-        ? createLeg(trace, breaksM[index], legEndM)
-        : []
-    );
+  const breaksM =
+    changesM.length === 0
+      ? cornersM
+      : [...cornersM, ...changesM].sort((first, second) => first - second);
+  const legs: Span[] = [];
+  for (let index = 1; index < breaksM.length; index++) {
+    if (breaksM[index] - breaksM[index - 1] >= MIN_LEG_M) {
+      legs.push(createLeg(trace, breaksM[index - 1], breaksM[index]));
+    }
+  }
+  return legs;
 }

@@ -2,12 +2,15 @@
 // at each offset from the start.
 import {
   createPolyline,
-  getBearingDeg,
-  getPointAtOffset,
+  getLonLatAtOffset,
   type LonLat,
   type Polyline,
 } from '@noonward/shared';
-import { interpolatePoint, isSamePoint } from '../../geometry';
+import {
+  interpolatePoint,
+  isSamePoint,
+  measureBearingDeg,
+} from '../../geometry';
 import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { ON_WAY_M } from '../search/projections';
@@ -41,9 +44,9 @@ export function measureChordBearingDeg(
   fromM: number,
   toM: number
 ): number {
-  return getBearingDeg(
-    getPointAtOffset(line, fromM),
-    getPointAtOffset(line, toM)
+  return measureBearingDeg(
+    getLonLatAtOffset(line, fromM),
+    getLonLatAtOffset(line, toM)
   );
 }
 
