@@ -1,12 +1,24 @@
 // Keeps the end of a walk off a level crossing and out of a main road's junction.
 import { createRuler, type LonLat } from '@noonward/shared';
+import { getBounds, isInsideBounds, type Bounds } from '../../geometry';
 import { isTrack, type WayFacts } from '../facts';
+import type { Edge } from '../tiles/edges';
 import { roundPoint } from '../tiles/format';
 import type { EdgeProjection } from './projections';
 import type { RouteEnd } from './snapRanks';
 
 const MIN_CLEARANCE_M = 3;
+/** A little more, since the scale of longitude varies along an edge. */
+const BOUNDS_MARGIN_M = MIN_CLEARANCE_M + 0.1;
 const RETREAT_M = 7;
+/** A hazard farther than this from a projection has no effect on it. */
+export const HAZARD_REACH_M = RETREAT_M + MIN_CLEARANCE_M;
+
+interface Hazard {
+  edge: Edge;
+  /** Contains every point within MIN_CLEARANCE_M of the edge. */
+  bounds: Bounds;
+}
 
 /** A bare point on a main road is taken at its word; a place's position is not. */
 function isHazardAtEnd(way: WayFacts, { isPlace }: RouteEnd): boolean {
@@ -19,17 +31,19 @@ function isHazardAtEnd(way: WayFacts, { isPlace }: RouteEnd): boolean {
 export function listEndHazards(
   projections: EdgeProjection[],
   end: RouteEnd
-): EdgeProjection[] {
+): Hazard[] {
   if (end.kind !== 'nearestPoint') return [];
-  return projections.filter(({ edge }) => isHazardAtEnd(edge.way, end));
+  return projections
+    .filter(({ edge }) => isHazardAtEnd(edge.way, end))
+    .map(({ edge }) => ({
+      edge,
+      bounds: getBounds(edge.points, BOUNDS_MARGIN_M),
+    }));
 }
 
-function isOnHazard(
-  point: LonLat,
-  way: WayFacts,
-  hazards: EdgeProjection[]
-): boolean {
-  return hazards.some(({ edge }) => {
+function isOnHazard(point: LonLat, way: WayFacts, hazards: Hazard[]): boolean {
+  return hazards.some(({ edge, bounds }) => {
+    if (!isInsideBounds(point, bounds)) return false;
     const isSameRoad = edge.way.kind === way.kind && edge.way.name === way.name;
     return (
       !isSameRoad &&
@@ -45,16 +59,15 @@ function isOnHazard(
  */
 export function moveOffHazards(
   projection: EdgeProjection,
-  hazards: EdgeProjection[]
+  hazards: Hazard[]
 ): EdgeProjection | null {
   const { points, way } = projection.edge;
   if (way.level !== 'ground' || !isOnHazard(projection.point, way, hazards)) {
     return projection;
   }
   const ruler = createRuler(projection.point[1]);
-  const [fromStartM, fromEndM] = [points[0], points[points.length - 1]].map(
-    vertex => ruler.distance(projection.point, vertex)
-  );
+  const fromStartM = ruler.distance(projection.point, points[0]);
+  const fromEndM = ruler.distance(projection.point, points[points.length - 1]);
   // Away from its ends an edge meets nothing: it only runs close beside the hazard.
   if (Math.min(fromStartM, fromEndM) > RETREAT_M) return projection;
   const point = roundPoint(

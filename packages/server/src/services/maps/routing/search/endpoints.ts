@@ -8,6 +8,7 @@ import {
   createTooFarError,
 } from '../refusals';
 import type { TileLoader } from '../tiles/cache';
+import { HAZARD_REACH_M } from './endClearance';
 import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
 import { isPossibleStart, type RouteEnd, type Snap } from './snapRanks';
 import { selectSnaps, WIDE_TIE_TOLERANCE_M } from './snaps';
@@ -67,6 +68,14 @@ function findBestSnap(snapsByComponent: SnapsByComponent): Snap | undefined {
     .at(0);
 }
 
+/** Stops short of the next search radius if nothing that far could affect `best`. */
+function widenRadiusM(radiusM: number, best: Snap | undefined): number {
+  return Math.min(
+    SEARCH_RADII_M.find(nextM => nextM > radiusM) ?? MAX_RADIUS_M,
+    best ? best.rankM + WIDE_TIE_TOLERANCE_M + HAZARD_REACH_M : Infinity
+  );
+}
+
 /**
  * Widens the search until nothing outside it could be better or tie. Returns
  * the best snap first.
@@ -75,20 +84,19 @@ async function snapToNearest(
   loadTiles: TileLoader,
   end: RouteEnd
 ): Promise<Snap[]> {
-  for (const radiusM of SEARCH_RADII_M) {
+  for (let radiusM = SEARCH_RADII_M[0]; ;) {
     const snaps = selectSnaps(
       await projectOntoEdges(loadTiles, end.point, radiusM),
       end
     );
     const best = findBestSnap(snaps);
-    if (
-      best &&
-      (radiusM === MAX_RADIUS_M || best.rankM + WIDE_TIE_TOLERANCE_M <= radiusM)
-    ) {
+    const isWidest = radiusM === MAX_RADIUS_M;
+    if (best && (isWidest || best.rankM + WIDE_TIE_TOLERANCE_M <= radiusM)) {
       return snaps.get(best.edge.component) ?? [];
     }
+    if (isWidest) return [];
+    radiusM = widenRadiusM(radiusM, best);
   }
-  return [];
 }
 
 /** Returns the snaps that may stand in for `nearest` if it is cut off. */

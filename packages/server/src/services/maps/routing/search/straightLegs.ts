@@ -44,7 +44,9 @@ export function findLegObstacle(
   projection: EdgeProjection,
   obstacles: EdgeProjection[]
 ): EdgeProjection | undefined {
-  if (projection.distanceM < ON_WAY_M) return undefined;
+  if (projection.distanceM < ON_WAY_M || obstacles.length === 0) {
+    return undefined;
+  }
   const legEnd = getLegEnd(target, projection);
   // A door lies in its own wall, and a position can lie on a centreline.
   const legStart = interpolatePoint(
