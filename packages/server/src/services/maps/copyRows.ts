@@ -5,12 +5,12 @@ import { from as copyFrom } from 'pg-copy-streams';
 
 const CHUNK_LENGTH = 65_536;
 
-export type CopyRow = (string | number | boolean | Buffer | null)[];
+export type CopyRow = (string | number | boolean | null)[];
 
 function formatCsvField(value: CopyRow[number]): string {
   if (value === null) return '';
   if (typeof value === 'string') return `"${value.replaceAll('"', '""')}"`;
-  return Buffer.isBuffer(value) ? `\\x${value.toString('hex')}` : String(value);
+  return String(value);
 }
 
 function* formatCsvChunks(rows: Iterable<CopyRow>): Generator<string> {

@@ -1,7 +1,6 @@
 // Stores an extract's routing graph in a map's schema.
 import type { LonLat } from '@noonward/shared';
 import pg from 'pg';
-import { copyRows, type CopyRow } from '../../copyRows';
 import type { OsmExtract } from '../../osm/types';
 import { encodeTile, TILE_TABLE, type TileData } from '../tiles/format';
 import { addAnchorCosts } from './anchors';
@@ -21,15 +20,12 @@ export function buildRoutingData(extract: OsmExtract): {
   const network = buildGraph(extract);
   const tiles = packTiles(network);
   addAnchorCosts(tiles);
-  const sidewalks = network.edges.flatMap(
-    ({ facts: { name, roadSide }, points }) =>
-      roadSide && name ? { name, points } : []
-  );
+  const sidewalks: NamedSidewalk[] = [];
+  for (const { facts, points } of network.edges) {
+    const { name, roadSide } = facts;
+    if (roadSide && name) sidewalks.push({ name, points });
+  }
   return { tiles, sidewalks };
-}
-
-function* listTileRows(tiles: Map<number, TileData>): Generator<CopyRow> {
-  for (const [key, data] of tiles) yield [key, encodeTile(data)];
 }
 
 /**
@@ -47,6 +43,12 @@ export async function writeRoutingTables(
     create table ${table} (key integer primary key, data bytea not null);
     alter table ${table} alter data set storage external`);
   const { tiles, sidewalks } = buildRoutingData(extract);
-  await copyRows(client, table, listTileRows(tiles));
+  // A Buffer parameter is sent as binary, which COPY's CSV would double as hex.
+  for (const [key, data] of tiles) {
+    await client.query(`insert into ${table} values ($1, $2)`, [
+      key,
+      encodeTile(data),
+    ]);
+  }
   return sidewalks;
 }
