@@ -1,4 +1,5 @@
 // Derives streets, addresses and places from an extract, and writes their tables.
+import { setImmediate } from 'node:timers/promises';
 import type pg from 'pg';
 import { groupByKey } from '../multimap';
 import type { ProgressListener } from '../osm/readExtract';
@@ -18,7 +19,7 @@ import {
 } from './searchEntries';
 import { buildStreetNetwork, findAddressStreet, isMotorway } from './streets';
 import { writePlaceTables } from './writePlaceTables';
-import { writeStreetTables } from './writeStreetTables';
+import { indexStreetTables, writeStreetTables } from './writeStreetTables';
 
 const CLUSTER_CELL_SIZE_DEG = 0.005;
 
@@ -67,8 +68,20 @@ export async function writeSearchTables(
   onProgress: ProgressListener
 ): Promise<MapCounts> {
   const network = buildStreetNetwork(extract);
-  const places = collectPlaces(extract, network);
   const addresses = collectAddresses(extract);
+  const streetsByAddress = new Map(
+    addresses.map(address => [address, findAddressStreet(network, address)])
+  );
+  await writeStreetTables(client, schema, extract, sidewalks, {
+    network,
+    streetsByAddress,
+  });
+  onProgress(1 / 3);
+  // PostgreSQL builds the indexes while this thread collects the places.
+  const [, places] = await Promise.all([
+    indexStreetTables(client, schema),
+    setImmediate().then(() => collectPlaces(extract, network)),
+  ]);
   const buildings = listBuildingsWithEntrances(extract);
   const sources: EntrySources = {
     network,
@@ -77,12 +90,8 @@ export async function writeSearchTables(
       ...findEntrances(extract.nodes, buildings, places),
       ...findEntrances(extract.nodes, buildings, addresses),
     ]),
-    streetsByAddress: new Map(
-      addresses.map(address => [address, findAddressStreet(network, address)])
-    ),
+    streetsByAddress,
   };
-  onProgress(1 / 3);
-  await writeStreetTables(client, schema, extract, sidewalks, sources);
   onProgress(2 / 3);
   await writePlaceTables(
     client,

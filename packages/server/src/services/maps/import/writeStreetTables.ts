@@ -18,6 +18,8 @@ import {
 
 const MAX_SIDEWALK_OFFSET_M = 50;
 
+type StreetSources = Pick<EntrySources, 'network' | 'streetsByAddress'>;
+
 function createWayRow(
   street: Street | null,
   shape: Shape,
@@ -84,7 +86,7 @@ function* listJunctionRows(
 
 function* listAddressRows({
   streetsByAddress,
-}: EntrySources): Generator<CopyRow> {
+}: StreetSources): Generator<CopyRow> {
   for (const [{ names, object }, street] of streetsByAddress) {
     if (street) yield createStreetPointRow(street, names[0], object.position);
   }
@@ -95,7 +97,7 @@ export async function writeStreetTables(
   schema: string,
   extract: OsmExtract,
   sidewalks: NamedSidewalk[],
-  sources: EntrySources
+  sources: StreetSources
 ): Promise<void> {
   await client.query(`
     create table ${schema}.ways (
@@ -128,6 +130,12 @@ export async function writeStreetTables(
     `${schema}.street_addresses`,
     listAddressRows(sources)
   );
+}
+
+export async function indexStreetTables(
+  client: pg.ClientBase,
+  schema: string
+): Promise<void> {
   await client.query(`
     create index on ${schema}.ways using gist (bounds);
     create index on ${schema}.ways (street_id);
