@@ -48,9 +48,9 @@ function readEntranceNode(position: Point, tags: Tags): EntranceNode[] {
 
 function listOutlineEntrances(
   nodes: OsmNodes,
-  outline: Int32Array[]
+  outline: number[][]
 ): EntranceNode[] {
-  const nodeIndexes = new Set(outline.flatMap(line => [...line]));
+  const nodeIndexes = new Set(outline.flat());
   return [...nodeIndexes].flatMap(nodeIndex => {
     const tags = nodes.tagsByIndex.get(nodeIndex);
     return tags ? readEntranceNode(getNodePoint(nodes, nodeIndex), tags) : [];

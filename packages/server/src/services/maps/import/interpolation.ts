@@ -20,10 +20,16 @@ interface NumberedVertex {
 }
 
 function listNumberedVertices(nodes: OsmNodes, way: OsmWay): NumberedVertex[] {
-  return Array.from(way.nodeIndexes, (nodeIndex, vertexIndex) => {
-    const tags = nodes.tagsByIndex.get(nodeIndex) ?? {};
-    return { vertexIndex, houseNumber: Number(tags['addr:housenumber']), tags };
-  }).filter(vertex => Number.isSafeInteger(vertex.houseNumber));
+  return way.nodeIndexes
+    .map((nodeIndex, vertexIndex) => {
+      const tags = nodes.tagsByIndex.get(nodeIndex) ?? {};
+      return {
+        vertexIndex,
+        houseNumber: Number(tags['addr:housenumber']),
+        tags,
+      };
+    })
+    .filter(vertex => Number.isSafeInteger(vertex.houseNumber));
 }
 
 function* listHousesBetween(
@@ -36,7 +42,7 @@ function* listHousesBetween(
   const line = createPolyline(
     getLonLats(
       nodes,
-      way.nodeIndexes.subarray(start.vertexIndex, end.vertexIndex + 1)
+      way.nodeIndexes.slice(start.vertexIndex, end.vertexIndex + 1)
     )
   );
   const span = Math.abs(end.houseNumber - start.houseNumber);

@@ -16,19 +16,19 @@ export interface OutlinedObject {
   id: string;
   tags: Tags;
   /** The node indexes of each line. */
-  outline: Int32Array[];
+  outline: number[][];
 }
 
 export interface MapObject extends Omit<OutlinedObject, 'outline'> {
   position: Point;
   shape: Shape;
   /** Null for a node. */
-  outline: Int32Array[] | null;
+  outline: number[][] | null;
 }
 
 export function createOutlineShape(
   nodes: OsmNodes,
-  outline: Int32Array[]
+  outline: number[][]
 ): Shape {
   return {
     lines: outline.map(line => getLonLats(nodes, line)),

@@ -12,15 +12,19 @@ import type {
 } from './types';
 
 /** Returns each unbroken run of two or more nodes that are in the extract. */
-function splitAtMissingNodes(refs: number[], nodes: OsmNodes): Int32Array[] {
-  const runs: number[][] = [[]];
-  for (const ref of refs) {
-    const nodeIndex = findNodeIndex(nodes.ids, ref);
-    const run = runs[runs.length - 1];
-    if (nodeIndex === MISSING_NODE) runs.push([]);
-    else if (nodeIndex !== run.at(-1)) run.push(nodeIndex);
+function splitAtMissingNodes(refs: number[], nodes: OsmNodes): number[][] {
+  const nodeIndexes = refs
+    .filter((ref, index) => index === 0 || ref !== refs[index - 1])
+    .map(ref => findNodeIndex(nodes.ids, ref));
+  const runs: number[][] = [];
+  let start = 0;
+  while (start < nodeIndexes.length) {
+    const gap = nodeIndexes.indexOf(MISSING_NODE, start);
+    const end = gap < 0 ? nodeIndexes.length : gap;
+    if (end - start >= 2) runs.push(nodeIndexes.slice(start, end));
+    start = end + 1;
   }
-  return runs.filter(run => run.length >= 2).map(run => new Int32Array(run));
+  return runs;
 }
 
 /** Overpass can list an element a second time without its tags. */
@@ -67,23 +71,22 @@ export class ExtractBuilder {
   }
 
   private buildWays(nodes: OsmNodes): OsmWay[] {
-    return sortById(this.waysById).flatMap(({ id, tags, refs }) =>
-      tags
-        ? splitAtMissingNodes(refs, nodes).map(nodeIndexes => ({
-            id,
-            tags,
-            nodeIndexes,
-          }))
-        : []
-    );
+    const ways: OsmWay[] = [];
+    for (const { id, tags, refs } of sortById(this.waysById)) {
+      if (!tags) continue;
+      for (const nodeIndexes of splitAtMissingNodes(refs, nodes)) {
+        ways.push({ id, tags, nodeIndexes });
+      }
+    }
+    return ways;
   }
 
   private buildMultipolygon(
     { id, tags = {}, members }: RelationElement,
     nodes: OsmNodes
   ): OsmMultipolygon {
-    const outerLines: Int32Array[] = [];
-    const innerLines: Int32Array[] = [];
+    const outerLines: number[][] = [];
+    const innerLines: number[][] = [];
     for (const { type, ref, role } of members) {
       const way = type === 'way' && this.waysById.get(ref);
       if (!way) continue;

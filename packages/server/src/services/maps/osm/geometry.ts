@@ -6,12 +6,8 @@ export function getNodePoint(nodes: OsmNodes, nodeIndex: number): Point {
   return { lat: nodes.lats[nodeIndex], lon: nodes.lons[nodeIndex] };
 }
 
-export function getLonLats(nodes: OsmNodes, nodeIndexes: Int32Array): LonLat[] {
-  const lonLats: LonLat[] = [];
-  for (const index of nodeIndexes) {
-    lonLats.push([nodes.lons[index], nodes.lats[index]]);
-  }
-  return lonLats;
+export function getLonLats(nodes: OsmNodes, nodeIndexes: number[]): LonLat[] {
+  return nodeIndexes.map(index => [nodes.lons[index], nodes.lats[index]]);
 }
 
 export function isClosedRing(nodeIndexes: ArrayLike<number>): boolean {

@@ -2,7 +2,7 @@
 import { isClosedRing } from './geometry';
 
 /** Moves lines from `unusedLines` to the end of `ring` until it closes or none fits. */
-function extendRing(ring: number[], unusedLines: Int32Array[]): void {
+function extendRing(ring: number[], unusedLines: number[][]): void {
   while (!isClosedRing(ring)) {
     const endNode = ring.at(-1);
     const lineIndex = unusedLines.findIndex(
@@ -11,19 +11,19 @@ function extendRing(ring: number[], unusedLines: Int32Array[]): void {
     if (lineIndex < 0) return;
     const [line] = unusedLines.splice(lineIndex, 1);
     const orientedLine = line[0] === endNode ? line : line.toReversed();
-    for (const nodeIndex of orientedLine.subarray(1)) ring.push(nodeIndex);
+    for (const nodeIndex of orientedLine.slice(1)) ring.push(nodeIndex);
   }
 }
 
 /** A ring with a missing member stays open: a gap is never bridged. */
-export function joinRings(lines: Int32Array[]): Int32Array[] {
+export function joinRings(lines: number[][]): number[][] {
   const unusedLines = lines.toReversed();
-  const rings: Int32Array[] = [];
+  const rings: number[][] = [];
   for (let line = unusedLines.pop(); line; line = unusedLines.pop()) {
-    const ring = Array.from(line);
+    const ring = [...line];
     extendRing(ring, unusedLines);
     extendRing(ring.reverse(), unusedLines);
-    rings.push(Int32Array.from(ring.reverse()));
+    rings.push(ring.reverse());
   }
   return rings;
 }

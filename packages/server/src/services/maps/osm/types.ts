@@ -15,15 +15,15 @@ export interface OsmNodes {
 export interface OsmWay {
   id: number;
   tags: Tags;
-  nodeIndexes: Int32Array;
+  nodeIndexes: number[];
 }
 
 /** Rings are node indexes. A clipped ring's first and last nodes differ. */
 export interface OsmMultipolygon {
   id: number;
   tags: Tags;
-  outerRings: Int32Array[];
-  innerRings: Int32Array[];
+  outerRings: number[][];
+  innerRings: number[][];
 }
 
 export interface OsmExtract {

@@ -49,7 +49,7 @@ function indexNamedAreas({
   multipolygons,
 }: OsmExtract): SpatialIndex<NamedArea> {
   const areas: NamedArea[] = [];
-  function addArea(tags: Tags, outerRings: Int32Array[]): void {
+  function addArea(tags: Tags, outerRings: number[][]): void {
     if (!tags.name || !isLandmarkArea(tags)) return;
     const rings = outerRings
       .filter(isClosedRing)

@@ -4,6 +4,7 @@ import { getLonLats } from '../../osm/geometry';
 import type { OsmExtract, OsmNodes, Tags } from '../../osm/types';
 import { isTrack, type WayFacts } from '../facts';
 import { isSolidBarrier } from '../tags/nodes';
+import { NO_TAGS } from '../tags/values';
 import { isLinearHighway, parseHighway, parseObstacle } from '../tags/ways';
 
 /** A way, or part of one. */
@@ -21,7 +22,6 @@ const WALL_FACTS: WayFacts = {
   level: 'ground',
 };
 const BUILDING_FACTS: WayFacts = { ...WALL_FACTS, kind: 'building' };
-const NO_TAGS: Tags = {};
 
 export function getNodeTags(nodes: OsmNodes, nodeIndex: number): Tags {
   return nodes.tagsByIndex.get(nodeIndex) ?? NO_TAGS;
@@ -39,7 +39,7 @@ export function isNetworkLine({ tags, facts }: Line): boolean {
 function parseWall(
   nodes: OsmNodes,
   tags: Tags,
-  nodeIndexes: Int32Array
+  nodeIndexes: number[]
 ): WayFacts | null {
   const hasDoor =
     tags.building &&
@@ -54,13 +54,13 @@ export function selectLines({
   multipolygons,
 }: OsmExtract): Line[] {
   const lines: Line[] = [];
-  function addObstacle(tags: Tags, nodeIndexes: Int32Array): void {
+  function addObstacle(tags: Tags, nodeIndexes: number[]): void {
     const facts = parseObstacle(tags) ?? parseWall(nodes, tags, nodeIndexes);
     if (facts) {
       lines.push({
         tags,
         facts,
-        nodeIndexes: Array.from(nodeIndexes),
+        nodeIndexes: [...nodeIndexes],
         points: getLonLats(nodes, nodeIndexes),
       });
     }
@@ -72,7 +72,7 @@ export function selectLines({
       lines.push({
         tags,
         facts: parseHighway(tags, points),
-        nodeIndexes: Array.from(nodeIndexes),
+        nodeIndexes: [...nodeIndexes],
         points,
       });
     } else addObstacle(tags, nodeIndexes);

@@ -18,7 +18,7 @@ export interface Waypoint {
   point: LonLat;
 }
 
-function toWaypoints(nodes: OsmNodes, ring: Int32Array): Waypoint[] {
+function toWaypoints(nodes: OsmNodes, ring: number[]): Waypoint[] {
   return getLonLats(nodes, ring).map((point, index) => ({
     nodeIndex: ring[index],
     point,

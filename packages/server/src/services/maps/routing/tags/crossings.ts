@@ -1,7 +1,7 @@
 // Reads a crossing's control, sound and paving from its tags.
 import type { Crossing, Mapped } from '@noonward/shared';
 import type { Tags } from '../../osm/types';
-import { isOneOf, isSet, parseMapped } from './values';
+import { isOneOf, isSet, NO_TAGS, parseMapped } from './values';
 
 const SIGNALLED_TYPES = /traffic_signals|pelican|toucan|puffin|pegasus|hawk/;
 // In OpenStreetMap, 'uncontrolled' means marked but without signals.
@@ -23,7 +23,7 @@ function hasSignals(tags: Tags): boolean {
 
 /** Returns null when the tags describe no crossing. */
 export function parseControl(tags: Tags): Crossing['control'] | null {
-  if (tags.crossing === 'no') return null;
+  if (tags === NO_TAGS || tags.crossing === 'no') return null;
   if (hasSignals(tags)) return 'signals';
   if (
     isOneOf(tags.crossing, ['unmarked', 'informal']) ||

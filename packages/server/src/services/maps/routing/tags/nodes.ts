@@ -1,7 +1,7 @@
 // Reads gates, kerbs and lifts from a node's tags.
 import type { Tags } from '../../osm/types';
 import type { VertexFeature } from '../facts';
-import { isOneOf, isSet, parseAccess } from './values';
+import { isOneOf, isSet, NO_TAGS, parseAccess } from './values';
 
 const GATES = [
   'gate',
@@ -21,6 +21,7 @@ export function isSolidBarrier(tags: Tags): boolean {
 
 /** True for a locked or private gate or door, a barrier with no opening, or a ford. */
 export function isBlockedNode(tags: Tags): boolean {
+  if (tags === NO_TAGS) return false;
   if (isSet(tags.ford)) return true;
   if (!tags.barrier && !tags.entrance && !tags.door) return false;
   if (tags.locked === 'yes' || tags.entrance === 'emergency') return true;
@@ -29,6 +30,7 @@ export function isBlockedNode(tags: Tags): boolean {
 }
 
 export function parseVertexFeature(tags: Tags): VertexFeature {
+  if (tags === NO_TAGS) return null;
   if (isBlockedNode(tags)) return 'blocked';
   if (isOneOf(tags.barrier, GATES)) return 'gate';
   if (tags.highway === 'elevator') return 'lift';

@@ -9,12 +9,19 @@ const LANE_WIDTH_M = 3;
 const ROAD_MARGIN_M = 2;
 const MAX_ROAD_WIDTH_M = 30;
 
-const ROAD_CLASS_PATTERNS: [RoadClass, RegExp][] = [
-  ['motorway', /^motorway$/],
-  ['main', /^((trunk|primary|secondary|tertiary)(_link)?|motorway_link)$/],
-  ['side', /^(residential|unclassified|living_street|road|busway)$/],
-  ['service', /^service$/],
-];
+const SIDEWALK_KEYS = { left: 'sidewalk:left', right: 'sidewalk:right' };
+
+const MAIN_ROAD_PATTERN =
+  /^((trunk|primary|secondary|tertiary)(_link)?|motorway_link)$/;
+const SIDE_ROAD_PATTERN =
+  /^(residential|unclassified|living_street|road|busway)$/;
+
+function parseRoadClass({ highway = '' }: Tags): RoadClass | null {
+  if (highway === 'motorway') return 'motorway';
+  if (highway === 'service') return 'service';
+  if (SIDE_ROAD_PATTERN.test(highway)) return 'side';
+  return MAIN_ROAD_PATTERN.test(highway) ? 'main' : null;
+}
 
 export function isRoundabout(tags: Tags): boolean {
   return isOneOf(tags.junction, ['roundabout', 'circular']);
@@ -22,7 +29,7 @@ export function isRoundabout(tags: Tags): boolean {
 
 function parseSidewalk(tags: Tags, side: Side): Sidewalk {
   const value =
-    tags[`sidewalk:${side}`] ?? tags['sidewalk:both'] ?? tags.sidewalk;
+    tags[SIDEWALK_KEYS[side]] ?? tags['sidewalk:both'] ?? tags.sidewalk;
   if (value === 'separate') return 'separate';
   if (isOneOf(value, ['yes', 'both', side])) return 'yes';
   return isOneOf(value, ['no', 'none', 'left', 'right']) ? 'no' : 'unknown';
@@ -40,10 +47,7 @@ function estimateWidthM(tags: Tags, defaultLaneCount: number): number {
 
 /** Returns undefined for a way that carries no motor traffic. */
 export function parseRoad(tags: Tags): RoadFacts | undefined {
-  const [roadClass] =
-    ROAD_CLASS_PATTERNS.find(([, pattern]) =>
-      pattern.test(tags.highway ?? '')
-    ) ?? [];
+  const roadClass = parseRoadClass(tags);
   if (!roadClass) return undefined;
   const isOneWay = isSet(tags.oneway) || isRoundabout(tags);
   return {

@@ -7,6 +7,9 @@ const PUBLIC_ACCESS = ['yes', 'designated', 'permissive', 'official', 'public'];
 const LIMITED_ACCESS = ['customers', 'destination', 'delivery', 'discouraged'];
 const NO_ACCESS = ['no', 'private', 'military', 'permit', 'use_sidepath'];
 
+/** Shared by every untagged node. Most nodes are, so the parsers test for it first. */
+export const NO_TAGS: Tags = {};
+
 export function isOneOf(
   value: string | undefined,
   values: readonly string[]
