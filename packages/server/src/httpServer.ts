@@ -2,12 +2,15 @@
 import { once } from 'node:events';
 import {
   createServer,
+  IncomingMessage,
+  ServerResponse,
   STATUS_CODES,
-  type RequestListener,
   type Server,
+  type ServerOptions,
 } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
+import type { Express, Request, Response } from 'express';
 import { createRefusal } from './services/httpError';
 
 // Longer than a proxy's usual 60 s, so that it never reuses a closing connection.
@@ -62,17 +65,35 @@ async function drainServer(server: Server): Promise<void> {
   clearTimeout(deadline);
 }
 
+/**
+ * Express sets the prototype of each request and response, and a changed
+ * prototype slows every later property access. Instances of these classes have
+ * the app's prototypes from the start.
+ */
+function bindMessageClasses(app: Express): ServerOptions {
+  class AppRequest extends IncomingMessage {}
+  class AppResponse<
+    Message extends IncomingMessage = IncomingMessage,
+  > extends ServerResponse<Message> {}
+  Object.setPrototypeOf(AppRequest.prototype, app.request);
+  Object.setPrototypeOf(AppResponse.prototype, app.response);
+  app.request = AppRequest.prototype as Request;
+  app.response = AppResponse.prototype as Response;
+  return { IncomingMessage: AppRequest, ServerResponse: AppResponse };
+}
+
 export async function startHttpServer(
-  listener: RequestListener,
+  app: Express,
   host: string,
   port: number
 ): Promise<RunningServer> {
   const server = createServer(
     {
+      ...bindMessageClasses(app),
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       requestTimeout: REQUEST_TIMEOUT_MS,
     },
-    listener
+    app
   );
   server.on('clientError', refuseMalformedRequest);
   try {

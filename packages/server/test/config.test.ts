@@ -1,5 +1,6 @@
 // The settings, and the one-line failures at startup.
 import { readFileSync } from 'node:fs';
+import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
 import { parseServerConfig } from '../src/config/environment';
 import { startHttpServer } from '../src/httpServer';
@@ -79,11 +80,11 @@ test('with PostgreSQL down, the server exits with one line that names DATABASE_U
 });
 
 test('a port that is in use is reported with the name PORT', async () => {
-  const server = await startHttpServer(() => {}, '127.0.0.1', 0);
+  const server = await startHttpServer(express(), '127.0.0.1', 0);
   onTestFinished(server.stop);
   const port = Number(new URL(server.url).port);
 
-  await expect(startHttpServer(() => {}, '127.0.0.1', port)).rejects.toThrow(
+  await expect(startHttpServer(express(), '127.0.0.1', port)).rejects.toThrow(
     `PORT ${port}`
   );
 });
