@@ -17,6 +17,6 @@ export function toLonLat({ lat, lon }: Point): LonLat {
   return [lon, lat];
 }
 
-export function toPoint([lon, lat]: LonLat): Point {
-  return { lat, lon };
+export function toPoint(lonLat: LonLat): Point {
+  return { lat: lonLat[1], lon: lonLat[0] };
 }

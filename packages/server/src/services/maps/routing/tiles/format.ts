@@ -95,10 +95,10 @@ export function toStoredUnits(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
 }
 
-export function roundPoint([lon, lat]: LonLat): LonLat {
+export function roundPoint(point: LonLat): LonLat {
   return [
-    toStoredUnits(lon) / UNITS_PER_DEGREE,
-    toStoredUnits(lat) / UNITS_PER_DEGREE,
+    toStoredUnits(point[0]) / UNITS_PER_DEGREE,
+    toStoredUnits(point[1]) / UNITS_PER_DEGREE,
   ];
 }
 
@@ -117,5 +117,6 @@ export function decodeTile(key: number, bytes: Buffer): Tile {
   const deserializer = new Deserializer(bytes);
   deserializer.readHeader();
   const data = deserializer.readValue() as TileData;
-  return { ...data, key, edgeTree: Flatbush.from(data.edgeTreeData) };
+  // A leading spread would give each tile a hidden class of its own.
+  return { key, edgeTree: Flatbush.from(data.edgeTreeData), ...data };
 }
