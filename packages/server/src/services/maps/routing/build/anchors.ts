@@ -106,6 +106,7 @@ function measureCostsFrom(
   anchors: number[]
 ): Float64Array {
   const totalsM = new Float64Array(lons.length).fill(Infinity);
+  const isSettled = new Uint8Array(lons.length);
   const queue = new FlatQueue();
   for (const anchor of anchors) {
     totalsM[anchor] = 0;
@@ -114,6 +115,8 @@ function measureCostsFrom(
       corner !== undefined;
       corner = queue.pop()
     ) {
+      if (isSettled[corner]) continue;
+      isSettled[corner] = 1;
       for (
         let link = firstLinks[corner];
         link < firstLinks[corner + 1];

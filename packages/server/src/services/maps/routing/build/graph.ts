@@ -43,14 +43,15 @@ function splitIntoEdges(
       (line.facts.road !== undefined && parseControl(tags) !== null)
     );
   }
-  return lines.flatMap(line =>
-    splitLine(
+  return lines.flatMap(line => {
+    const hasJunctions = isNetworkLine(line);
+    return splitLine(
       line,
       index =>
         index % MAX_EDGE_SEGMENT_COUNT === 0 ||
-        (isNetworkLine(line) && isJunction(line, line.nodeIndexes[index]))
-    )
-  );
+        (hasJunctions && isJunction(line, line.nodeIndexes[index]))
+    );
+  });
 }
 
 export function buildGraph(extract: OsmExtract): Network {

@@ -143,8 +143,8 @@ function numberCorners(junctions: Junction[]): void {
 export function isCrossable({ tags, dividers }: Junction): boolean {
   if (dividers.length === 0 || tags.crossing === 'no') return false;
   return (
-    parseControl(tags) !== null ||
-    !dividers.some(({ edge }) => edge.facts.road?.roadClass === 'motorway')
+    !dividers.some(({ edge }) => edge.facts.road?.roadClass === 'motorway') ||
+    parseControl(tags) !== null
   );
 }
 

@@ -38,7 +38,7 @@ const MAX_JUNCTION_STUB_M = 20;
 
 function setSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
   const { road } = edge.facts;
-  if (!road) return;
+  if (!road || road.sidewalks[side] === sidewalk) return;
   edge.facts = {
     ...edge.facts,
     road: { ...road, sidewalks: { ...road.sidewalks, [side]: sidewalk } },
@@ -49,6 +49,10 @@ function setUnknownSidewalk(edge: Line, side: Side, sidewalk: Sidewalk): void {
   if (edge.facts.road?.sidewalks[side] === 'unknown') {
     setSidewalk(edge, side, sidewalk);
   }
+}
+
+function hasUnknownSidewalk({ facts: { road } }: Line): boolean {
+  return SIDES.some(side => road?.sidewalks[side] === 'unknown');
 }
 
 function findNearbySegments(
@@ -157,7 +161,7 @@ function markJunctionStubs(roadEdges: Line[]): void {
       appendToMultimap(namesByNode, nodeIndex, edge.facts.name);
     }
   }
-  for (const edge of roadEdges) {
+  for (const edge of roadEdges.filter(hasUnknownSidewalk)) {
     const continuesStreet = getEndNodes(edge).some(nodeIndex =>
       namesByNode.get(nodeIndex)?.includes(edge.facts.name)
     );
@@ -184,11 +188,12 @@ export function markRoadSides(edges: NetworkEdge[], roads: SegmentIndex): void {
     roadsideEdges.filter(edge => !replacesRoadSide(edge))
   );
   for (const edge of roadEdges) {
-    for (const side of findMedianSides(edge, roads)) {
-      setUnknownSidewalk(edge, side, 'median');
-    }
     for (const side of findSidewalkSides(edge, sidewalks)) {
       setSidewalk(edge, side, 'separate');
+    }
+    if (!hasUnknownSidewalk(edge)) continue;
+    for (const side of findMedianSides(edge, roads)) {
+      setUnknownSidewalk(edge, side, 'median');
     }
     for (const side of findSidewalkSides(edge, paths)) {
       setUnknownSidewalk(edge, side, 'path');

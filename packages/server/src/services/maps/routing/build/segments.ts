@@ -73,16 +73,15 @@ export function findParallelNeighbours(
   headingDeg: number,
   radiusM: number
 ): Neighbour[] {
+  if (candidates.length === 0) return [];
   const ruler = createRuler(point[1]);
   const neighbours: Neighbour[] = [];
   for (const { line, start, end } of candidates) {
+    const distanceM = ruler.pointToSegmentDistance(point, start, end);
+    if (distanceM > radiusM || distanceM < MIN_LATERAL_DISTANCE_M) continue;
     const bearingDeg = ruler.bearing(start, end);
     if (getAxisAngle(bearingDeg, headingDeg) > MAX_PARALLEL_ANGLE_DEG) continue;
-    const { point: foot, dist: distanceM } = ruler.pointOnLine(
-      [start, end],
-      point
-    );
-    if (distanceM > radiusM || distanceM < MIN_LATERAL_DISTANCE_M) continue;
+    const foot = ruler.pointOnLine([start, end], point).point;
     const towardsDeg = ruler.bearing(point, foot);
     if (getAxisAngle(towardsDeg, headingDeg) < MIN_ABEAM_ANGLE_DEG) continue;
     neighbours.push({
