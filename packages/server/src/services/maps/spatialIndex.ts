@@ -11,7 +11,14 @@ export function createSpatialIndex<Item>(
 ): SpatialIndex<Item> {
   if (items.length === 0) return () => [];
   const tree = new Flatbush(items.length);
-  for (const item of items) tree.add(...getItemBounds(item));
+  // Spreading `bounds` into the arguments would box each of its numbers.
+  for (const item of items) {
+    const bounds = getItemBounds(item);
+    tree.add(bounds[0], bounds[1], bounds[2], bounds[3]);
+  }
   tree.finish();
-  return bounds => tree.search(...bounds).map(index => items[index]);
+  return bounds =>
+    tree
+      .search(bounds[0], bounds[1], bounds[2], bounds[3])
+      .map(index => items[index]);
 }

@@ -41,24 +41,30 @@ export class Tokenizer {
   });
 
   formatTsvector({ scopes, names, labels, context }: SearchTerms): string {
-    const contextWords = context.flatMap(text => this.cache.memo(text).words);
-    return [
-      ...names.flatMap(name => this.listScopedTokens(name, scopes, 'A')),
-      ...labels.flatMap(label => this.listScopedTokens(label, scopes, 'B')),
-      ...contextWords.map(formatContextToken),
-    ].join(' ');
+    const contextTexts = context.map(text => this.cache.memo(text));
+    const tokens: string[] = [];
+    for (const name of names)
+      this.appendScopedTokens(tokens, name, scopes, 'A');
+    for (const label of labels)
+      this.appendScopedTokens(tokens, label, scopes, 'B');
+    for (const { words } of contextTexts) {
+      for (const word of words) tokens.push(formatContextToken(word));
+    }
+    return tokens.join(' ');
   }
 
-  private listScopedTokens(
+  private appendScopedTokens(
+    tokens: string[],
     text: string,
     scopes: string[],
     weight: 'A' | 'B'
-  ): string[] {
+  ): void {
     const { keys, words } = this.cache.memo(text);
-    return scopes.flatMap(scope => [
-      ...keys.map(key => formatKeyToken(scope, key)),
-      ...words.map(word => `${formatWordToken(scope, word)}:1${weight}`),
-    ]);
+    for (const scope of scopes) {
+      for (const key of keys) tokens.push(formatKeyToken(scope, key));
+      for (const word of words)
+        tokens.push(`${formatWordToken(scope, word)}:1${weight}`);
+    }
   }
 
   private analyzeText(text: string): AnalyzedText {

@@ -55,15 +55,16 @@ function getCorner(arm: Arm, side: Side): number {
 
 function countTurns({ points }: NetworkEdge): number {
   if (points.length < 3) return 0;
-  const bearingsDeg = points
-    .slice(1)
-    .map((point, index) => measureBearingDeg(points[index], point));
-  return bearingsDeg
-    .slice(1)
-    .filter(
-      (bearingDeg, index) =>
-        getAngleBetween(bearingsDeg[index], bearingDeg) >= MIN_TURN_ANGLE_DEG
-    ).length;
+  let turnCount = 0;
+  let previousDeg = measureBearingDeg(points[0], points[1]);
+  for (let index = 2; index < points.length; index++) {
+    const bearingDeg = measureBearingDeg(points[index - 1], points[index]);
+    if (getAngleBetween(previousDeg, bearingDeg) >= MIN_TURN_ANGLE_DEG) {
+      turnCount++;
+    }
+    previousDeg = bearingDeg;
+  }
+  return turnCount;
 }
 
 function listWalkLinks(arm: Arm): Link[] {
@@ -73,9 +74,8 @@ function listWalkLinks(arm: Arm): Link[] {
   const { lengthM } = edge;
   const hasLift =
     edge.facts.kind === 'lift' ||
-    [arm, farArm].some(
-      ({ junction }) => parseVertexFeature(junction.tags) === 'lift'
-    );
+    parseVertexFeature(arm.junction.tags) === 'lift' ||
+    parseVertexFeature(farArm.junction.tags) === 'lift';
   const extraCostM =
     countTurns(edge) * TURN_COST_M + (hasLift ? LIFT_DOOR_COST_M : 0);
   return listSides(edge.facts).map(armSide => {

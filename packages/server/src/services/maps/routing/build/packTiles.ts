@@ -84,26 +84,31 @@ function packLinks(
   crossings: ValueTable<CrossingFacts>
 ): LinkTable {
   const edgeIndexes = new Map(edges.map((edge, index) => [edge.id, index]));
-  return {
-    toTileKeys: new Int32Array(links.map(link => link.toJunction.tileKey)),
-    toCorners: new Int32Array(links.map(link => link.toCorner)),
-    costsM: new Float32Array(links.map(link => link.costM)),
-    lengthsM: new Float32Array(links.map(link => link.lengthM)),
-    startBearingsDeg: new Int16Array(
-      links.map(link => roundBearing(link.startBearingDeg))
-    ),
-    endBearingsDeg: new Int16Array(
-      links.map(link => roundBearing(link.endBearingDeg))
-    ),
-    flags: new Uint8Array(links.map(getLinkFlags)),
-    subjects: new Int32Array(
-      links.map(({ action }) =>
-        'crossing' in action
-          ? crossings.internValue(action.crossing)
-          : (edgeIndexes.get(action.edge.id) ?? -1)
-      )
-    ),
+  const table: LinkTable = {
+    toTileKeys: new Int32Array(links.length),
+    toCorners: new Int32Array(links.length),
+    costsM: new Float32Array(links.length),
+    lengthsM: new Float32Array(links.length),
+    startBearingsDeg: new Int16Array(links.length),
+    endBearingsDeg: new Int16Array(links.length),
+    flags: new Uint8Array(links.length),
+    subjects: new Int32Array(links.length),
   };
+  links.forEach((link, index) => {
+    const { action } = link;
+    table.toTileKeys[index] = link.toJunction.tileKey;
+    table.toCorners[index] = link.toCorner;
+    table.costsM[index] = link.costM;
+    table.lengthsM[index] = link.lengthM;
+    table.startBearingsDeg[index] = roundBearing(link.startBearingDeg);
+    table.endBearingsDeg[index] = roundBearing(link.endBearingDeg);
+    table.flags[index] = getLinkFlags(link);
+    table.subjects[index] =
+      'crossing' in action
+        ? crossings.internValue(action.crossing)
+        : (edgeIndexes.get(action.edge.id) ?? -1);
+  });
+  return table;
 }
 
 function packCorners(junctions: Junction[], links: Link[]): CornerTable {
@@ -168,24 +173,21 @@ function packVertices(
   nodes: OsmNodes,
   edges: NetworkEdge[]
 ): TileData['vertices'] {
-  const lons: number[] = [];
-  const lats: number[] = [];
-  const features: number[] = [];
+  const count = edges.reduce((total, edge) => total + edge.points.length, 0);
+  const lons = new Int32Array(count);
+  const lats = new Int32Array(count);
+  const features = new Uint8Array(count);
+  let vertex = 0;
   for (const { points, nodeIndexes } of edges) {
     points.forEach((point, index) => {
-      lons.push(toStoredUnits(point[0]));
-      lats.push(toStoredUnits(point[1]));
-      const feature = parseVertexFeature(
-        getNodeTags(nodes, nodeIndexes[index])
-      );
-      features.push(VERTEX_FEATURES.indexOf(feature));
+      const tags = getNodeTags(nodes, nodeIndexes[index]);
+      lons[vertex] = toStoredUnits(point[0]);
+      lats[vertex] = toStoredUnits(point[1]);
+      features[vertex] = VERTEX_FEATURES.indexOf(parseVertexFeature(tags));
+      vertex++;
     });
   }
-  return {
-    lons: new Int32Array(lons),
-    lats: new Int32Array(lats),
-    features: new Uint8Array(features),
-  };
+  return { lons, lats, features };
 }
 
 function packEdgeTree(edges: NetworkEdge[]): ArrayBufferLike {
