@@ -116,17 +116,19 @@ export class AStarSearch {
   /** Pauses once the whole search has taken `labelLimit` labels from its queue. */
   advance(labelLimit: number): SearchStatus {
     const { queue } = this;
+    let state: TileState | undefined;
     for (; this.labelCount < labelLimit; this.labelCount++) {
       const label = queue.peek();
       const priorityM = queue.peekValue() ?? Infinity;
       if (!label || priorityM >= this.bestCostM) return { type: 'done' };
-      const state = this.statesByTileKey.get(label.tileKey);
+      if (state?.tile.key !== label.tileKey) {
+        state = this.statesByTileKey.get(label.tileKey);
+      }
       if (!state) return { type: 'needsTile', tileKey: label.tileKey };
       queue.pop();
       if (!claimCorner(state, label.corner, label.costM)) continue;
-      state.sinksByCorner
-        ?.get(label.corner)
-        ?.forEach(sink => this.finishAt(label, sink));
+      const sinks = state.sinksByCorner?.get(label.corner);
+      if (sinks) this.finishAt(label, sinks);
       this.expand(label, state, priorityM);
     }
     return { type: 'paused' };
@@ -174,14 +176,16 @@ export class AStarSearch {
     }
   }
 
-  private finishAt(label: Label, sink: Terminal): void {
-    const costM =
-      label.costM +
-      getTurnCostM(label.bearingDeg, sink.bearingDeg) +
-      sink.costM;
-    if (costM >= this.bestCostM) return;
-    this.bestCostM = costM;
-    this.best = { label, sink };
+  private finishAt(label: Label, sinks: Terminal[]): void {
+    for (const sink of sinks) {
+      const costM =
+        label.costM +
+        getTurnCostM(label.bearingDeg, sink.bearingDeg) +
+        sink.costM;
+      if (costM >= this.bestCostM) continue;
+      this.bestCostM = costM;
+      this.best = { label, sink };
+    }
   }
 
   private expand(label: Label, state: TileState, priorityM: number): void {
