@@ -1,8 +1,8 @@
 // Picks places by where they lie from the walker: ahead, or being passed.
 import {
+  getAngleBetween,
   getBearingDeg,
   getDistanceM,
-  getTurnAngle,
   type Place,
   type Point,
 } from '@noonward/shared';
@@ -19,8 +19,7 @@ function isWithinSector(
   halfAngleDeg: number
 ): boolean {
   return (
-    Math.abs(getTurnAngle(headingDeg, getBearingDeg(origin, place))) <=
-    halfAngleDeg
+    getAngleBetween(headingDeg, getBearingDeg(origin, place)) <= halfAngleDeg
   );
 }
 

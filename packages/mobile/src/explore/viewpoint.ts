@@ -1,6 +1,6 @@
 // The position and heading that lists are worded from. It changes only after a
 // real move or a finished turn, because a screen reader re-reads changed rows.
-import { getDistanceM, getTurnAngle, type Point } from '@noonward/shared';
+import { getAngleBetween, getDistanceM, type Point } from '@noonward/shared';
 import type { Clock } from '../devices/clock';
 import type { Unsubscribe } from '../devices/emitter';
 import type { Stores } from '../stores';
@@ -34,7 +34,7 @@ function hasTurned(
   { headingDeg: toDeg }: Viewpoint
 ): boolean {
   if (fromDeg === null || toDeg === null) return fromDeg !== toDeg;
-  return Math.abs(getTurnAngle(fromDeg, toDeg)) >= MIN_TURN_DEG;
+  return getAngleBetween(fromDeg, toDeg) >= MIN_TURN_DEG;
 }
 
 /** Emits as soon as there is a fix. While there is none, the last position stands. */

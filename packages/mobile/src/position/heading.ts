@@ -1,5 +1,5 @@
 // Chooses the heading: the wearable, else a held compass, else the course.
-import { getTurnAngle, normalizeBearing } from '@noonward/shared';
+import { getAngleBetween, normalizeBearing } from '@noonward/shared';
 import type { CompassReading, Fix } from '../devices/sensors';
 import type { Heading } from '../stores/position';
 import { getMovingCourseDeg, isPoorFix } from './fixQuality';
@@ -59,7 +59,7 @@ export function chooseHeading(inputs: HeadingInputs, timeMs: number): Heading {
   const isHeld =
     compassDeg !== null &&
     (courseDeg === null ||
-      Math.abs(getTurnAngle(courseDeg, compassDeg)) <= HELD_TOLERANCE_DEG);
+      getAngleBetween(courseDeg, compassDeg) <= HELD_TOLERANCE_DEG);
   if (isHeld) return { source: 'compass', trueDeg: compassDeg };
   return courseDeg === null ? null : { source: 'course', trueDeg: courseDeg };
 }

@@ -1,24 +1,18 @@
 // Drawing helpers that keep the town's definition short.
+import { interpolatePoint } from '@noonward/shared';
 import type { Tags } from '../../src/services/maps/osm/types';
 import { drawNode, drawWay, type MapFeature, type XY } from '../mapDrawing';
 
 const CURVE_SEGMENT_COUNT = 12;
 const COLLINEAR_TOLERANCE_M = 1e-6;
 
-export function interpolateXY(start: XY, end: XY, fraction: number): XY {
-  return [
-    start[0] + (end[0] - start[0]) * fraction,
-    start[1] + (end[1] - start[1]) * fraction,
-  ];
-}
-
 /** Returns the vertices of a quadratic Bézier curve. */
 export function sampleCurve(start: XY, control: XY, end: XY): XY[] {
   return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => {
     const fraction = index / CURVE_SEGMENT_COUNT;
-    return interpolateXY(
-      interpolateXY(start, control, fraction),
-      interpolateXY(control, end, fraction),
+    return interpolatePoint(
+      interpolatePoint(start, control, fraction),
+      interpolatePoint(control, end, fraction),
       fraction
     );
   });
@@ -28,7 +22,10 @@ export function sampleCurve(start: XY, control: XY, end: XY): XY[] {
 export function drawCrossing(tags: Tags, start: XY, end: XY): MapFeature[] {
   return [
     drawWay({ highway: 'footway', footway: 'crossing' }, start, end),
-    drawNode({ highway: 'crossing', ...tags }, interpolateXY(start, end, 0.5)),
+    drawNode(
+      { highway: 'crossing', ...tags },
+      interpolatePoint(start, end, 0.5)
+    ),
   ];
 }
 

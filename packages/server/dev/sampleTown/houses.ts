@@ -1,6 +1,6 @@
 // The town's numbered houses.
+import { interpolatePoint } from '@noonward/shared';
 import { drawRectangle, type MapFeature, type XY } from '../mapDrawing';
-import { interpolateXY } from './drawing';
 
 const HALF_WIDTH_M = 5;
 
@@ -14,7 +14,7 @@ function drawHouseRow(
 ): MapFeature[] {
   const intervalCount = (lastNumber - firstNumber) / 2;
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
-    const [x, y] = interpolateXY(start, end, index / intervalCount);
+    const [x, y] = interpolatePoint(start, end, index / intervalCount);
     return drawRectangle(
       {
         building: 'house',

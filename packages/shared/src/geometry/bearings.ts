@@ -10,6 +10,11 @@ export function getTurnAngle(fromDeg: number, toDeg: number): number {
   return normalizeBearing(toDeg - fromDeg + 180) - 180;
 }
 
+/** Returns the angle between two bearings, from 0 to 180. */
+export function getAngleBetween(firstDeg: number, secondDeg: number): number {
+  return Math.abs(getTurnAngle(firstDeg, secondDeg));
+}
+
 /** Returns the clock hour (1 to 12) of `targetDeg` relative to `headingDeg`. */
 export function getClockHour(targetDeg: number, headingDeg: number): number {
   const hour = Math.round(normalizeBearing(targetDeg - headingDeg) / 30);

@@ -27,8 +27,8 @@ export function getBearingDeg(from: Point, to: Point): number {
 }
 
 export function interpolatePoint(
-  from: LonLat,
-  to: LonLat,
+  from: Readonly<LonLat>,
+  to: Readonly<LonLat>,
   fraction: number
 ): LonLat {
   return [

@@ -1,5 +1,5 @@
 // Haptic cues. They follow changes of state at once and never wait for speech.
-import { getTurnAngle, type RouteStep } from '@noonward/shared';
+import { getAngleBetween, type RouteStep } from '@noonward/shared';
 import type { HapticPattern } from '../../devices/haptics';
 import {
   areCuesHeld,
@@ -50,8 +50,7 @@ function hasBodyAligned(walk: Walk): boolean {
     return false;
   const step = track.route.steps[track.unalignedStepIndex];
   return (
-    Math.abs(getTurnAngle(heading.trueDeg, step.bearingAfter)) <=
-      ALIGNED_ANGLE_DEG &&
+    getAngleBetween(heading.trueDeg, step.bearingAfter) <= ALIGNED_ANGLE_DEG &&
     track.offsetM - step.offsetM <= ALIGNMENT_RANGE_M &&
     !areCuesHeld(walk) &&
     !isAtCrossing(track, KERB_APPROACH_M)

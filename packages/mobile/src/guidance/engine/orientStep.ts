@@ -1,5 +1,10 @@
 // Makes a step relative to the way that the walker faces, for speech and haptics.
-import { getClockHour, getTurnAngle, type RouteStep } from '@noonward/shared';
+import {
+  getAngleBetween,
+  getClockHour,
+  getTurnAngle,
+  type RouteStep,
+} from '@noonward/shared';
 import { isHazard, isStillCrossing } from './cuePoints';
 import type { Walk } from './walk';
 
@@ -23,7 +28,7 @@ function getFacingDeg(
   const isWorn = heading.source === 'wearable';
   if (isWorn && turn) return heading.trueDeg;
   const hasTurned =
-    Math.abs(getTurnAngle(bearingBefore ?? bearingAfter, heading.trueDeg)) >
+    getAngleBetween(bearingBefore ?? bearingAfter, heading.trueDeg) >
     TURNED_AWAY_DEG;
   return hasTurned && (isWorn || isRevisited) ? heading.trueDeg : bearingBefore;
 }

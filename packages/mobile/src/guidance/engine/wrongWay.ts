@@ -1,5 +1,5 @@
 // Detects walking back along the route: lost progress with a reversed direction.
-import { getBearingAtOffset, getTurnAngle } from '@noonward/shared';
+import { getAngleBetween, getBearingAtOffset } from '@noonward/shared';
 import type { Fix } from '../../devices/sensors';
 import {
   getMovingCourseDeg,
@@ -31,7 +31,7 @@ function isReversed(
     return !estimate.filter && estimate.velocityMps < -MIN_MOVING_SPEED_MPS / 2;
   const routeDeg = getBearingAtOffset(line.polyline, estimate.offsetM);
   return directionsDeg.some(
-    deg => Math.abs(getTurnAngle(routeDeg, deg)) >= REVERSED_ANGLE_DEG
+    deg => getAngleBetween(routeDeg, deg) >= REVERSED_ANGLE_DEG
   );
 }
 

@@ -8,12 +8,12 @@ import {
   describeStairs,
   describeStepFacts,
   describeWay,
+  getAngleBetween,
   getBearingDeg,
   getCrossingName,
   getDistanceM,
   getEndpointName,
   getStairsName,
-  getTurnAngle,
   getWayName,
   joinClauses,
   joinSentences,
@@ -71,7 +71,7 @@ export function describeHeadingCorrection(walk: Walk): string | null {
   const { heading } = walk.conditions;
   const isFacing =
     heading &&
-    Math.abs(getTurnAngle(heading.trueDeg, getRouteBearingDeg(walk.track))) <=
+    getAngleBetween(heading.trueDeg, getRouteBearingDeg(walk.track)) <=
       FACING_TOLERANCE_DEG;
   return isFacing ? null : describeRouteHeading(walk);
 }

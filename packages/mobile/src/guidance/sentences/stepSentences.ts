@@ -6,9 +6,9 @@ import {
   describeManeuver,
   describeStairsFacts,
   describeStepFacts,
+  getAngleBetween,
   getCompassPoint,
   getStairsName,
-  getTurnAngle,
   joinClauses,
   joinSentences,
   type RouteStep,
@@ -52,8 +52,7 @@ function locateHazard(
     wording.directionStyle
   );
   if (bearingBefore === null) return `here, going ${direction}`;
-  const isBehind =
-    Math.abs(getTurnAngle(bearingBefore, bearingAfter)) > BEHIND_DEG;
+  const isBehind = getAngleBetween(bearingBefore, bearingAfter) > BEHIND_DEG;
   // At a hairpin in the route itself, the hazard is still ahead.
   const hasBodyTurned =
     bearingBefore !== track.route.steps[index].bearingBefore;

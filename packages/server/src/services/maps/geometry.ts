@@ -1,6 +1,7 @@
 // Plane geometry on [lon, lat] tuples, for distances of up to a few kilometres.
 import {
   createRuler,
+  getAngleBetween,
   getTurnAngle,
   interpolatePoint,
   measureBearingDeg,
@@ -9,17 +10,10 @@ import {
   type Side,
 } from '@noonward/shared';
 
-export { interpolatePoint, measureBearingDeg, measureDistanceM };
-
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 export function measureLengthM(points: LonLat[]): number {
   return createRuler(points[0][1]).lineDistance(points);
-}
-
-/** Returns the angle between two bearings, from 0 to 180. */
-export function getAngleBetween(firstDeg: number, secondDeg: number): number {
-  return Math.abs(getTurnAngle(firstDeg, secondDeg));
 }
 
 /** Returns the angle between two undirected lines, from 0 to 90. */

@@ -1,6 +1,6 @@
 // Lower-case phrases for the parts of a step. Instructions, listings and
 // guidance cues are all composed from these.
-import { getTurnAngle } from '../../geometry';
+import { getAngleBetween } from '../../geometry';
 import type {
   Arrival,
   RouteStep,
@@ -40,9 +40,7 @@ function describeSharpness({
   bearingBefore,
   bearingAfter,
 }: RouteStep): string | null {
-  const angleDeg = Math.abs(
-    getTurnAngle(bearingBefore ?? bearingAfter, bearingAfter)
-  );
+  const angleDeg = getAngleBetween(bearingBefore ?? bearingAfter, bearingAfter);
   if (angleDeg >= MIN_REVERSAL_DEG) return 'and double back';
   return angleDeg > MIN_SHARP_TURN_DEG ? 'sharply' : null;
 }

@@ -1,5 +1,5 @@
 // Finds where streets really join: at a shared node, or through an unnamed roundabout.
-import { getBearingDeg, getTurnAngle, type Point } from '@noonward/shared';
+import { getAngleBetween, getBearingDeg, type Point } from '@noonward/shared';
 import { appendToMultimap } from '../multimap';
 import { countNodeUses, getNodePoint } from '../osm/geometry';
 import type { OsmNodes } from '../osm/types';
@@ -84,7 +84,7 @@ function findCrossStreet(
   const candidates = crossArms
     .map(arm => ({
       arm,
-      angleDeg: Math.abs(getTurnAngle(aheadDeg, getArmBearing(arm))),
+      angleDeg: getAngleBetween(aheadDeg, getArmBearing(arm)),
     }))
     .filter(
       ({ angleDeg }) =>

@@ -10,7 +10,7 @@ export function getLonLats(nodes: OsmNodes, nodeIndexes: number[]): LonLat[] {
   return nodeIndexes.map(index => [nodes.lons[index], nodes.lats[index]]);
 }
 
-export function isClosedRing(nodeIndexes: ArrayLike<number>): boolean {
+export function isClosedRing(nodeIndexes: number[]): boolean {
   const { length } = nodeIndexes;
   return length > 3 && nodeIndexes[0] === nodeIndexes[length - 1];
 }

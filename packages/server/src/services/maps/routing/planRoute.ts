@@ -4,6 +4,7 @@ import {
   DEFAULT_SETTINGS,
   getDistanceM,
   MAX_ROUTE_LENGTH_M,
+  measureDistanceM,
   toLonLat,
   toPoint,
   type Arrival,
@@ -11,7 +12,7 @@ import {
   type Route,
   type RouteRequest,
 } from '@noonward/shared';
-import { getBounds, measureDistanceM } from '../geometry';
+import { getBounds } from '../geometry';
 import { createTooFarError } from './refusals';
 import { findEndpoints } from './search/endpoints';
 import { findPath } from './search/findPath';

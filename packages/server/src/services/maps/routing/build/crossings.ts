@@ -1,6 +1,5 @@
 // Works out what a walker meets when crossing one arm of a junction.
-import type { Crossing, Mapped } from '@noonward/shared';
-import { measureDistanceM } from '../../geometry';
+import { measureDistanceM, type Crossing, type Mapped } from '@noonward/shared';
 import type { OsmNodes, Tags } from '../../osm/types';
 import {
   createUnmappedCrossing,

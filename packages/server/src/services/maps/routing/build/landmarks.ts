@@ -1,12 +1,7 @@
 // Gives bridges, underpasses and nameless ways something to be known by: what
 // they span, the park they run through, or a named place beside them.
-import type { Landmark, LonLat } from '@noonward/shared';
-import {
-  getBounds,
-  interpolatePoint,
-  isInsideRings,
-  measureLengthM,
-} from '../../geometry';
+import { interpolatePoint, type Landmark, type LonLat } from '@noonward/shared';
+import { getBounds, isInsideRings, measureLengthM } from '../../geometry';
 import { getLonLats, isClosedRing } from '../../osm/geometry';
 import type { OsmExtract, Tags } from '../../osm/types';
 import { createSpatialIndex, type SpatialIndex } from '../../spatialIndex';

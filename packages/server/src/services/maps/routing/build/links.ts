@@ -1,12 +1,11 @@
 // Lists the moves that leave a junction's corners: along one side of an edge,
 // or over one of the junction's arms.
-import type { Side } from '@noonward/shared';
 import {
   getAngleBetween,
-  getSideBearing,
   measureBearingDeg,
-  reverseBearing,
-} from '../../geometry';
+  type Side,
+} from '@noonward/shared';
+import { getSideBearing, reverseBearing } from '../../geometry';
 import type { OsmNodes } from '../../osm/types';
 import {
   getCrossingCostM,

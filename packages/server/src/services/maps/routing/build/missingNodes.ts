@@ -1,11 +1,11 @@
 // Adds a node where a path is drawn over a road, or any way over a track, at the
 // same level without sharing one. The crossing would otherwise go unannounced.
-import type { LonLat } from '@noonward/shared';
 import {
-  findIntersection,
   interpolatePoint,
   measureDistanceM,
-} from '../../geometry';
+  type LonLat,
+} from '@noonward/shared';
+import { findIntersection } from '../../geometry';
 import { appendToMultimap } from '../../multimap';
 import { isCarriageway, isTrack } from '../facts';
 import { parseLayer } from '../tags/values';

@@ -1,14 +1,13 @@
 // Finds, from geometry, the sides of roads that should not be walked: beside a
 // separately mapped sidewalk, along a central reservation or inside a roundabout.
-import { getTurnAngle, type Side } from '@noonward/shared';
 import {
   getAngleBetween,
-  getBounds,
+  getTurnAngle,
   measureBearingDeg,
   measureDistanceM,
-  measureLengthM,
-  sampleSegment,
-} from '../../geometry';
+  type Side,
+} from '@noonward/shared';
+import { getBounds, measureLengthM, sampleSegment } from '../../geometry';
 import { appendToMultimap } from '../../multimap';
 import {
   getOppositeSide,

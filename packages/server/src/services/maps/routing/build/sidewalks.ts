@@ -1,11 +1,11 @@
 // Finds the paths that run beside a road, and gives them its name and side.
-import type { LonLat, Side } from '@noonward/shared';
 import {
-  getBounds,
   measureBearingDeg,
   measureDistanceM,
-  sampleSegment,
-} from '../../geometry';
+  type LonLat,
+  type Side,
+} from '@noonward/shared';
+import { getBounds, sampleSegment } from '../../geometry';
 import { isCarriageway, type WayFacts } from '../facts';
 import { sliceLine, type Line } from './lines';
 import {

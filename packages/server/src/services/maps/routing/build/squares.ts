@@ -1,13 +1,16 @@
 // Makes pedestrian areas walkable: along their outline, and straight across
 // between the points where other ways meet them.
-import { createRuler, type LonLat } from '@noonward/shared';
+import {
+  createRuler,
+  interpolatePoint,
+  measureDistanceM,
+  type LonLat,
+} from '@noonward/shared';
 import {
   getAxisAngle,
   getBounds,
-  interpolatePoint,
   intersectsLine,
   isInsideRings,
-  measureDistanceM,
 } from '../../geometry';
 import type { OsmExtract } from '../../osm/types';
 import { isObstacle, isWall, type WayFacts } from '../facts';

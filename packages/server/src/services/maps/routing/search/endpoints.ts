@@ -1,6 +1,5 @@
 // Chooses where a route starts and ends, so that the two are connected on foot.
-import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
-import { measureDistanceM } from '../../geometry';
+import { MAX_ROUTE_LENGTH_M, measureDistanceM } from '@noonward/shared';
 import { isCarriageway, isObstacle, isWall } from '../facts';
 import {
   createNoRouteError,

@@ -1,6 +1,6 @@
 // A path through the graph, as a list of walks and crossings.
-import type { LonLat, Side } from '@noonward/shared';
-import { getAngleBetween, measureLengthM } from '../../geometry';
+import { getAngleBetween, type LonLat, type Side } from '@noonward/shared';
+import { measureLengthM } from '../../geometry';
 import {
   isUnsignalledMainRoad,
   type Surcharges,

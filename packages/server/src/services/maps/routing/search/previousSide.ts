@@ -2,16 +2,16 @@
 // the fix is farther beyond the centreline than its accuracy.
 import {
   createRuler,
+  getAngleBetween,
+  measureBearingDeg,
   toLonLat,
   type LonLat,
   type RouteRequest,
 } from '@noonward/shared';
 import {
-  getAngleBetween,
   getAxisAngle,
   getRelativeSide,
   getSideBearing,
-  measureBearingDeg,
   reverseBearing,
 } from '../../geometry';
 import { isCarriageway, isObstacle } from '../facts';

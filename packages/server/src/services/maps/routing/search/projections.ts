@@ -1,6 +1,11 @@
 // Finds the edges near a point, and the nearest point on each.
-import { createRuler, type LonLat, type Side } from '@noonward/shared';
-import { getBounds, getRelativeSide, measureBearingDeg } from '../../geometry';
+import {
+  createRuler,
+  measureBearingDeg,
+  type LonLat,
+  type Side,
+} from '@noonward/shared';
+import { getBounds, getRelativeSide } from '../../geometry';
 import type { TileLoader } from '../tiles/cache';
 import { findEdges, type Edge } from '../tiles/edges';
 import { roundPoint } from '../tiles/format';

@@ -1,10 +1,6 @@
 // Tests the straight leg between a route's end and the way that it joins.
-import { createRuler, type LonLat } from '@noonward/shared';
-import {
-  getSideBearing,
-  interpolatePoint,
-  intersectsLine,
-} from '../../geometry';
+import { createRuler, interpolatePoint, type LonLat } from '@noonward/shared';
+import { getSideBearing, intersectsLine } from '../../geometry';
 import { isCarriageway } from '../facts';
 import {
   getEdgeBearingDeg,

@@ -1,8 +1,7 @@
 // Connects a route's ends, which lie part-way along edges, to the graph's corners.
-import type { Side } from '@noonward/shared';
+import { measureDistanceM, type Side } from '@noonward/shared';
 import {
   getSideBearing,
-  measureDistanceM,
   measureLengthM,
   measureStartBearingDeg,
   reverseBearing,

@@ -1,15 +1,13 @@
 // Joins the carriageways and tracks that a walker crosses in one go into one crossing.
 import {
+  getAngleBetween,
   getLonLatAtOffset,
   getTurnAngle,
+  measureBearingDeg,
+  measureDistanceM,
   type Crossing,
   type Side,
 } from '@noonward/shared';
-import {
-  getAngleBetween,
-  measureBearingDeg,
-  measureDistanceM,
-} from '../../geometry';
 import { isCarriageway, type CrossingFacts } from '../facts';
 import { listStages, type Stage } from './kerbs';
 import {

@@ -1,6 +1,6 @@
 // Finds the kerbs on each side of the point where a route meets a centreline.
-import type { Crossing } from '@noonward/shared';
-import { getAngleBetween, getRelativeSide } from '../../geometry';
+import { getAngleBetween, type Crossing } from '@noonward/shared';
+import { getRelativeSide } from '../../geometry';
 import { getSetbackM, isCarriageway, type CrossingFacts } from '../facts';
 import { findDominant, type Interval } from './spans';
 import {

@@ -1,6 +1,6 @@
 // Decides which spans begin a step, and what each step says.
-import type { RouteStep, Side } from '@noonward/shared';
-import { getAngleBetween, getRelativeSide } from '../../geometry';
+import { getAngleBetween, type RouteStep, type Side } from '@noonward/shared';
+import { getRelativeSide } from '../../geometry';
 import { getLengthM, MIN_LEG_M, type Span } from './spans';
 import { measureChordBearingDeg, type Trace } from './trace';
 import { findWayRun, isSameWay, MIN_WAY_M, type WayDescription } from './ways';

@@ -3,14 +3,12 @@
 import {
   createPolyline,
   getLonLatAtOffset,
+  interpolatePoint,
+  measureBearingDeg,
   type LonLat,
   type Polyline,
 } from '@noonward/shared';
-import {
-  interpolatePoint,
-  isSamePoint,
-  measureBearingDeg,
-} from '../../geometry';
+import { isSamePoint } from '../../geometry';
 import type { VertexFeature } from '../facts';
 import type { CrossingMove, Path, WalkMove } from '../search/moves';
 import { ON_WAY_M } from '../search/projections';
