@@ -2,134 +2,80 @@
 // inequality these bound the cost between any two corners, which guides the
 // search much better than distance does (the ALT method of Goldberg and Harrelson).
 import FlatQueue from 'flatqueue';
-import { SIGNALS_DETOUR_COST_M } from '../costs';
-import {
-  ANCHOR_COUNT,
-  LINK_FLAGS,
-  type CostProfile,
-  type TileData,
-} from '../tiles/format';
+import { getTurnCostM, SIGNALS_DETOUR_COST_M, TURN_COST_M } from '../costs';
+import { LINK_FLAGS, type CostProfile, type TileData } from '../tiles/format';
+import { joinTiles, listComponents, type JoinedGraph } from './joinedGraph';
 
-/** The whole graph, with its corners numbered consecutively across tiles. */
-interface JoinedGraph {
-  firstLinks: Int32Array;
-  targets: Int32Array;
-  costsM: Float32Array;
-  flags: Uint8Array;
-  lons: Int32Array;
-  lats: Int32Array;
-}
+/** Odd, so that no anchor lies opposite another and repeats its bound. */
+const ANCHOR_COUNT = 9;
+/** Keeps several anchors from falling on the same extreme corner. */
+const OFF_AXIS_WEIGHT = 2;
 
-function joinTiles(tiles: Map<number, TileData>): JoinedGraph {
-  const firstCornersByTile = new Map<number, number>();
-  let cornerCount = 0;
-  let linkCount = 0;
-  for (const [key, { corners, links }] of tiles) {
-    firstCornersByTile.set(key, cornerCount);
-    cornerCount += corners.lons.length;
-    linkCount += links.costsM.length;
-  }
-
-  const graph: JoinedGraph = {
-    firstLinks: new Int32Array(cornerCount + 1),
-    targets: new Int32Array(linkCount),
-    costsM: new Float32Array(linkCount),
-    flags: new Uint8Array(linkCount),
-    lons: new Int32Array(cornerCount),
-    lats: new Int32Array(cornerCount),
-  };
-  let firstLink = 0;
-  for (const [key, { corners, links }] of tiles) {
-    const firstCorner = firstCornersByTile.get(key);
-    graph.firstLinks.set(
-      corners.firstLinks.map(link => link + firstLink),
-      firstCorner
-    );
-    graph.lons.set(corners.lons, firstCorner);
-    graph.lats.set(corners.lats, firstCorner);
-    graph.targets.set(
-      links.toCorners.map(
-        (corner, link) =>
-          corner + (firstCornersByTile.get(links.toTileKeys[link]) ?? 0)
-      ),
-      firstLink
-    );
-    graph.costsM.set(links.costsM, firstLink);
-    graph.flags.set(links.flags, firstLink);
-    firstLink += links.costsM.length;
-  }
-  return graph;
-}
-
-function* listComponents({
-  firstLinks,
-  targets,
-  lons,
-}: JoinedGraph): Generator<number[]> {
-  const isListed = new Uint8Array(lons.length);
-  for (let seed = 0; seed < lons.length; seed++) {
-    if (isListed[seed]) continue;
-    isListed[seed] = 1;
-    const corners = [seed];
-    for (const corner of corners) {
-      for (
-        let link = firstLinks[corner];
-        link < firstLinks[corner + 1];
-        link++
-      ) {
-        if (!isListed[targets[link]]) corners.push(targets[link]);
-        isListed[targets[link]] = 1;
-      }
-    }
-    yield corners;
-  }
-}
-
-/** Anchors are spread round the compass, each at the component's far edge. */
-function selectAnchor(
-  { lons, lats }: JoinedGraph,
-  component: number[],
-  anchorIndex: number
-): number {
-  const angle = (2 * Math.PI * anchorIndex) / ANCHOR_COUNT;
-  const [east, north] = [Math.sin(angle), Math.cos(angle)];
-  return component.reduce((best, corner) =>
-    (lons[corner] - lons[best]) * east + (lats[corner] - lats[best]) * north > 0
-      ? corner
-      : best
+function getMean(values: Int32Array, corners: number[]): number {
+  return (
+    corners.reduce((sum, corner) => sum + values[corner], 0) / corners.length
   );
 }
 
-/** Dijkstra from one anchor in each component. */
-function measureCostsFrom(
-  { firstLinks, targets, costsM, lons }: JoinedGraph,
-  anchors: number[]
-): Float64Array {
-  const totalsM = new Float64Array(lons.length).fill(Infinity);
-  const isSettled = new Uint8Array(lons.length);
+/** Anchors are spread round the compass, each at the component's far edge. */
+function selectAnchors(
+  { lons, lats }: JoinedGraph,
+  component: number[]
+): number[] {
+  const centreLon = getMean(lons, component);
+  const centreLat = getMean(lats, component);
+  return Array.from({ length: ANCHOR_COUNT }, (_, anchorIndex) => {
+    const angle = (2 * Math.PI * anchorIndex) / ANCHOR_COUNT;
+    const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
+    let best = { corner: component[0], score: -Infinity };
+    for (const corner of component) {
+      const east = lons[corner] - centreLon;
+      const north = lats[corner] - centreLat;
+      const offAxis = Math.abs(east * cosine - north * sine);
+      const score = east * sine + north * cosine - offAxis * OFF_AXIS_WEIGHT;
+      if (score > best.score) best = { corner, score };
+    }
+    return best.corner;
+  });
+}
+
+/** Dijkstra from one anchor in each component. A state is the link just taken. */
+function measureCostsFrom(graph: JoinedGraph, anchors: number[]): Float64Array {
+  const { firstLinks, toCorners, costsM } = graph;
+  const cornerTotalsM = new Float64Array(graph.lons.length).fill(Infinity);
+  const linkTotalsM = new Float64Array(costsM.length).fill(Infinity);
   const queue = new FlatQueue();
-  for (const anchor of anchors) {
-    totalsM[anchor] = 0;
-    for (
-      let corner: number | undefined = anchor;
-      corner !== undefined;
-      corner = queue.pop()
-    ) {
-      if (isSettled[corner]) continue;
-      isSettled[corner] = 1;
-      for (
-        let link = firstLinks[corner];
-        link < firstLinks[corner + 1];
-        link++
-      ) {
-        const totalM = totalsM[corner] + costsM[link];
-        if (totalM >= totalsM[targets[link]]) continue;
-        totalsM[targets[link]] = totalM;
-        queue.push(targets[link], totalM);
-      }
+
+  function expandCorner(
+    corner: number,
+    startM: number,
+    bearingDeg: number | null
+  ): void {
+    for (let link = firstLinks[corner]; link < firstLinks[corner + 1]; link++) {
+      const turnCostM = getTurnCostM(bearingDeg, graph.startBearingsDeg[link]);
+      // The bounds hold only if joining two paths costs at most one turn.
+      const totalM = startM + Math.min(turnCostM, TURN_COST_M) + costsM[link];
+      const next = toCorners[link];
+      if (totalM >= cornerTotalsM[next] + TURN_COST_M) continue;
+      if (totalM >= linkTotalsM[link]) continue;
+      linkTotalsM[link] = totalM;
+      if (totalM < cornerTotalsM[next]) cornerTotalsM[next] = totalM;
+      queue.push(link, totalM);
     }
   }
-  return totalsM;
+
+  for (const anchor of anchors) {
+    cornerTotalsM[anchor] = 0;
+    expandCorner(anchor, 0, null);
+    for (let link = queue.pop(); link !== undefined; link = queue.pop()) {
+      expandCorner(
+        toCorners[link],
+        linkTotalsM[link],
+        graph.endBearingsDeg[link]
+      );
+    }
+  }
+  return cornerTotalsM;
 }
 
 function addDetourSurcharge(graph: JoinedGraph): JoinedGraph {
@@ -144,37 +90,33 @@ function addDetourSurcharge(graph: JoinedGraph): JoinedGraph {
 function storeAnchorCosts(
   tiles: Map<number, TileData>,
   profile: CostProfile,
-  anchorIndex: number,
-  totalsM: Float64Array
+  graph: JoinedGraph,
+  anchorsByComponent: number[][]
 ): void {
-  let corner = 0;
-  for (const { corners } of tiles.values()) {
-    const costsM = corners.anchorCostsM[profile];
-    for (
-      let index = anchorIndex;
-      index < costsM.length;
-      index += ANCHOR_COUNT
-    ) {
-      costsM[index] = totalsM[corner++];
+  const costsM = new Float32Array(graph.lons.length * ANCHOR_COUNT);
+  for (let anchorIndex = 0; anchorIndex < ANCHOR_COUNT; anchorIndex++) {
+    const totalsM = measureCostsFrom(
+      graph,
+      anchorsByComponent.map(anchors => anchors[anchorIndex])
+    );
+    for (let corner = 0; corner < totalsM.length; corner++) {
+      costsM[corner * ANCHOR_COUNT + anchorIndex] = totalsM[corner];
     }
+  }
+  let start = 0;
+  for (const { corners } of tiles.values()) {
+    const end = start + corners.lons.length * ANCHOR_COUNT;
+    corners.anchorCostsM[profile] = costsM.slice(start, end);
+    start = end;
   }
 }
 
-/** Fills in every tile's `corners.anchorCostsM`. */
+/** Sets every tile's `corners.anchorCostsM`. */
 export function addAnchorCosts(tiles: Map<number, TileData>): void {
   const graph = joinTiles(tiles);
-  const detourGraph = addDetourSurcharge(graph);
-  const components = [...listComponents(graph)];
-  for (let index = 0; index < ANCHOR_COUNT; index++) {
-    const anchors = components.map(component =>
-      selectAnchor(graph, component, index)
-    );
-    storeAnchorCosts(tiles, 'base', index, measureCostsFrom(graph, anchors));
-    storeAnchorCosts(
-      tiles,
-      'detour',
-      index,
-      measureCostsFrom(detourGraph, anchors)
-    );
-  }
+  const anchors = listComponents(graph).map(component =>
+    selectAnchors(graph, component)
+  );
+  storeAnchorCosts(tiles, 'base', graph, anchors);
+  storeAnchorCosts(tiles, 'detour', addDetourSurcharge(graph), anchors);
 }

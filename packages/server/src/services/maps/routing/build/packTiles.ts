@@ -12,7 +12,6 @@ import {
 } from '../facts';
 import { parseVertexFeature } from '../tags/nodes';
 import {
-  ANCHOR_COUNT,
   LINK_FLAGS,
   toStoredUnits,
   type CornerTable,
@@ -128,10 +127,7 @@ function packCorners(junctions: Junction[], links: Link[]): CornerTable {
     firstLinks: accumulateOffsets(linkCounts),
     lons,
     lats,
-    anchorCostsM: {
-      base: new Float32Array(cornerCount * ANCHOR_COUNT),
-      detour: new Float32Array(cornerCount * ANCHOR_COUNT),
-    },
+    anchorCostsM: { base: new Float32Array(), detour: new Float32Array() },
   };
 }
 
@@ -212,7 +208,7 @@ function packTile({ nodes, junctions, edges }: Network): TileData {
   };
 }
 
-/** Returns the tiles by key. Their anchor costs are still zero. */
+/** Returns the tiles by key. They have no anchor costs yet. */
 export function packTiles({
   nodes,
   junctions,

@@ -1,8 +1,8 @@
 // Lower bounds on the cost and the distance from any corner to the goal.
 import { createRuler } from '@noonward/shared';
 import { getBounds, type Bounds } from '../../geometry';
+import { TURN_COST_M } from '../costs';
 import {
-  ANCHOR_COUNT,
   UNITS_PER_DEGREE,
   type CornerTable,
   type CostProfile,
@@ -11,40 +11,54 @@ import {
 import type { Terminal } from './terminals';
 
 export interface GoalBounds {
-  /** By anchor: the least of a sink's anchor cost plus its own cost. */
-  ceilingsM: number[];
-  /** By anchor: the greatest of a sink's anchor cost minus its own cost. */
-  floorsM: number[];
+  /** By anchor: the anchor cost at which its bound is lowest. */
+  goalCostsM: number[];
+  /** By anchor: the value of its bound at that cost. */
+  minBoundsM: number[];
   /** Contains every goal. */
   box: Bounds;
   lonDegreeM: number;
   latDegreeM: number;
 }
 
-/** `tiles` must include the tile of every sink. */
+/** `tiles` must be the tiles of `sinks`. */
 export function createGoalBounds(
   sinks: Terminal[],
   tiles: Tile[],
   profile: CostProfile
 ): GoalBounds {
-  const ceilingsM = new Array<number>(ANCHOR_COUNT).fill(Infinity);
-  const floorsM = new Array<number>(ANCHOR_COUNT).fill(-Infinity);
+  /** By anchor: the least of a sink's anchor cost plus its own cost. */
+  const ceilingsM: number[] = [];
+  /** By anchor: the greatest of a sink's anchor cost minus its own cost. */
+  const floorsM: number[] = [];
   for (const { key, corners } of tiles) {
     const anchorCostsM = corners.anchorCostsM[profile];
+    const anchorCount = anchorCostsM.length / corners.lons.length;
     for (const { tileKey, corner, costM } of sinks) {
       if (tileKey !== key) continue;
-      for (let anchor = 0; anchor < ANCHOR_COUNT; anchor++) {
-        const anchorCostM = anchorCostsM[corner * ANCHOR_COUNT + anchor];
-        ceilingsM[anchor] = Math.min(ceilingsM[anchor], anchorCostM + costM);
-        floorsM[anchor] = Math.max(floorsM[anchor], anchorCostM - costM);
+      for (let anchor = 0; anchor < anchorCount; anchor++) {
+        const anchorCostM = anchorCostsM[corner * anchorCount + anchor];
+        ceilingsM[anchor] = Math.min(
+          ceilingsM.at(anchor) ?? Infinity,
+          anchorCostM + costM
+        );
+        floorsM[anchor] = Math.max(
+          floorsM.at(anchor) ?? -Infinity,
+          anchorCostM - costM
+        );
       }
     }
   }
   const box = getBounds(sinks.map(({ snap }) => snap.point));
   const ruler = createRuler(box[1]);
   return {
-    ceilingsM,
-    floorsM,
+    goalCostsM: ceilingsM.map(
+      (ceilingM, anchor) => (ceilingM + floorsM[anchor]) / 2
+    ),
+    // The path from an anchor may have to turn where it joins the walker's.
+    minBoundsM: ceilingsM.map(
+      (ceilingM, anchor) => (ceilingM - floorsM[anchor]) / 2 - TURN_COST_M
+    ),
     box,
     lonDegreeM: ruler.distance([0, 0], [1, 0]),
     latDegreeM: ruler.distance([0, 0], [0, 1]),
@@ -52,17 +66,17 @@ export function createGoalBounds(
 }
 
 export function estimateCostM(
-  { ceilingsM, floorsM }: GoalBounds,
+  { goalCostsM, minBoundsM }: GoalBounds,
   anchorCostsM: Float32Array,
   corner: number
 ): number {
+  const anchorCount = goalCostsM.length;
   let estimateM = 0;
-  for (let anchor = 0; anchor < ANCHOR_COUNT; anchor++) {
-    const anchorCostM = anchorCostsM[corner * ANCHOR_COUNT + anchor];
-    const outboundM = ceilingsM[anchor] - anchorCostM;
-    const inboundM = anchorCostM - floorsM[anchor];
-    if (outboundM > estimateM) estimateM = outboundM;
-    if (inboundM > estimateM) estimateM = inboundM;
+  for (let anchor = 0; anchor < anchorCount; anchor++) {
+    const anchorCostM = anchorCostsM[corner * anchorCount + anchor];
+    const boundM =
+      minBoundsM[anchor] + Math.abs(anchorCostM - goalCostsM[anchor]);
+    if (boundM > estimateM) estimateM = boundM;
   }
   return estimateM;
 }

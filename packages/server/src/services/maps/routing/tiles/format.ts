@@ -23,9 +23,6 @@ export const LINK_FLAGS = {
   armOnRight: 64,
 } as const;
 
-/** Odd, so that no anchor lies opposite another and repeats its bound. */
-export const ANCHOR_COUNT = 5;
-
 /** 'detour' includes the surcharge of the second search, which looks for signals. */
 export type CostProfile = 'base' | 'detour';
 
@@ -37,7 +34,7 @@ export interface CornerTable {
   firstLinks: Int32Array;
   lons: Int32Array;
   lats: Int32Array;
-  /** ANCHOR_COUNT entries for each corner: its cost from each anchor. */
+  /** For each corner in turn, its cost from each of the map's anchors. */
   anchorCostsM: Record<CostProfile, Float32Array>;
 }
 
@@ -113,7 +110,7 @@ export function encodeTile(data: TileData): Buffer {
   return serializer.releaseBuffer();
 }
 
-export function decodeTile(key: number, bytes: Buffer): Tile {
+export function decodeTile(key: number, bytes: Uint8Array): Tile {
   const deserializer = new Deserializer(bytes);
   deserializer.readHeader();
   const data = deserializer.readValue() as TileData;
