@@ -1,21 +1,15 @@
-// Which ways, gates, stairs and squares a route may use, and which it prefers.
+// Which ways, gates and stairs a route may use, and which it prefers.
 import { summarizeRoute } from '@noonward/shared';
 import { describe, expect, test } from 'vitest';
-import {
-  drawArea,
-  drawMultipolygon,
-  drawNode,
-  drawRectangle,
-  drawWay,
-} from '../../dev/mapDrawing';
+import { drawNode, drawWay } from '../../dev/mapDrawing';
 import {
   drawPath,
   findDrawnRoute,
   FOOTWAY,
-  listCrossingSteps,
   listManeuverTypes,
-  listPositions,
+  listMiddleInstructions,
   MILL_STREET,
+  PARK_ROAD,
 } from './support';
 
 /** Offers `shortcut`, from (0, 0) to (100, 0), against a path that is 600 m longer. */
@@ -45,6 +39,8 @@ test.each([
   [{ ...MILL_STREET, foot: 'use_sidepath' }, false],
   [{ ...MILL_STREET, oneway: '-1' }, true],
   [{ highway: 'motorway' }, false],
+  [{ highway: 'motorway_link' }, false],
+  [{ highway: 'motorway_link', sidewalk: 'left' }, true],
   [{ highway: 'trunk', motorroad: 'yes' }, false],
   [{ highway: 'cycleway' }, false],
   [{ highway: 'cycleway', foot: 'designated' }, true],
@@ -61,6 +57,8 @@ test.each([
   [{ barrier: 'gate', locked: 'yes' }, false],
   [{ barrier: 'gate', access: 'private' }, false],
   [{ barrier: 'gate', access: 'private', foot: 'yes' }, true],
+  [{ barrier: 'gate', access: 'residents' }, false],
+  [{ barrier: 'stile' }, true],
   [{ barrier: 'fence' }, false],
   [{ barrier: 'bollard' }, true],
   [{ ford: 'yes' }, false],
@@ -72,6 +70,74 @@ test.each([
       drawNode(tags, [50, 0]),
     ])
   ).toBe(expected);
+});
+
+test('a stile gives way to a gate that is a little farther', async () => {
+  const features = [
+    drawPath([0, 0], [40, 0], [50, 0], [60, 0], [100, 0]),
+    drawNode({ barrier: 'stile' }, [50, 0]),
+    drawPath([40, 0], [50, 15], [60, 0]),
+    drawNode({ barrier: 'gate' }, [50, 15]),
+  ];
+  expect(
+    listMiddleInstructions(
+      await findDrawnRoute(features, [0, 0], [100, 0])
+    ).join()
+  ).toContain('go through the gate');
+});
+
+describe.each([
+  { tunnel: 'yes', layer: '-1' },
+  { maxspeed: '80' },
+  { maxspeed: '50 mph' },
+  { highway: 'trunk_link' },
+])('a main road tagged %o, with no sidewalk mapped,', tags => {
+  function drawRoad(otherTags = {}) {
+    return [
+      drawPath([-50, 0], [0, 0]),
+      drawWay({ ...PARK_ROAD, ...tags, ...otherTags }, [0, 0], [300, 0]),
+      drawPath([300, 0], [350, 0]),
+    ];
+  }
+  const longWay = drawPath([0, 0], [0, 250], [300, 250], [300, 0]);
+
+  test('gives way to a much longer path', async () => {
+    const route = await findDrawnRoute(
+      [...drawRoad(), longWay],
+      [-50, 0],
+      [350, 0]
+    );
+    expect(route.distanceM).toBeCloseTo(900, 0);
+  });
+
+  test('is warned of when there is no choice', async () => {
+    const route = await findDrawnRoute(drawRoad(), [-50, 0], [350, 0]);
+    expect(route.steps[1].instruction).toContain(
+      'main road that may lack a sidewalk'
+    );
+  });
+
+  test('is not warned of once its sidewalk is mapped', async () => {
+    const route = await findDrawnRoute(
+      drawRoad({ sidewalk: 'both' }),
+      [-50, 0],
+      [350, 0]
+    );
+    expect(route.steps[1].instruction).toMatch(
+      /Park Road, road on your right\.$/
+    );
+  });
+});
+
+test('a walker behind a locked gate is not sent through it', async () => {
+  const features = [
+    drawPath([0, 0], [50, 0], [60, 0]),
+    drawNode({ barrier: 'gate', locked: 'yes' }, [50, 0]),
+    drawWay(MILL_STREET, [60, -100], [60, 0], [60, 500]),
+  ];
+  await expect(
+    findDrawnRoute(features, [0, 0], [55, 500])
+  ).rejects.toMatchObject({ code: 'no_route' });
 });
 
 test('of equally long routes, the one with the fewest turns is taken', async () => {
@@ -113,6 +179,13 @@ describe('stairs', () => {
     ]);
   });
 
+  test('under the walker are said, however few steps are left', async () => {
+    const route = await findDrawnRoute(stairsWay, [47, 0], [0, 0], {
+      accuracyM: 10,
+    });
+    expect(listManeuverTypes(route)).toContain('stairs');
+  });
+
   test('beside the walker are not started on when they are to be avoided', async () => {
     const features = [
       drawWay({ highway: 'steps' }, [0, 0], [0, 30]),
@@ -122,103 +195,5 @@ describe('stairs', () => {
       avoidStairs: true,
     });
     expect(listManeuverTypes(route)).not.toContain('stairs');
-  });
-});
-
-describe('a pedestrian square', () => {
-  const SQUARE = { highway: 'pedestrian', area: 'yes', name: 'Market Square' };
-  const approaches = [drawPath([-50, 0], [0, 0]), drawPath([100, 0], [150, 0])];
-  const square = drawRectangle(SQUARE, [0, -50], [100, 50]);
-
-  function findRouteOver(...features) {
-    return findDrawnRoute([...approaches, ...features], [-50, 0], [150, 0]);
-  }
-
-  test('is walked straight across', async () => {
-    const route = await findRouteOver(square);
-    expect(route.distanceM).toBeCloseTo(200, 0);
-    expect(route.steps[1].instruction).toBe('Walk through Market Square.');
-  });
-
-  test('is not left where its outline bends inward', async () => {
-    const notched = drawArea(
-      SQUARE,
-      [0, -50],
-      [40, -50],
-      [40, 20],
-      [60, 20],
-      [60, -50],
-      [100, -50],
-      [100, 50],
-      [0, 50]
-    );
-    expect(listPositions(await findRouteOver(notched))).toEqual(
-      expect.arrayContaining([
-        [40, 20],
-        [60, 20],
-      ])
-    );
-  });
-
-  test('is walked round a hole', async () => {
-    const outer = [
-      [0, -50],
-      [100, -50],
-      [100, 0],
-      [100, 50],
-      [0, 50],
-      [0, 0],
-      [0, -50],
-    ];
-    const hole = [
-      [40, -30],
-      [60, -30],
-      [50, 10],
-      [40, -30],
-    ];
-    const route = await findRouteOver(
-      drawMultipolygon({ highway: 'pedestrian' }, [outer], [hole])
-    );
-    expect(listPositions(route)).toContainEqual([50, 10]);
-  });
-
-  test('does not hide a road that runs through it', async () => {
-    const road = drawWay(
-      MILL_STREET,
-      [50, -100],
-      [50, -50],
-      [50, 50],
-      [50, 100]
-    );
-    const route = await findRouteOver(square, road);
-    expect(listCrossingSteps(route).map(step => step.crossing.name)).toEqual([
-      'Mill Street',
-    ]);
-  });
-
-  test('is passable over a tram line that shares no node with it', async () => {
-    const route = await findRouteOver(
-      square,
-      drawWay({ railway: 'tram' }, [70, -100], [70, 100])
-    );
-    expect(listCrossingSteps(route).map(step => step.crossing.over)).toEqual([
-      'tramway',
-    ]);
-  });
-
-  test.each([
-    ['a wall', drawWay({ barrier: 'retaining_wall' }, [50, -20], [50, 20])],
-    ['a building', drawRectangle({ building: 'yes' }, [40, -20], [60, 20])],
-  ])('is walked round %s', async (_, obstacle) => {
-    const route = await findRouteOver(square, obstacle);
-    expect(route.distanceM).toBeGreaterThan(205);
-  });
-
-  test('does not hide stairs that lie in it', async () => {
-    const route = await findRouteOver(
-      square,
-      drawWay({ highway: 'steps' }, [0, 0], [100, 0])
-    );
-    expect(listManeuverTypes(route)).toContain('stairs');
   });
 });

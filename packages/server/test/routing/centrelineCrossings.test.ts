@@ -6,6 +6,7 @@ import {
   drawPath,
   findDrawnRoute,
   listCrossingSteps,
+  listManeuverTypes,
   MILL_STREET,
   PARK_ROAD,
   SIGNALS,
@@ -80,11 +81,25 @@ test('a named service road is a crossing', async () => {
 test('a driveway with a crossing at its mouth is a crossing', async () => {
   const features = [
     parkRoad,
-    drawWay({ highway: 'service' }, [0, 0], [0, 100]),
+    drawWay({ highway: 'service', service: 'driveway' }, [0, 0], [0, 100]),
     drawCrossingNode(SIGNALS, [0, 6]),
   ];
   const [step] = await findCrossings(features, [-100, 6], [100, 6]);
   expect(step.instruction).toBe(
     'Cross a service road at signals. Stay on Park Road.'
   );
+});
+
+test('a change of sides at the foot of a bridge is said before the bridge', async () => {
+  const features = [
+    drawWay(MILL_STREET, [-200, 0], [-20, 0]),
+    drawWay({ ...MILL_STREET, bridge: 'yes' }, [-20, 0], [20, 0]),
+  ];
+  const route = await findDrawnRoute(features, [-90, 4], [5, -4]);
+  expect(listManeuverTypes(route)).toEqual([
+    'depart',
+    'cross',
+    'bridge',
+    'arrive',
+  ]);
 });

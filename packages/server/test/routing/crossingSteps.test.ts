@@ -2,9 +2,9 @@
 import { describe, expect, test } from 'vitest';
 import { drawNode, drawWay } from '../../dev/mapDrawing';
 import { drawCrossing } from '../../dev/sampleTown/drawing';
-import { drawStreet } from '../support/drawnMap';
 import {
   drawCrossingNode,
+  drawLineAt,
   drawParkRoadWithSidewalks,
   drawPath,
   findDrawnRoute,
@@ -18,22 +18,10 @@ import {
   SOUND,
   toRoundedXY,
   UNMARKED,
+  walkNorthOver,
 } from './support';
 
 const parkRoad = drawWay(PARK_ROAD, [-200, 0], [200, 0]);
-
-/** Walks north along x = 0, over whatever `features` puts in the way. */
-function walkNorthOver(...features) {
-  return findDrawnRoute(
-    [drawPath([0, -60], [0, 0], [0, 60]), ...features],
-    [0, -60],
-    [0, 60]
-  );
-}
-
-function drawLineAt(tags, y) {
-  return drawWay(tags, [-200, y], [0, y], [200, y]);
-}
 
 describe('the instruction', () => {
   test.each([
@@ -42,6 +30,10 @@ describe('the instruction', () => {
       'Cross Park Road at signals with sound. Tactile paving.',
     ],
     [SIGNALS, 'Cross Park Road at signals.'],
+    [
+      { 'traffic_signals:sound': 'yes' },
+      'Cross Park Road at signals with sound.',
+    ],
     [
       { ...SIGNALS, 'traffic_signals:sound': 'locate' },
       'Cross Park Road at signals.',
@@ -86,6 +78,17 @@ describe('the instruction', () => {
       "Turn left, 9 o'clock. Cross Park Road at signals with sound.",
       "Turn right, 3 o'clock, on Park Road, road on your right.",
     ]);
+  });
+
+  test('reads signals from a node on a crossing way that has no type', async () => {
+    const features = [
+      ...drawParkRoadWithSidewalks(),
+      ...drawCrossing({ highway: 'traffic_signals' }, [0, -8], [0, 8]),
+    ];
+    const [step] = listCrossingSteps(
+      await findDrawnRoute(features, [-50, -8], [50, 8])
+    );
+    expect(step.crossing.control).toBe('signals');
   });
 
   test.each([
@@ -213,6 +216,18 @@ describe('a dual carriageway', () => {
     ]);
   });
 
+  test('with a wide reservation does not give each half an island', async () => {
+    const route = await walkNorthOver(
+      ...[-16, 16].flatMap(y => [
+        drawLineAt(ONE_WAY, y),
+        drawCrossingNode({ ...SIGNALS, 'crossing:island': 'yes' }, [0, y]),
+      ])
+    );
+    expect(
+      listCrossingSteps(route).map(step => step.crossing.stageCount)
+    ).toEqual([1, 1]);
+  });
+
   test('is not two different roads side by side', async () => {
     const route = await walkNorthOver(
       drawLineAt(ONE_WAY, -6),
@@ -223,73 +238,4 @@ describe('a dual carriageway', () => {
       'Mill Street',
     ]);
   });
-});
-
-describe('tracks', () => {
-  test.each([
-    ['rail', 'Cross the railway.'],
-    ['tram', 'Cross the tram tracks.'],
-  ])('a double %s line is one crossing', async (railway, expected) => {
-    const route = await walkNorthOver(
-      drawLineAt({ railway }, 0),
-      drawLineAt({ railway }, 4)
-    );
-    expect(listMiddleInstructions(route)).toEqual([expected]);
-  });
-
-  test('a level crossing is said to a walker on the road', async () => {
-    const features = [
-      drawStreet('Quay Lane', [0, -60], [0, 60]),
-      drawLineAt({ railway: 'rail' }, 0),
-    ];
-    expect(
-      listMiddleInstructions(await findDrawnRoute(features, [4, -50], [4, 50]))
-    ).toEqual(['Cross the railway. Stay on Quay Lane.']);
-  });
-
-  test('in a road are said with the road', async () => {
-    const route = await walkNorthOver(
-      drawLineAt(MILL_STREET, 0),
-      drawLineAt({ railway: 'tram' }, 2)
-    );
-    expect(listMiddleInstructions(route)).toEqual([
-      'Cross Mill Street. Tram tracks.',
-    ]);
-  });
-
-  test('in a road are not said to a walker who only joins its sidewalk', async () => {
-    const features = [
-      drawPath([0, 60], [0, 0]),
-      drawLineAt(MILL_STREET, 0),
-      drawLineAt({ railway: 'tram' }, 2),
-    ];
-    expect(
-      listCrossingSteps(await findDrawnRoute(features, [0, 60], [150, 6]))
-    ).toEqual([]);
-  });
-
-  test('that are abandoned are not a crossing', async () => {
-    expect(
-      listCrossingSteps(
-        await walkNorthOver(drawLineAt({ railway: 'abandoned' }, 0))
-      )
-    ).toEqual([]);
-  });
-});
-
-test('a road is a crossing even when the path shares no node with it', async () => {
-  const route = await walkNorthOver(
-    drawWay(MILL_STREET, [-200, 20], [200, 20])
-  );
-  expect(listMiddleInstructions(route)).toEqual(['Cross Mill Street.']);
-});
-
-test('a driveway is a crossing only where one is mapped', async () => {
-  const driveway = drawLineAt({ highway: 'service' }, 0);
-  expect(listMiddleInstructions(await walkNorthOver(driveway))).toEqual([]);
-  expect(
-    listMiddleInstructions(
-      await walkNorthOver(driveway, drawCrossingNode(MARKED, [0, 0]))
-    )
-  ).toEqual(['Cross a service road at a marked crossing.']);
 });

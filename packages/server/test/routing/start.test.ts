@@ -10,6 +10,7 @@ import {
   listManeuverTypes,
   listPositions,
   MILL_STREET,
+  PARK_ROAD,
   SIDEWALK,
   SIGNALS,
 } from './support';
@@ -185,3 +186,62 @@ describe.each([
     });
   }
 );
+
+describe('a fix between a sidewalk and the footbridge above it', () => {
+  const features = [
+    ...drawParkRoadWithSidewalks(),
+    drawWay({ ...FOOTWAY, bridge: 'yes', layer: '1' }, [0, -20], [0, 40]),
+    drawPath([0, 40], [0, 80], [100, 80], [100, 8]),
+  ];
+
+  async function startsOnBridge(from, options) {
+    const route = await findDrawnRoute(features, from, [-100, 8], {
+      accuracyM: 10,
+      ...options,
+    });
+    return listManeuverTypes(route).includes('bridge');
+  }
+
+  test('is taken to be on the ground', async () => {
+    expect(await startsOnBridge([1, 11])).toBe(false);
+  });
+
+  test('is on the bridge when its accuracy rules out the sidewalk', async () => {
+    expect(await startsOnBridge([0, 13], { accuracyM: 3 })).toBe(true);
+  });
+
+  test('is on the bridge when the previous route was', async () => {
+    const previous = { ...toMapPoint([0, 8]), bearingDeg: 0, roadSide: null };
+    expect(await startsOnBridge([3, 9], { previous })).toBe(true);
+  });
+});
+
+describe('between the tram tracks of a dual carriageway with mapped sidewalks', () => {
+  const oneWay = { ...PARK_ROAD, oneway: 'yes' };
+  const features = [
+    ...[-1, 1].flatMap(sign => [
+      drawWay({ railway: 'tram' }, [-300, 4 * sign], [300, 4 * sign]),
+      drawWay(oneWay, [-300 * sign, 6 * sign], [300 * sign, 6 * sign]),
+      drawWay(SIDEWALK, [-300, 12 * sign], [300, 12 * sign]),
+      ...drawCrossing(SIGNALS, [0, 0], [0, 12 * sign]),
+    ]),
+  ];
+
+  test.each([
+    [[-100, -5], undefined],
+    [[-100, -2], 10],
+  ])(
+    'a fix at %j with accuracy %s starts on the sidewalk',
+    async (from, accuracyM) => {
+      const route = await findDrawnRoute(features, from, [100, 12], {
+        accuracyM,
+      });
+      expect(listPositions(route)[0]).toEqual([-100, -12]);
+    }
+  );
+
+  test('a walk ends on the sidewalk', async () => {
+    const route = await findDrawnRoute(features, [100, 12], [-50, 1]);
+    expect(listPositions(route).at(-1)).toEqual([-50, 12]);
+  });
+});

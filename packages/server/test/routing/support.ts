@@ -14,12 +14,10 @@ import { connectWays } from '../../dev/sampleTown/drawing';
 import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { readExtract } from '../../src/services/maps/osm/readExtract';
 import type { Tags } from '../../src/services/maps/osm/types';
-import { buildRoutingData } from '../../src/services/maps/routing/build/writeRoutingTables';
+import { buildGraph } from '../../src/services/maps/routing/build/graph';
+import { encodeTiles } from '../../src/services/maps/routing/build/routingData';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
-import {
-  decodeTile,
-  encodeTile,
-} from '../../src/services/maps/routing/tiles/format';
+import { decodeTile } from '../../src/services/maps/routing/tiles/format';
 
 export const PARK_ROAD = { highway: 'primary', name: 'Park Road' };
 export const MILL_STREET = { highway: 'residential', name: 'Mill Street' };
@@ -49,8 +47,8 @@ export function drawParkRoadWithSidewalks() {
 }
 
 export async function buildTileLoader(filePath: string) {
-  const tiles = [...buildRoutingData(await readExtract(filePath)).tiles].map(
-    ([key, data]) => decodeTile(key, encodeTile(data))
+  const tiles = [...encodeTiles(buildGraph(await readExtract(filePath)))].map(
+    ({ key, data }) => decodeTile(key, data)
   );
   return async (keys: number[]) =>
     tiles.filter(({ key }) => keys.includes(key));
@@ -105,4 +103,17 @@ export function listMiddleInstructions({ steps }: Route) {
 
 export function listCrossingSteps({ steps }: Route) {
   return steps.filter(step => step.crossing);
+}
+
+/** Walks north along x = 0, over whatever `features` puts in the way. */
+export function walkNorthOver(...features: MapFeature[]) {
+  return findDrawnRoute(
+    [drawPath([0, -60], [0, 0], [0, 60]), ...features],
+    [0, -60],
+    [0, 60]
+  );
+}
+
+export function drawLineAt(tags: Tags, y: number) {
+  return drawWay(tags, [-200, y], [0, y], [200, y]);
 }

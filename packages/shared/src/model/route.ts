@@ -74,6 +74,13 @@ const landmarkSchema = z.object({
 });
 export type Landmark = z.infer<typeof landmarkSchema>;
 
+const roadSchema = z.object({
+  isMain: z.boolean(),
+  sidewalk: mappedSchema,
+  /** Set when the sidewalk is unknown on a fast road, a ramp or a road tunnel. */
+  mayLackSidewalk: z.boolean().optional(),
+});
+
 export const routeStepSchema = z.object({
   index: z.int(),
   instruction: z.string(),
@@ -108,7 +115,7 @@ export const routeStepSchema = z.object({
   /** Locates a nameless way, stairs, a bridge or an underpass. */
   landmark: landmarkSchema.optional(),
   /** Set when the step follows a road's centreline. */
-  road: z.object({ isMain: z.boolean(), sidewalk: mappedSchema }).optional(),
+  road: roadSchema.optional(),
   /** The side of the walker that the carriageway is on. */
   roadSide: sideSchema.nullable(),
   /**
@@ -118,6 +125,8 @@ export const routeStepSchema = z.object({
   assumedSideDeg: z.number().optional(),
   crossing: crossingSchema.nullable(),
   stairs: stairsSchema.nullable(),
+  /** On a 'gate' step: what is there instead of a gate. */
+  barrier: z.enum(['stile', 'barrier']).optional(),
   arrival: arrivalSchema.nullable(),
 });
 export type RouteStep = z.infer<typeof routeStepSchema>;

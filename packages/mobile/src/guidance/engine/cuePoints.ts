@@ -1,5 +1,6 @@
 // Where along the route each step's cues begin and stop applying.
 import {
+  describeMissingSidewalk,
   getBearingAtOffset,
   getDistanceM,
   getPointAtOffset,
@@ -53,9 +54,11 @@ export function isAfterCrossing(track: Track, step: RouteStep): boolean {
 }
 
 /** False for a step that only renames the way, which needs no advance warning. */
-export function isManeuver({ maneuverType, road, turn }: RouteStep): boolean {
+export function isManeuver(step: RouteStep): boolean {
   return (
-    maneuverType !== 'continue' || turn !== null || road?.sidewalk === 'no'
+    step.maneuverType !== 'continue' ||
+    step.turn !== null ||
+    describeMissingSidewalk(step) !== null
   );
 }
 

@@ -1,6 +1,7 @@
 export { describeCrossing, getCrossingName } from './crossings';
 export * from './instructions';
 export {
+  describeMissingSidewalk,
   describeStairs,
   describeStairsFacts,
   describeTurn,

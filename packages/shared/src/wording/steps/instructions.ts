@@ -34,11 +34,15 @@ export interface StepListing {
 
 const MIN_WALKED_M = 1;
 
-const STRUCTURE_ACTIONS: Partial<Record<ManeuverType, string>> = {
+type Structure = ManeuverType | NonNullable<RouteStep['barrier']>;
+
+const STRUCTURE_ACTIONS: Partial<Record<Structure, string>> = {
   lift: 'take the lift',
   bridge: 'go over the bridge',
   underpass: 'go through the underpass',
   gate: 'go through the gate',
+  stile: 'climb over the stile',
+  barrier: 'go round the barrier',
 };
 
 /** Returns the action of a step that does more than follow a way, else null. */
@@ -47,7 +51,7 @@ function describeAction(step: RouteStep): string | null {
   if (step.crossing) return `cross ${getCrossingName(step.crossing)}`;
   const action = step.stairs
     ? `take the ${getStairsName(step.stairs)}`
-    : STRUCTURE_ACTIONS[step.maneuverType];
+    : STRUCTURE_ACTIONS[step.barrier ?? step.maneuverType];
   if (!action) return null;
   const { landmark, street } = step;
   if (landmark?.relation === 'through') return `${action} at ${landmark.name}`;

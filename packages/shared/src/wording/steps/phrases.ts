@@ -82,14 +82,24 @@ export function getWayName(step: RouteStep): string {
   return step.street ?? joinWords(noun, describeLandmark(step));
 }
 
+/** Returns "main road with no sidewalk", or null when a sidewalk is likely. */
+export function describeMissingSidewalk({ road }: RouteStep): string | null {
+  if (road?.mayLackSidewalk) return 'main road that may lack a sidewalk';
+  return road?.sidewalk === 'no'
+    ? joinWords(road.isMain && 'main road with', 'no sidewalk')
+    : null;
+}
+
 /** Returns "road on your right", or '' when no road is beside the way. */
 export function describeRoadside(
   step: RouteStep,
   { verbosity }: WordingOptions
 ): string {
-  const hasNoSidewalk = step.road?.sidewalk === 'no';
+  const missingSidewalk = describeMissingSidewalk(step);
   const includesSide =
-    verbosity === 'full' || hasNoSidewalk || step.maneuverType === 'depart';
+    verbosity === 'full' ||
+    missingSidewalk !== null ||
+    step.maneuverType === 'depart';
   return joinClauses(
     includesSide &&
       step.roadSide &&
@@ -97,8 +107,7 @@ export function describeRoadside(
         step.wayKind === 'unmapped' && 'then keep the',
         `road on your ${step.roadSide}`
       ),
-    hasNoSidewalk &&
-      joinWords(step.road?.isMain && 'main road with', 'no sidewalk')
+    missingSidewalk
   );
 }
 

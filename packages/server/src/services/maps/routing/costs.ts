@@ -4,6 +4,7 @@ import type { Mapped, Side } from '@noonward/shared';
 import {
   getOppositeSide,
   getSetbackM,
+  isSidewalkDoubtful,
   type CrossingFacts,
   type RoadFacts,
   type Sidewalk,
@@ -15,6 +16,8 @@ export const MIN_TURN_ANGLE_DEG = 40;
 const STAIRS_COST_M = 80;
 /** Paid on each way that leads into or out of a lift. */
 export const LIFT_DOOR_COST_M = 30;
+/** Paid on each of the two ways that meet at a stile. */
+export const STILE_SIDE_COST_M = STAIRS_COST_M / 2;
 /** Added to each flight when the request avoids stairs. */
 export const AVOIDED_STAIRS_COST_M = 5000;
 /** Added to each unsignalled main-road crossing, for routes within the detour below. */
@@ -34,7 +37,7 @@ const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   signals: 45,
   marked: 100,
   untyped: 120,
-  none: 250,
+  none: 225,
 };
 const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 3,
@@ -61,7 +64,7 @@ export const MID_BLOCK_CROSSING_FACTOR = 3;
 
 const MAIN_ROAD_FACTORS: Record<Sidewalk, number> = {
   yes: 1,
-  unknown: 1.2,
+  unknown: 1.1,
   path: 2,
   no: 10,
   median: 10,
@@ -75,6 +78,8 @@ const SIDE_ROAD_FACTORS: Record<Sidewalk, number> = {
   median: 4,
   separate: 20,
 };
+/** For an unknown sidewalk on a road that is unlikely to have one. */
+const DOUBTFUL_SIDEWALK_FACTOR = 4;
 /** For the side of a road that may have no sidewalk when the other side has one. */
 const OPPOSITE_SIDEWALK_FACTOR = 2.5;
 /** An open square has no edge for a cane to follow, and indoors there is no GPS. */
@@ -109,11 +114,10 @@ export function isUnsignalledMainRoad({
   return isMainRoad && control !== 'signals';
 }
 
-function getRoadFactor(
-  { roadClass, sidewalks }: RoadFacts,
-  side: Side
-): number {
+function getRoadFactor(road: RoadFacts, side: Side): number {
+  const { roadClass, sidewalks } = road;
   if (roadClass === 'service') return 1;
+  if (isSidewalkDoubtful(road, side)) return DOUBTFUL_SIDEWALK_FACTOR;
   const factors = roadClass === 'side' ? SIDE_ROAD_FACTORS : MAIN_ROAD_FACTORS;
   const factor = factors[sidewalks[side]];
   const opposite = sidewalks[getOppositeSide(side)];

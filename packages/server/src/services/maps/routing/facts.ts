@@ -23,6 +23,8 @@ export interface RoadFacts {
   widthM: number;
   isOneWay: boolean;
   hasTramTracks?: boolean;
+  /** A fast road, a ramp or a road tunnel, where an unmapped sidewalk is unlikely. */
+  mayLackSidewalk?: boolean;
   sidewalks: Record<Side, Sidewalk>;
 }
 
@@ -69,13 +71,19 @@ export interface CrossingFacts extends Crossing {
   runsInStreet?: boolean;
 }
 
-/** A vertex's feature is stored as its index in this list. */
+/**
+ * A vertex's feature is stored as its index in this list. 'blocked' is closed to
+ * the public, and 'locked' also to someone who is leaving.
+ */
 export const VERTEX_FEATURES = [
   null,
   'kerb',
   'gate',
   'lift',
   'blocked',
+  'locked',
+  'stile',
+  'barrier',
 ] as const;
 export type VertexFeature = (typeof VERTEX_FEATURES)[number];
 
@@ -103,6 +111,10 @@ export function isCarriageway(way: WayFacts): boolean {
 /** A path has no sides to choose between, and is walked as its left. */
 export function listSides(way: WayFacts): readonly Side[] {
   return way.road ? SIDES : ['left'];
+}
+
+export function isSidewalkDoubtful(road: RoadFacts, side: Side): boolean {
+  return road.mayLackSidewalk === true && road.sidewalks[side] === 'unknown';
 }
 
 export function isTrack({ kind }: WayFacts): boolean {

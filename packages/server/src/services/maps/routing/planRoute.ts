@@ -17,6 +17,7 @@ import { createTooFarError } from './refusals';
 import { findEndpoints } from './search/endpoints';
 import { findPath } from './search/findPath';
 import type { Path } from './search/moves';
+import { wasOnBridge } from './search/previousLevel';
 import { keepPreviousSide } from './search/previousSide';
 import { TYPICAL_ACCURACY_M } from './search/snapRanks';
 import { buildSteps } from './steps/buildSteps';
@@ -87,7 +88,7 @@ export async function planRoute(
   request: RouteRequest,
   place: TargetPlace | null
 ): Promise<Route> {
-  const { from, to, avoidStairs = false } = request;
+  const { from, to, previous, avoidStairs = false } = request;
   if (getDistanceM(from, to) <= MAX_PREFETCH_DISTANCE_M) {
     await loadTiles(
       listTileKeys(getBounds([toLonLat(from), toLonLat(to)], PREFETCH_MARGIN_M))
@@ -101,6 +102,7 @@ export async function planRoute(
       point: await keepPreviousSide(loadTiles, request),
       accuracyM: from.accuracyM ?? 0,
       avoidsStairs: avoidStairs,
+      isOnBridge: previous && (await wasOnBridge(loadTiles, previous)),
     },
     {
       kind: 'nearestPoint',

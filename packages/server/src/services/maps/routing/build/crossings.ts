@@ -1,9 +1,11 @@
 // Works out what a walker meets when crossing one arm of a junction.
 import { measureDistanceM, type Crossing, type Mapped } from '@noonward/shared';
+import { getAxisAngle } from '../../geometry';
 import type { OsmNodes, Tags } from '../../osm/types';
 import {
   createUnmappedCrossing,
   isCarriageway,
+  isTrack,
   type CrossingFacts,
 } from '../facts';
 import {
@@ -30,6 +32,12 @@ import { getNodeTags } from './lines';
  */
 const PATH_JUNCTION_REACH_M = 8;
 const MAX_KERB_DISTANCE_M = 20;
+const MAX_STOP_LINE_DISTANCE_M = 20;
+const MAX_TRACK_ANGLE_DEG = 15;
+/** From a road's centreline to a track that lies in it. */
+const MAX_TRACK_OFFSET_M = 10;
+/** Bounds a search over edges of almost no length. */
+const MIN_HOP_M = 2;
 
 interface MappedCrossing {
   junction: Junction;
@@ -38,11 +46,26 @@ interface MappedCrossing {
   distanceM: number;
 }
 
+/** Signals on the road alone, with a crossing just beyond, are where the traffic stops. */
+function isStopLine({ tags, arms }: Junction): boolean {
+  return (
+    tags.highway === 'traffic_signals' &&
+    tags.crossing === undefined &&
+    arms.length === 2 &&
+    arms.some(
+      arm =>
+        arm.edge.lengthM <= MAX_STOP_LINE_DISTANCE_M &&
+        getFarArm(arm).junction.tags.highway === 'crossing'
+    )
+  );
+}
+
 /** The node's tags override those of the footway that crosses there. */
 function readCrossingAt(
   junction: Junction,
   distanceM: number
 ): MappedCrossing | null {
+  if (isStopLine(junction)) return null;
   const footway = junction.arms.find(
     ({ edge }) => edge.facts.kind === 'crossing'
   );
@@ -55,7 +78,9 @@ function readCrossingAt(
 
 function readJunctionSignals(junction: Junction): MappedCrossing | null {
   const { tags, arms } = junction;
-  const hasSignals = tags.highway === 'traffic_signals' && arms.length > 2;
+  const hasSignals =
+    tags.highway === 'traffic_signals' &&
+    arms.filter(({ edge }) => !isTrack(edge.facts)).length > 2;
   return hasSignals
     ? { junction, tags, control: 'signals', distanceM: 0 }
     : null;
@@ -137,10 +162,35 @@ function estimateArmOffsetM(arm: Arm): number {
   return dividers.length > 2 ? Math.max(0, ...widthsM) / 2 : 0;
 }
 
+function hasParallelTramway({ junction, bearingDeg }: Arm): boolean {
+  return junction.arms.some(
+    other =>
+      other.edge.facts.kind === 'tramway' &&
+      getAxisAngle(other.bearingDeg, bearingDeg) <= MAX_TRACK_ANGLE_DEG
+  );
+}
+
+/** True when one of `arms`, or a way within `reachM` along them, is a road with tram tracks. */
+function reachesTramRoad(arms: Arm[], reachM: number): boolean {
+  return arms.some(arm => {
+    const { facts, lengthM } = arm.edge;
+    if (facts.road?.hasTramTracks) return true;
+    if (facts.access === 'none' || lengthM > reachM) return false;
+    const farArm = getFarArm(arm);
+    return reachesTramRoad(
+      farArm.junction.arms.filter(other => other !== farArm),
+      reachM - Math.max(lengthM, MIN_HOP_M)
+    );
+  });
+}
+
 export function describeArmCrossing(nodes: OsmNodes, arm: Arm): CrossingFacts {
   const { edge, junction } = arm;
   const crossing = createUnmappedCrossing(edge.facts);
   crossing.armOffsetM = estimateArmOffsetM(arm);
+  if (edge.facts.road && hasParallelTramway(arm)) crossing.hasTramTracks = true;
+  // A track that mostly runs in a road can have left it at this end.
+  crossing.runsInStreet &&= reachesTramRoad(junction.arms, MAX_TRACK_OFFSET_M);
   const mapped = findMappedCrossing(arm);
   crossing.tactilePaving = parseTactilePaving(mapped?.tags ?? junction.tags);
   if (!mapped) return crossing;

@@ -2,7 +2,7 @@
 import { countNodeUses } from '../../osm/geometry';
 import type { OsmExtract } from '../../osm/types';
 import { parseControl } from '../tags/crossings';
-import { isBlockedNode } from '../tags/nodes';
+import { isBlockedNode, parseVertexFeature } from '../tags/nodes';
 import { labelComponents } from './components';
 import { buildNetwork, type Network } from './junctions';
 import { addLandmarks } from './landmarks';
@@ -18,6 +18,7 @@ import { markRoadSides } from './roadSides';
 import { indexSegments } from './segments';
 import { indexRoads, nameSidewalks } from './sidewalks';
 import { buildSquareLines } from './squares';
+import { selectSquares } from './squareShapes';
 import { markStreetTracks } from './streetTracks';
 
 /**
@@ -40,6 +41,7 @@ function splitIntoEdges(
     const tags = getNodeTags(nodes, nodeIndex);
     return (
       isBlockedNode(tags) ||
+      parseVertexFeature(tags) === 'stile' ||
       (line.facts.road !== undefined && parseControl(tags) !== null)
     );
   }
@@ -58,8 +60,16 @@ export function buildGraph(extract: OsmExtract): Network {
   const mappedLines = selectLines(extract);
   const segments = indexSegments(mappedLines);
   const roads = indexRoads(mappedLines);
-  const lines = [...mappedLines, ...buildSquareLines(extract, segments)];
-  const nodeCount = addMissingNodes(lines, segments, extract.nodes.count);
+  const squares = selectSquares(extract);
+  const lines = [
+    ...mappedLines,
+    ...buildSquareLines(squares, segments, extract.nodes.count),
+  ];
+  const nodeCount = addMissingNodes(
+    lines,
+    segments,
+    extract.nodes.count + squares.length
+  );
   const network = buildNetwork(
     splitIntoEdges(nameSidewalks(lines, roads), extract, nodeCount),
     extract.nodes

@@ -4,8 +4,9 @@ import type { LonLat } from '@noonward/shared';
 import { measureLengthM, measureStartBearingDeg } from '../../geometry';
 import type { OsmNodes, Tags } from '../../osm/types';
 import { isCarriageway, isTrack } from '../facts';
-import { parseControl } from '../tags/crossings';
+import { forbidsCrossing, parseControl } from '../tags/crossings';
 import { isBlockedNode } from '../tags/nodes';
+import { isDriveway } from '../tags/roads';
 import { getTileKey } from '../tiles/grid';
 import { getNodeTags, isNetworkLine, type Line } from './lines';
 
@@ -72,12 +73,14 @@ function areOverlaid(first: Arm, second: Arm): boolean {
   return first !== second && getNextNode(first) === getNextNode(second);
 }
 
-/** A service road counts if it has a name, or a crossing is mapped near its mouth. */
+/** A driveway counts only if it has a name, tram tracks or a crossing mapped near its mouth. */
 function isNotableServiceRoad(arm: Arm): boolean {
-  const { facts, lengthM } = arm.edge;
+  const { tags, facts, lengthM } = arm.edge;
   if (facts.kind !== 'serviceRoad') return false;
   return (
+    !isDriveway(tags) ||
     facts.name !== null ||
+    facts.road?.hasTramTracks === true ||
     (lengthM <= STREET_JUNCTION_REACH_M &&
       isServiceRoadCrossing(getFarArm(arm).junction))
   );
@@ -141,7 +144,7 @@ function numberCorners(junctions: Junction[]): void {
 
 /** False where the map forbids crossing, and on a motorway with no mapped crossing. */
 export function isCrossable({ tags, dividers }: Junction): boolean {
-  if (dividers.length === 0 || tags.crossing === 'no') return false;
+  if (dividers.length === 0 || forbidsCrossing(tags)) return false;
   return (
     !dividers.some(({ edge }) => edge.facts.road?.roadClass === 'motorway') ||
     parseControl(tags) !== null

@@ -13,6 +13,7 @@ import {
   LIFT_DOOR_COST_M,
   MIN_TURN_ANGLE_DEG,
   SIDE_CHANGE_ON_RAILWAY_COST_M,
+  STILE_SIDE_COST_M,
   TURN_COST_M,
 } from '../costs';
 import {
@@ -66,17 +67,19 @@ function countTurns({ points }: NetworkEdge): number {
   return turnCount;
 }
 
+function getStructureCostM({ facts, arms }: NetworkEdge): number {
+  const features = arms.map(arm => parseVertexFeature(arm.junction.tags));
+  if (facts.kind === 'lift' || features.includes('lift'))
+    return LIFT_DOOR_COST_M;
+  return features.includes('stile') ? STILE_SIDE_COST_M : 0;
+}
+
 function listWalkLinks(arm: Arm): Link[] {
   const { edge, isReversed } = arm;
   if (edge.facts.access === 'none') return [];
   const farArm = getFarArm(arm);
   const { lengthM } = edge;
-  const hasLift =
-    edge.facts.kind === 'lift' ||
-    parseVertexFeature(arm.junction.tags) === 'lift' ||
-    parseVertexFeature(farArm.junction.tags) === 'lift';
-  const extraCostM =
-    countTurns(edge) * TURN_COST_M + (hasLift ? LIFT_DOOR_COST_M : 0);
+  const extraCostM = countTurns(edge) * TURN_COST_M + getStructureCostM(edge);
   return listSides(edge.facts).map(armSide => {
     const side = orientSide(armSide, isReversed);
     return {

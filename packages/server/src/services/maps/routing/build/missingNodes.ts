@@ -5,7 +5,7 @@ import {
   measureDistanceM,
   type LonLat,
 } from '@noonward/shared';
-import { findIntersection } from '../../geometry';
+import { findIntersection, isSamePoint } from '../../geometry';
 import { appendToMultimap } from '../../multimap';
 import { isCarriageway, isTrack } from '../facts';
 import { parseLayer } from '../tags/values';
@@ -20,6 +20,7 @@ import {
 
 /** A path that overshoots a centreline by less than this only ends at the road. */
 const MIN_OVERSHOOT_M = 0.1;
+const SAME_POINT_M = 0.001;
 
 interface Insertion {
   segment: Segment;
@@ -44,19 +45,33 @@ function isCrossedAtGrade(way: Line, other: Line): boolean {
   );
 }
 
-function findCrossingPoint(
-  { start, end }: Segment,
-  other: Segment
-): LonLat | null {
+function getNodeIndexes({ line, vertexIndex }: Segment): number[] {
+  return line.nodeIndexes.slice(vertexIndex, vertexIndex + 2);
+}
+
+function isAtLineEnd(point: LonLat, { points }: Line): boolean {
+  return [points[0], points[points.length - 1]].some(
+    end => measureDistanceM(point, end) < MIN_OVERSHOOT_M
+  );
+}
+
+function findCrossingPoint(segment: Segment, other: Segment): LonLat | null {
+  const otherNodes = getNodeIndexes(other);
+  if (getNodeIndexes(segment).some(node => otherNodes.includes(node))) {
+    return null;
+  }
+  const { line, start, end } = segment;
   const point = interpolatePoint(
     start,
     end,
     findIntersection(start, end, other.start, other.end) ?? 0
   );
-  const isAtVertex = [start, end, other.start, other.end].some(
-    vertex => measureDistanceM(point, vertex) < MIN_OVERSHOOT_M
+  if (isAtLineEnd(point, line)) return null;
+  // Rounding noise would give a segment of almost no length an arbitrary bearing.
+  const vertex = [start, end, other.start, other.end].find(
+    candidate => measureDistanceM(point, candidate) < SAME_POINT_M
   );
-  return isAtVertex ? null : point;
+  return vertex ?? point;
 }
 
 function insertNodes(line: Line, insertions: Insertion[]): void {
@@ -98,6 +113,11 @@ export function addMissingNodes(
           isCrossedAtGrade(line, other.line) &&
           findCrossingPoint(segment, other);
         if (!point) continue;
+        // Both segments at a vertex intersect a line that passes through it.
+        const isRepeated = insertionsByLine
+          .get(line)
+          ?.some(insertion => isSamePoint(insertion.point, point));
+        if (isRepeated) continue;
         appendToMultimap(insertionsByLine, line, { segment, nodeIndex, point });
         appendToMultimap(insertionsByLine, other.line, {
           segment: other,

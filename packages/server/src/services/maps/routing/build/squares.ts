@@ -12,17 +12,15 @@ import {
   intersectsLine,
   isInsideRings,
 } from '../../geometry';
-import type { OsmExtract } from '../../osm/types';
 import { isObstacle, isWall, type WayFacts } from '../facts';
 import { parseLayer } from '../tags/values';
 import type { Line } from './lines';
-import { findIntersectedSegments, type SegmentIndex } from './segments';
 import {
-  getOutlines,
-  selectSquares,
-  type Square,
-  type Waypoint,
-} from './squareShapes';
+  findIntersectedSegments,
+  type Segment,
+  type SegmentIndex,
+} from './segments';
+import { getOutlines, type Square, type Waypoint } from './squareShapes';
 
 /** Bounds the work for one square, which is quadratic in its waypoints. */
 const MAX_WAYPOINT_COUNT = 48;
@@ -32,6 +30,10 @@ const MAX_WAYPOINT_COUNT = 48;
  */
 const OBSTACLE_CLEARANCE_M = 2;
 const MIN_CROSSING_ANGLE_DEG = 45;
+/** Half the width of a broad flight. */
+const STAIRS_CLEARANCE_M = 3;
+/** In a smaller square every point is near the outline. */
+const MIN_CENTRED_DIAGONAL_M = 50;
 /**
  * Intersection tests omit this much of each end, where a line touches what it
  * joins.
@@ -57,6 +59,14 @@ function blocksSquare(way: WayFacts, square: WayFacts): boolean {
   );
 }
 
+function findGrazedSegments(segments: SegmentIndex, point: LonLat): Segment[] {
+  const ruler = createRuler(point[1]);
+  return segments(getBounds([point], OBSTACLE_CLEARANCE_M)).filter(
+    ({ start, end }) =>
+      ruler.pointToSegmentDistance(point, start, end) < OBSTACLE_CLEARANCE_M
+  );
+}
+
 /**
  * A line may pass over the `crossableKinds`, where it later gets a crossing,
  * but never along them.
@@ -70,10 +80,7 @@ function isClearOfObstacles(
   const [from, to] = trimEnds(pair);
   const middle = interpolatePoint(from, to, 0.5);
   const ruler = createRuler(middle[1]);
-  const grazed = segments(getBounds([middle], OBSTACLE_CLEARANCE_M)).filter(
-    ({ start, end }) =>
-      ruler.pointToSegmentDistance(middle, start, end) < OBSTACLE_CLEARANCE_M
-  );
+  const grazed = findGrazedSegments(segments, middle);
   return [...grazed, ...findIntersectedSegments(segments, from, to)].every(
     ({ line, start, end }) =>
       !blocksSquare(line.facts, facts) ||
@@ -82,6 +89,18 @@ function isClearOfObstacles(
         getAxisAngle(ruler.bearing(from, to), ruler.bearing(start, end)) >=
           MIN_CROSSING_ANGLE_DEG)
   );
+}
+
+/** A line that ends at a flight, or short of its middle, does not pass it. */
+function passesStairs(pair: WaypointPair, stairs: Segment[]): boolean {
+  const points = trimEnds(pair);
+  return stairs.some(({ start, end }) => {
+    const { t: fraction, dist: distanceM } = createRuler(start[1]).pointOnLine(
+      points,
+      interpolatePoint(start, end, 0.5)
+    );
+    return fraction > 0 && fraction < 1 && distanceM < STAIRS_CLEARANCE_M;
+  });
 }
 
 function meetsWall(pair: WaypointPair, segments: SegmentIndex): boolean {
@@ -125,7 +144,25 @@ function findEntries(
     );
 }
 
-function listChords(square: Square, segments: SegmentIndex): WaypointPair[] {
+/** The centre lets a route start or end inside a large square, if nothing is mapped there. */
+function listCentres(
+  outlines: LonLat[][],
+  segments: SegmentIndex,
+  nodeIndex: number
+): Waypoint[] {
+  const [west, south, east, north] = getBounds(outlines.flat());
+  const point = interpolatePoint([west, south], [east, north], 0.5);
+  const isOpenSpace =
+    measureDistanceM([west, south], [east, north]) >= MIN_CENTRED_DIAGONAL_M &&
+    findGrazedSegments(segments, point).length === 0;
+  return isOpenSpace ? [{ nodeIndex, point }] : [];
+}
+
+function listChords(
+  square: Square,
+  segments: SegmentIndex,
+  centreNodeIndex: number
+): WaypointPair[] {
   const outlines = getOutlines(square);
   const entries = findEntries(square, outlines, segments);
   // The outline's own corners let a route bend round a building or a fountain.
@@ -140,7 +177,10 @@ function listChords(square: Square, segments: SegmentIndex): WaypointPair[] {
     ).values(),
   ];
   const stride = Math.ceil(unique.length / MAX_WAYPOINT_COUNT);
-  const waypoints = unique.filter((_, index) => index % stride === 0);
+  const waypoints = [
+    ...unique.filter((_, index) => index % stride === 0),
+    ...listCentres(outlines, segments, centreNodeIndex),
+  ];
   return waypoints
     .flatMap((from, index) =>
       waypoints.slice(index + 1).map((to): WaypointPair => [from, to])
@@ -158,22 +198,38 @@ function listOutlineSides({ rings }: Square): WaypointPair[] {
   );
 }
 
-/** `segments` indexes every selected line. */
+function listWalkablePairs(
+  square: Square,
+  segments: SegmentIndex,
+  centreNodeIndex: number
+): WaypointPair[] {
+  const stairs = segments(getBounds(getOutlines(square).flat())).filter(
+    ({ line }) => line.facts.kind === 'stairs'
+  );
+  return [
+    ...listOutlineSides(square).filter(pair =>
+      isClearOfObstacles(pair, square, segments, ['tramway', 'street'])
+    ),
+    ...listChords(square, segments, centreNodeIndex).filter(
+      pair =>
+        isClearOfObstacles(pair, square, segments, []) &&
+        !passesStairs(pair, stairs) &&
+        !meetsWall(pair, segments)
+    ),
+  ];
+}
+
+/**
+ * `segments` indexes every selected line. Each square reserves one new node,
+ * numbered from `nodeCount`.
+ */
 export function buildSquareLines(
-  extract: OsmExtract,
-  segments: SegmentIndex
+  squares: Square[],
+  segments: SegmentIndex,
+  nodeCount: number
 ): Line[] {
-  return selectSquares(extract).flatMap(square =>
-    [
-      ...listOutlineSides(square).filter(pair =>
-        isClearOfObstacles(pair, square, segments, ['tramway', 'street'])
-      ),
-      ...listChords(square, segments).filter(
-        pair =>
-          isClearOfObstacles(pair, square, segments, []) &&
-          !meetsWall(pair, segments)
-      ),
-    ].map(pair => ({
+  return squares.flatMap((square, index) =>
+    listWalkablePairs(square, segments, nodeCount + index).map(pair => ({
       tags: square.tags,
       facts: square.facts,
       nodeIndexes: pair.map(({ nodeIndex }) => nodeIndex),

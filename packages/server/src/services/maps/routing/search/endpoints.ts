@@ -18,6 +18,8 @@ const SEARCH_RADII_M = [20, 60, 150, MAX_RADIUS_M];
 /** How much farther a connected way may be than a nearer one that is cut off. */
 const CUT_OFF_PATH_ALLOWANCE_M = 150;
 const CUT_OFF_STREET_ALLOWANCE_M = 50;
+/** Behind a locked gate, only a fix that is off can put the walker on another way. */
+const LOCKED_IN_ALLOWANCE_M = 25;
 const MAX_ENTRANCE_LEG_M = 50;
 /**
  * An entrance with a private or gated way of its own is not reached by walking
@@ -98,26 +100,36 @@ async function snapToNearest(
   }
 }
 
+function getCutOffAllowanceM(
+  { edge, end }: Snap,
+  projections: EdgeProjection[]
+): number {
+  const isLockedIn =
+    end.kind === 'origin' &&
+    projections.some(
+      ({ edge: { component, features } }) =>
+        component === edge.component && features.includes('locked')
+    );
+  if (isLockedIn) return LOCKED_IN_ALLOWANCE_M;
+  return isCarriageway(edge.way)
+    ? CUT_OFF_STREET_ALLOWANCE_M
+    : CUT_OFF_PATH_ALLOWANCE_M;
+}
+
 /** Returns the snaps that may stand in for `nearest` if it is cut off. */
 async function snapToAlternatives(
   loadTiles: TileLoader,
   nearest: Snap | undefined
 ): Promise<SnapsByComponent> {
   if (!nearest) return new Map();
-  const { edge, end, rankM } = nearest;
-  const maxRankM =
-    rankM +
-    (isCarriageway(edge.way)
-      ? CUT_OFF_STREET_ALLOWANCE_M
-      : CUT_OFF_PATH_ALLOWANCE_M);
-  const snaps = selectSnaps(
-    await projectOntoEdges(
-      loadTiles,
-      end.point,
-      Math.min(maxRankM, MAX_RADIUS_M)
-    ),
-    end
+  const { end, rankM } = nearest;
+  const projections = await projectOntoEdges(
+    loadTiles,
+    end.point,
+    Math.min(rankM + CUT_OFF_PATH_ALLOWANCE_M, MAX_RADIUS_M)
   );
+  const maxRankM = rankM + getCutOffAllowanceM(nearest, projections);
+  const snaps = selectSnaps(projections, end);
   return new Map([...snaps].filter(([, [best]]) => best.rankM <= maxRankM));
 }
 

@@ -8,7 +8,12 @@ export const TYPICAL_ACCURACY_M = 10;
 
 /** For a crossing, stairs or a carriageway, which a walker is not left on. */
 const UNSUITABLE_WAY_PENALTY_M = 30;
-const UNLIKELY_START_PENALTY_M = 3;
+const UNSUITABLE_KINDS: WayFacts['kind'][] = ['crossing', 'stairs', 'corridor'];
+/** More than for a sidewalk beyond the road, so that a walk never ends among the traffic. */
+const IN_TRAFFIC_PENALTY_M = 100;
+const CROSSING_START_PENALTY_M = 3;
+/** At most this much, for a bridge above the walker or a way below their bridge. */
+const OTHER_LEVEL_PENALTY_M = 8;
 const OTHER_STREET_PENALTY_M = 20;
 /** If even this leaves a blocked way the best, the route is refused. */
 const BLOCKED_ORIGIN_PENALTY_M = 150;
@@ -23,6 +28,8 @@ export interface RouteEnd {
   /** How far `point` may be from the true position. */
   accuracyM: number;
   avoidsStairs: boolean;
+  /** Otherwise the end is taken to be on the ground where its position cannot tell. */
+  isOnBridge?: boolean;
   /** The street of a place's address, where its door is likely to be. */
   street?: string | null;
   /** Set for a place from search, as opposed to a bare point. */
@@ -55,35 +62,68 @@ function isBesideMappedSidewalk({ road }: WayFacts, side: Side): boolean {
   );
 }
 
+/** True when nothing but traffic lies between the centreline and a mapped sidewalk. */
+function isInTraffic({ road }: WayFacts, side: Side): boolean {
+  const sidewalk = road?.sidewalks[side];
+  return (
+    sidewalk === 'separate' ||
+    (sidewalk === 'median' &&
+      road?.sidewalks[getOppositeSide(side)] === 'separate')
+  );
+}
+
 function getWayPenaltyM(
   way: WayFacts,
   sides: readonly Side[],
   end: RouteEnd
 ): number {
-  if (way.kind === 'crossing' || way.stairs) {
-    const mayStartOnIt =
-      end.kind === 'origin' && !(way.stairs && end.avoidsStairs);
-    return mayStartOnIt ? UNLIKELY_START_PENALTY_M : UNSUITABLE_WAY_PENALTY_M;
+  if (end.kind === 'origin') {
+    if (way.kind === 'crossing') return CROSSING_START_PENALTY_M;
+    // A start beside a flight would leave its steps unsaid.
+    if (way.stairs) return end.avoidsStairs ? TYPICAL_ACCURACY_M : 0;
+  } else if (sides.every(side => isInTraffic(way, side))) {
+    return IN_TRAFFIC_PENALTY_M;
   }
-  const isBesideSidewalk = sides.some(side =>
-    isBesideMappedSidewalk(way, side)
+  const isUnsuitable =
+    UNSUITABLE_KINDS.includes(way.kind) ||
+    sides.some(side => isBesideMappedSidewalk(way, side));
+  return isUnsuitable ? UNSUITABLE_WAY_PENALTY_M : 0;
+}
+
+/** A bridge can be joined or left only at its ends, so its distance counts twice. */
+function getLevelPenaltyM(
+  { edge, distanceM }: EdgeProjection,
+  { isOnBridge = false, isPlace, accuracyM }: RouteEnd
+): number {
+  if ((edge.way.level === 'bridge') === isOnBridge) return 0;
+  return (
+    distanceM +
+    (isPlace
+      ? OTHER_LEVEL_PENALTY_M
+      : Math.min(accuracyM, OTHER_LEVEL_PENALTY_M))
   );
-  return isBesideSidewalk || way.kind === 'corridor'
-    ? UNSUITABLE_WAY_PENALTY_M
-    : 0;
 }
 
 export function getRankM(
-  { edge: { way }, distanceM }: EdgeProjection,
+  projection: EdgeProjection,
   sides: readonly Side[],
   end: RouteEnd
 ): number {
-  // A bridge can be joined only at its ends, so it counts when the point is practically on it.
+  const { way } = projection.edge;
   return (
-    distanceM * (way.level === 'bridge' ? 2 : 1) +
+    projection.distanceM +
+    getLevelPenaltyM(projection, end) +
     getWayPenaltyM(way, sides, end) +
     (end.street && end.street !== way.name ? OTHER_STREET_PENALTY_M : 0)
   );
+}
+
+/** True when the end is within its accuracy of the line, or in the road itself. */
+export function isSideUncertain(
+  { edge, distanceM }: EdgeProjection,
+  { accuracyM }: RouteEnd
+): boolean {
+  return distanceM <= Math.max(accuracyM, (edge.way.road?.widthM ?? 0) / 2);
 }
 
 /**
@@ -102,9 +142,10 @@ export function getObstaclePenaltyM(snap: Snap): number {
   const { obstacle, end } = snap;
   if (!obstacle) return 0;
   if (end.kind !== 'origin') return BLOCKED_PLACE_PENALTY_M;
+  const { way } = obstacle.edge;
   const mayBeOverRoad =
-    isCarriageway(obstacle.edge.way) &&
-    obstacle.distanceM <= end.accuracyM &&
+    (isCarriageway(way) || way.kind === 'tramway') &&
+    isSideUncertain(obstacle, end) &&
     isPossibleStart(snap);
   return mayBeOverRoad ? MISPLACED_FIX_PENALTY_M : BLOCKED_ORIGIN_PENALTY_M;
 }

@@ -15,6 +15,7 @@ import {
   getObstaclePenaltyM,
   getRankM,
   isEntrance,
+  isSideUncertain,
   type RouteEnd,
   type Snap,
 } from './snapRanks';
@@ -43,13 +44,13 @@ function chooseSides(
   }
   const side = getSideOfEdge(projection, end.point);
   const opposite = getOppositeSide(side);
-  const { sidewalks, widthM } = way.road;
-  const isUncertain =
-    projection.distanceM <= Math.max(end.accuracyM, widthM / 2);
+  const { sidewalks } = way.road;
   const isUnlikelySide =
     sidewalks[side] === 'median' ||
     (sidewalks[side] === 'no' && sidewalks[opposite] === 'yes');
-  return isUncertain && isUnlikelySide ? [opposite] : [side];
+  return isUnlikelySide && isSideUncertain(projection, end)
+    ? [opposite]
+    : [side];
 }
 
 /** A leg that ends on a locked gate would lead through it. */
@@ -58,7 +59,8 @@ function isAtBlockedNode({ edge, point, distanceM }: EdgeProjection): boolean {
     distanceM >= ON_WAY_M &&
     edge.features.some(
       (feature, index) =>
-        feature === 'blocked' && isSamePoint(edge.points[index], point)
+        (feature === 'blocked' || feature === 'locked') &&
+        isSamePoint(edge.points[index], point)
     )
   );
 }

@@ -40,6 +40,7 @@ function createStep(
     assumedSideDeg: assumedSideDeg && roundBearing(assumedSideDeg),
     crossing: maneuver.crossing,
     stairs: maneuver.stairs,
+    barrier: maneuver.barrier,
     arrival: maneuver.arrival,
   };
   step.instruction = describeStep(step, DEFAULT_SETTINGS);

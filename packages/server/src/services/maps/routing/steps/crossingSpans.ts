@@ -29,6 +29,7 @@ const MAX_ADJACENT_GAP_M = 7;
 const MAX_STAGE_DISTANCE_M = 29;
 const MAX_STAGE_ANGLE_DEG = 50;
 const MIN_STAGGER_M = 4;
+const MAX_RESERVATION_WALK_M = 60;
 /** Worst first: a crossing in stages is only as good as its worst stage. */
 const CONTROL_ORDER: Crossing['control'][] = [
   'unmarked',
@@ -147,9 +148,30 @@ function isOnlyDrawnOverTracks({ stretches }: Trace, stages: Stage[]): boolean {
   );
 }
 
+function areTwinCarriageways(first: Stage, second: Stage): boolean {
+  return (
+    first !== second &&
+    first.crossing.isOneWay &&
+    second.crossing.isOneWay &&
+    first.crossing.name === second.crossing.name &&
+    Math.abs(first.centreM - second.centreM) <= MAX_RESERVATION_WALK_M
+  );
+}
+
+/** An island that is tagged on one of two carriageways lies between them, not in it. */
+function removeSharedIslands(stages: Stage[]): Stage[] {
+  return stages.map(stage =>
+    stage.crossing.stageCount > 1 &&
+    stages.some(other => areTwinCarriageways(stage, other))
+      ? { ...stage, crossing: { ...stage.crossing, stageCount: 1 } }
+      : stage
+  );
+}
+
 export function listCrossingSpans(trace: Trace): Span[] {
-  return groupConsecutive(listStages(trace), (previous, next, group) =>
-    continuesCrossing(trace, previous, next, group)
+  return groupConsecutive(
+    removeSharedIslands(listStages(trace)),
+    (previous, next, group) => continuesCrossing(trace, previous, next, group)
   )
     .filter(stages => !isOnlyDrawnOverTracks(trace, stages))
     .map(stages => ({

@@ -24,6 +24,7 @@ export interface Maneuver extends Pick<
   | 'turn'
   | 'crossing'
   | 'stairs'
+  | 'barrier'
   | 'arrival'
   | 'assumedSideDeg'
   | 'staysOnStreet'
@@ -155,6 +156,7 @@ export function listManeuvers(trace: Trace, spans: Span[]): Maneuver[] {
       staysOnStreet: (!isNewWay && way.street !== null) || undefined,
       crossing: span.crossing ?? null,
       stairs: span.stairs ?? null,
+      barrier: span.barrier,
       arrival: null,
     });
   });

@@ -26,11 +26,14 @@ function getOffWayDistanceM({
 
 function listMappedSpans(trace: Trace): Span[] {
   const features = [
-    ...listPointSpans(trace),
     ...listCrossingSpans(trace),
+    ...listPointSpans(trace),
     ...listStairsSpans(trace),
   ];
-  features.sort((first, second) => first.startM - second.startM);
+  // A change of sides has no length, and precedes a bridge that begins at its offset.
+  features.sort(
+    (first, second) => first.startM - second.startM || first.endM - second.endM
+  );
   const spans: Span[] = [];
   let cursorM = trace.startM;
   for (const feature of features) {

@@ -1,5 +1,10 @@
 // A span is a part of the route that could begin a step.
-import type { Crossing, ManeuverType, Stairs } from '@noonward/shared';
+import type {
+  Crossing,
+  ManeuverType,
+  RouteStep,
+  Stairs,
+} from '@noonward/shared';
 
 /** A shorter leg is a kink, not something to turn onto. */
 export const MIN_LEG_M = 7;
@@ -20,6 +25,7 @@ export interface Span extends Interval {
   endBearingDeg: number;
   crossing?: Crossing;
   stairs?: Stairs;
+  barrier?: RouteStep['barrier'];
 }
 
 /** Splits `items` into runs, starting a new one wherever `belongsWith` is false. */

@@ -1,5 +1,6 @@
-// Finds a route's stairs, lifts, gates, bridges and underpasses.
+// Finds a route's stairs, lifts, gates, barriers, bridges and underpasses.
 import type { Stairs } from '@noonward/shared';
+import type { VertexFeature } from '../facts';
 import {
   getCommonValue,
   getLengthM,
@@ -122,21 +123,31 @@ function listLevelSpans(trace: Trace): Span[] {
     );
 }
 
+function createFeatureSpan(
+  trace: Trace,
+  feature: VertexFeature,
+  offsetM: number
+): Span | null {
+  if (feature === 'gate' || feature === 'lift') {
+    return createPointSpan(trace, feature, offsetM);
+  }
+  return feature === 'stile' || feature === 'barrier'
+    ? { ...createPointSpan(trace, 'gate', offsetM), barrier: feature }
+    : null;
+}
+
 function listGateAndLiftSpans(trace: Trace): Span[] {
-  const liftWays = trace.stretches.filter(
-    ({ move }) => move.way.kind === 'lift'
-  );
-  return [
-    ...liftWays.map(({ startM }) => createPointSpan(trace, 'lift', startM)),
-    ...[...trace.featuresByVertex].flatMap(([vertexIndex, feature]) => {
-      const offsetM = trace.line.offsetsM[vertexIndex];
-      const isPassed =
-        offsetM > END_MARGIN_M && offsetM < trace.line.lengthM - END_MARGIN_M;
-      return (feature === 'gate' || feature === 'lift') && isPassed
-        ? createPointSpan(trace, feature, offsetM)
-        : [];
-    }),
-  ];
+  const spans = trace.stretches
+    .filter(({ move }) => move.way.kind === 'lift')
+    .map(({ startM }) => createPointSpan(trace, 'lift', startM));
+  for (const [vertexIndex, feature] of trace.featuresByVertex) {
+    const offsetM = trace.line.offsetsM[vertexIndex];
+    const isPassed =
+      offsetM > END_MARGIN_M && offsetM < trace.line.lengthM - END_MARGIN_M;
+    const span = isPassed && createFeatureSpan(trace, feature, offsetM);
+    if (span) spans.push(span);
+  }
+  return spans;
 }
 
 /** These spans have no length, because a turn or a crossing can follow on a bridge. */
@@ -147,6 +158,8 @@ export function listPointSpans(trace: Trace): Span[] {
   return groupConsecutive(
     spans,
     (previous, next) =>
-      previous.type === next.type && next.startM - previous.startM < MIN_LEG_M
+      previous.type === next.type &&
+      previous.barrier === next.barrier &&
+      next.startM - previous.startM < MIN_LEG_M
   ).map(([first]) => first);
 }

@@ -9,6 +9,7 @@ import {
 import {
   getOppositeSide,
   isCarriageway,
+  isSidewalkDoubtful,
   orientSide,
   type Sidewalk,
 } from '../facts';
@@ -57,6 +58,7 @@ function describeMove(move: WalkMove): WayDescription {
     road: road && {
       isMain: road.roadClass !== 'side',
       sidewalk: SPOKEN_SIDEWALKS[road.sidewalks[side]],
+      mayLackSidewalk: isSidewalkDoubtful(road, side) || undefined,
     },
     roadSide: getRoadSide(move),
   };
@@ -70,6 +72,7 @@ export function isSameWay(
     first.street === second.street &&
     first.roadSide === second.roadSide &&
     (first.road?.sidewalk === 'no') === (second.road?.sidewalk === 'no') &&
+    first.road?.mayLackSidewalk === second.road?.mayLackSidewalk &&
     (first.street !== null ||
       first.roadSide !== null ||
       first.wayKind === second.wayKind)

@@ -1,7 +1,13 @@
 // Reads a crossing's control, sound and paving from its tags.
 import type { Crossing, Mapped } from '@noonward/shared';
 import type { Tags } from '../../osm/types';
-import { isOneOf, isSet, NO_TAGS, parseMapped } from './values';
+import {
+  isOneOf,
+  isSet,
+  NO_TAGS,
+  parseFootAccess,
+  parseMapped,
+} from './values';
 
 const SIGNALLED_TYPES = /traffic_signals|pelican|toucan|puffin|pegasus|hawk/;
 // In OpenStreetMap, 'uncontrolled' means marked but without signals.
@@ -13,12 +19,29 @@ function joinCrossingTypes(tags: Tags): string {
   return reference ? `${crossing} ${reference}` : crossing;
 }
 
+/** For a crossing whose type is not tagged, other tags can still show its signals. */
+function impliesSignals(tags: Tags): boolean {
+  if (tags.crossing && tags.crossing !== 'yes') return false;
+  return (
+    isSet(tags['traffic_signals:sound']) ||
+    (tags.highway === 'traffic_signals' && tags.footway === 'crossing')
+  );
+}
+
 function hasSignals(tags: Tags): boolean {
   if (tags['crossing:signals']) return isSet(tags['crossing:signals']);
   return (
+    impliesSignals(tags) ||
     SIGNALLED_TYPES.test(joinCrossingTypes(tags)) ||
     isOneOf(tags.traffic_signals, ['pedestrian_crossing', 'crossing'])
   );
+}
+
+/** True also for a crossing that is only for cyclists or for staff. */
+export function forbidsCrossing(tags: Tags): boolean {
+  if (tags.crossing === 'no') return true;
+  const isCrossing = tags.highway === 'crossing' || tags.railway === 'crossing';
+  return isCrossing && parseFootAccess(tags) === 'none';
 }
 
 /** Returns null when the tags describe no crossing. */

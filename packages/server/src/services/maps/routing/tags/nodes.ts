@@ -1,7 +1,7 @@
-// Reads gates, kerbs and lifts from a node's tags.
+// Reads gates, barriers, kerbs and lifts from a node's tags.
 import type { Tags } from '../../osm/types';
 import type { VertexFeature } from '../facts';
-import { isOneOf, isSet, NO_TAGS, parseAccess } from './values';
+import { isOneOf, isSet, NO_TAGS, parseFootAccess } from './values';
 
 const GATES = [
   'gate',
@@ -13,6 +13,8 @@ const GATES = [
   'turnstile',
   'full-height_turnstile',
 ];
+/** A cane can pass under these, and a walker goes round them. */
+const RAISED_BARRIERS = ['lift_gate', 'chain', 'rope', 'cycle_barrier'];
 const SOLID_BARRIERS = ['wall', 'fence', 'hedge', 'retaining_wall'];
 
 export function isSolidBarrier(tags: Tags): boolean {
@@ -25,14 +27,16 @@ export function isBlockedNode(tags: Tags): boolean {
   if (isSet(tags.ford)) return true;
   if (!tags.barrier && !tags.entrance && !tags.door) return false;
   if (tags.locked === 'yes' || tags.entrance === 'emergency') return true;
-  const access = parseAccess(tags.foot) ?? parseAccess(tags.access);
+  const access = parseFootAccess(tags);
   return access ? access === 'none' : isSolidBarrier(tags);
 }
 
 export function parseVertexFeature(tags: Tags): VertexFeature {
   if (tags === NO_TAGS) return null;
-  if (isBlockedNode(tags)) return 'blocked';
+  if (isBlockedNode(tags)) return tags.locked === 'yes' ? 'locked' : 'blocked';
   if (isOneOf(tags.barrier, GATES)) return 'gate';
+  if (isOneOf(tags.barrier, RAISED_BARRIERS)) return 'barrier';
+  if (tags.barrier === 'stile') return 'stile';
   if (tags.highway === 'elevator') return 'lift';
   // On a crossing node, `kerb` describes kerbs that are elsewhere.
   const isKerb =

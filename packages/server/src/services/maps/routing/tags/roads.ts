@@ -9,6 +9,16 @@ const LANE_WIDTH_M = 3;
 const ROAD_MARGIN_M = 2;
 const MAX_ROAD_WIDTH_M = 30;
 
+const MIN_FAST_ROAD_KPH = 70;
+const KPH_PER_MPH = 1.609;
+
+const DRIVEWAY_SERVICES = [
+  'driveway',
+  'parking_aisle',
+  'parking',
+  'drive-through',
+  'emergency_access',
+];
 const SIDEWALK_KEYS = { left: 'sidewalk:left', right: 'sidewalk:right' };
 
 const MAIN_ROAD_PATTERN =
@@ -25,6 +35,30 @@ function parseRoadClass({ highway = '' }: Tags): RoadClass | null {
 
 export function isRoundabout(tags: Tags): boolean {
   return isOneOf(tags.junction, ['roundabout', 'circular']);
+}
+
+/** True for a service road that leads only to one property or its parking. */
+export function isDriveway(tags: Tags): boolean {
+  return (
+    isOneOf(tags.service, DRIVEWAY_SERVICES) ||
+    tags.access === 'private' ||
+    isSet(tags.tunnel)
+  );
+}
+
+function parseSpeedLimitKph({ maxspeed = '' }: Tags): number {
+  return (
+    Number.parseFloat(maxspeed) * (maxspeed.endsWith('mph') ? KPH_PER_MPH : 1)
+  );
+}
+
+function isBuiltForVehicles(tags: Tags): boolean {
+  return (
+    isOneOf(tags.highway, ['motorway_link', 'trunk_link']) ||
+    tags.tunnel === 'yes' ||
+    tags.expressway === 'yes' ||
+    parseSpeedLimitKph(tags) >= MIN_FAST_ROAD_KPH
+  );
 }
 
 function parseSidewalk(tags: Tags, side: Side): Sidewalk {
@@ -56,6 +90,8 @@ export function parseRoad(tags: Tags): RoadFacts | undefined {
     isOneWay,
     hasTramTracks:
       tags.railway === 'tram' || isSet(tags.embedded_rails) || undefined,
+    mayLackSidewalk:
+      (roadClass === 'main' && isBuiltForVehicles(tags)) || undefined,
     sidewalks: {
       left: parseSidewalk(tags, 'left'),
       right: parseSidewalk(tags, 'right'),

@@ -5,7 +5,16 @@ import type { WayFacts } from '../facts';
 
 const PUBLIC_ACCESS = ['yes', 'designated', 'permissive', 'official', 'public'];
 const LIMITED_ACCESS = ['customers', 'destination', 'delivery', 'discouraged'];
-const NO_ACCESS = ['no', 'private', 'military', 'permit', 'use_sidepath'];
+const NO_ACCESS = [
+  'no',
+  'private',
+  'residents',
+  'employees',
+  'members',
+  'military',
+  'permit',
+  'use_sidepath',
+];
 
 /** Shared by every untagged node. Most nodes are, so the parsers test for it first. */
 export const NO_TAGS: Tags = {};
@@ -33,6 +42,10 @@ export function parseAccess(
   if (isOneOf(value, PUBLIC_ACCESS)) return 'public';
   if (isOneOf(value, LIMITED_ACCESS)) return 'limited';
   return isOneOf(value, NO_ACCESS) ? 'none' : null;
+}
+
+export function parseFootAccess(tags: Tags): WayFacts['access'] | null {
+  return parseAccess(tags.foot) ?? parseAccess(tags.access);
 }
 
 export function parseLayer(tags: Tags): number {

@@ -68,6 +68,14 @@ function parseLevel(tags: Tags): WayFacts['level'] {
   return isTunnel || isBelowGround ? 'underground' : 'ground';
 }
 
+function isMotorRoad(tags: Tags, { roadClass, sidewalks }: RoadFacts): boolean {
+  if (roadClass === 'motorway' || tags.motorroad === 'yes') return true;
+  return (
+    tags.highway === 'motorway_link' &&
+    !Object.values(sidewalks).includes('yes')
+  );
+}
+
 function parseHighwayAccess(
   tags: Tags,
   road: RoadFacts | undefined
@@ -79,7 +87,7 @@ function parseHighwayAccess(
   const footAccess = parseAccess(tags.foot);
   if (footAccess) return footAccess;
   const isWalkableByDefault = road
-    ? road.roadClass !== 'motorway' && tags.motorroad !== 'yes'
+    ? !isMotorRoad(tags, road)
     : isOneOf(tags.highway, FOOT_HIGHWAYS) || tags.segregated !== undefined;
   return isWalkableByDefault ? (parseAccess(tags.access) ?? 'public') : 'none';
 }
@@ -158,13 +166,10 @@ export function isLinearHighway(tags: Tags): boolean {
 export function parseHighway(tags: Tags, points: LonLat[]): WayFacts {
   const road = parseRoad(tags);
   const kind = parseHighwayKind(tags, road);
+  const name = tags.name ?? (road && tags.ref) ?? tags['bridge:name'];
   return {
     kind,
-    name:
-      tags.name ??
-      (road && tags.ref?.split(';')[0]) ??
-      tags['bridge:name'] ??
-      null,
+    name: name?.split(';')[0] ?? null,
     access: parseHighwayAccess(tags, road),
     level: parseLevel(tags),
     onlyDirection: parseOnlyDirection(tags),
