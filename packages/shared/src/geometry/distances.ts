@@ -5,9 +5,20 @@ import { normalizeBearing } from './bearings';
 
 export type Ruler = CheapRuler;
 
-/** Creates a planar approximation, in metres, that is valid near `lat`. */
+/** Within a band, the scale of longitude varies by about one part in 100,000. */
+const LATITUDE_BANDS_PER_DEGREE = 1000;
+let latestRuler = { band: 0, ruler: new CheapRuler(0, 'meters') };
+
+/** Returns a planar approximation, in metres, that is valid near `lat`. */
 export function createRuler(lat: number): Ruler {
-  return new CheapRuler(lat, 'meters');
+  const band = Math.round(lat * LATITUDE_BANDS_PER_DEGREE);
+  if (band !== latestRuler.band) {
+    latestRuler = {
+      band,
+      ruler: new CheapRuler(band / LATITUDE_BANDS_PER_DEGREE, 'meters'),
+    };
+  }
+  return latestRuler.ruler;
 }
 
 export function measureDistanceM(from: LonLat, to: LonLat): number {

@@ -6,18 +6,26 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function joinFragments(fragments: Fragment[], separator: string): string {
+  let text = '';
+  for (const fragment of fragments) {
+    if (fragment) text += text ? separator + fragment : fragment;
+  }
+  return text;
+}
+
 export function joinWords(...fragments: Fragment[]): string {
-  return fragments.filter(Boolean).join(' ');
+  return joinFragments(fragments, ' ');
 }
 
 export function joinClauses(...fragments: Fragment[]): string {
-  return fragments.filter(Boolean).join(', ');
+  return joinFragments(fragments, ', ');
+}
+
+function toSentence(text: Fragment): Fragment {
+  return text && capitalizeFirst(text.endsWith('.') ? text : `${text}.`);
 }
 
 export function joinSentences(...fragments: Fragment[]): string {
-  return joinWords(
-    ...fragments.map(
-      text => text && capitalizeFirst(text.endsWith('.') ? text : `${text}.`)
-    )
-  );
+  return joinFragments(fragments.map(toSentence), ' ');
 }
