@@ -1,6 +1,5 @@
 // Builds the Express application: middleware, routers and the error handler.
 import express, { type Express, type Router } from 'express';
-import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { ServerConfig } from './config/environment';
 import { createEntitlementGuard } from './middleware/authentication';
@@ -8,6 +7,7 @@ import { createErrorHandler } from './middleware/errorHandler';
 import { createJsonParser } from './middleware/jsonBody';
 import { createRequestLimit } from './middleware/requestLimit';
 import { createRequestLog } from './middleware/requestLog';
+import { createSecurityHeaders } from './middleware/securityHeaders';
 import { buildAccountRouter } from './routes/account';
 import { buildAuthRouter } from './routes/auth';
 import { buildDiagnosticsRouter } from './routes/diagnostics';
@@ -24,8 +24,8 @@ import { createRefusal } from './services/httpError';
 function buildRouters(services: Services): Record<string, Router> {
   const entitlementGuard = createEntitlementGuard(services.sessions);
   return {
-    '/health': buildHealthRouter(services),
     '/maps': buildMapsRouter(services.maps, entitlementGuard),
+    '/health': buildHealthRouter(services),
     '/auth': buildAuthRouter(services),
     '/account': buildAccountRouter(services),
     '/profile': buildProfileRouter(services),
@@ -45,16 +45,10 @@ export function buildApi(
   const routers = buildRouters(services);
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
-  app.use(createRequestLog(logger, Object.keys(routers)));
-  app.use(helmet());
-
-  // A phone's HTTP cache would keep an account's places after sign-out.
   app.disable('etag');
-  app.use((_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
-
+  app.disable('x-powered-by');
+  app.use(createRequestLog(logger, Object.keys(routers)));
+  app.use(createSecurityHeaders());
   app.use(createRequestLimit(config.REQUESTS_PER_MINUTE));
   app.use(createJsonParser());
   for (const [mountPath, router] of Object.entries(routers)) {

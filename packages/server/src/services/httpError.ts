@@ -24,7 +24,10 @@ export class HttpError extends Error {
   }
 }
 
-export function createRefusal(code: RefusalCode): HttpError {
+export function createRefusal(
+  code: RefusalCode,
+  retryAfterS?: number
+): HttpError {
   const { status, message } = REFUSALS[code];
-  return new HttpError(status, code, message);
+  return new HttpError(status, code, message, retryAfterS);
 }

@@ -99,6 +99,16 @@ test('replies are marked as not cacheable', async () => {
   await client.get('/places').expect('Cache-Control', 'no-store');
 });
 
+test('a browser may not render or frame a reply', async () => {
+  await createClient(api.url)
+    .get('/unknown')
+    .expect('X-Content-Type-Options', 'nosniff')
+    .expect(
+      'Content-Security-Policy',
+      "default-src 'none';frame-ancestors 'none'"
+    );
+});
+
 test('a request beyond REQUESTS_PER_MINUTE is refused with a retry time', async () => {
   const client = createClient((await startLimitedServer()).url);
   await client.head('/health').expect(204);

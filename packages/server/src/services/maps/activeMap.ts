@@ -1,4 +1,5 @@
 // Tracks which imported map is being served. Each import has its own schema.
+import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Database } from '../db/connection';
@@ -9,6 +10,7 @@ export const MAP_FORMAT_VERSION = 1;
 
 /** How long a server can keep using a schema after it is replaced. */
 export const ACTIVE_SCHEMA_TTL_MS = 250;
+const REFRESH_AHEAD_MS = 75;
 
 export interface ActiveMap {
   pool: pg.Pool;
@@ -39,7 +41,33 @@ export function createMapReader({ pool }: Database): MapReader {
     max: 1,
     ttl: ACTIVE_SCHEMA_TTL_MS,
     fetchMethod: () => readActiveSchema(pool),
+    // Any other resolution starts a timer for each request.
+    ttlResolution: 0,
   });
+
+  let isRefreshing = false;
+
+  /** Runs after the current reply, so that under steady load no request waits for it. */
+  async function refreshAhead(): Promise<void> {
+    isRefreshing = true;
+    await setImmediate();
+    // After a failure the entry expires, and the next request reports the fault.
+    const schema = await readActiveSchema(pool).catch(() => undefined);
+    if (schema) cache.set('schema', schema);
+    isRefreshing = false;
+  }
+
+  function getCachedSchema(): string | undefined {
+    const schema = cache.get('schema');
+    if (
+      schema &&
+      !isRefreshing &&
+      cache.getRemainingTTL('schema') < REFRESH_AHEAD_MS
+    ) {
+      void refreshAhead();
+    }
+    return schema;
+  }
 
   async function requireSchema(forceRefresh: boolean): Promise<string> {
     const schema = await cache.fetch('schema', { forceRefresh });
@@ -52,7 +80,7 @@ export function createMapReader({ pool }: Database): MapReader {
   }
 
   return async operation => {
-    let schema = await requireSchema(false);
+    let schema = getCachedSchema() ?? (await requireSchema(false));
     for (;;) {
       try {
         return await operation({ pool, schema });
