@@ -102,6 +102,21 @@ test('a long trip goes farther out of its way for signals', async () => {
   expect(listCrossingEastings(route)).toEqual([200]);
 });
 
+test('a trip that cannot afford two detours for signals takes one', async () => {
+  const features = [
+    drawPath([0, -50], [0, 0], [0, 100], [0, 150]),
+    ...[0, 100].flatMap(y => [
+      drawWay(PARK_ROAD, [-500, y], [500, y]),
+      drawCrossingNode(MARKED, [0, y]),
+    ]),
+    drawCrossingNode(SIGNALS, [60, 0]),
+    drawCrossingNode(SIGNALS, [200, 100]),
+  ];
+  expect(
+    listCrossingEastings(await findDrawnRoute(features, [0, -50], [0, 150]))
+  ).toEqual([60, 0]);
+});
+
 test('a road is never crossed where the map forbids it', async () => {
   const features = [
     ...drawPathOverCentreline(50, 450),

@@ -54,13 +54,17 @@ export async function buildTileLoader(filePath: string) {
     tiles.filter(({ key }) => keys.includes(key));
 }
 
-/** Returns a function that routes between two positions of the drawing. */
-export async function createDrawnRouter(features: MapFeature[]) {
-  const loadTiles = await withTemporaryFile(
+export function buildDrawnTileLoader(features: MapFeature[]) {
+  return withTemporaryFile(
     'drawing.osm',
     toOsmXml(connectWays(features)),
     buildTileLoader
   );
+}
+
+/** Returns a function that routes between two positions of the drawing. */
+export async function createDrawnRouter(features: MapFeature[]) {
+  const loadTiles = await buildDrawnTileLoader(features);
   return (from: XY, to: XY, { accuracyM, place = null, ...preferences } = {}) =>
     planRoute(
       loadTiles,

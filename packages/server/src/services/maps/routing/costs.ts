@@ -1,6 +1,6 @@
 // The router's preferences. Every cost is in metres: the extra distance that a
 // walker is sent to avoid the thing it prices.
-import type { Mapped, Side } from '@noonward/shared';
+import { getAngleBetween, type Mapped, type Side } from '@noonward/shared';
 import {
   getOppositeSide,
   getSetbackM,
@@ -20,8 +20,10 @@ export const LIFT_DOOR_COST_M = 30;
 export const STILE_SIDE_COST_M = STAIRS_COST_M / 2;
 /** Added to each flight when the request avoids stairs. */
 export const AVOIDED_STAIRS_COST_M = 5000;
-/** Added to each unsignalled main-road crossing, for routes within the detour below. */
+/** Added to each unsignalled main-road crossing, for routes within either limit below. */
 export const SIGNALS_DETOUR_COST_M = 500;
+/** A route's length over the straight distance, up to which any detour is accepted. */
+export const MAX_DIRECT_CIRCUITY = 1.5;
 const SIGNALS_DETOUR_SHARE = 0.2;
 const MIN_SIGNALS_DETOUR_M = 200;
 /**
@@ -37,7 +39,7 @@ const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   signals: 45,
   marked: 100,
   untyped: 120,
-  none: 225,
+  none: 240,
 };
 const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 3,
@@ -178,18 +180,20 @@ export function getCrossingCostM(crossing: CrossingFacts): number {
 }
 
 /**
- * Bearings are whole degrees from 0 to 359. An exact reversal is forbidden: it
+ * Indexed by the difference of two bearings. An exact reversal is forbidden: it
  * would change sides round a road's dead end without a crossing.
  */
+const TURN_COSTS_M = Float64Array.from({ length: 360 }, (_, differenceDeg) => {
+  const angleDeg = getAngleBetween(0, differenceDeg);
+  if (angleDeg === 180) return Infinity;
+  return angleDeg < MIN_TURN_ANGLE_DEG ? 0 : TURN_COST_M;
+});
+
+/** Bearings are whole degrees from 0 to 359. */
 export function getTurnCostM(
   fromDeg: number | null,
   toDeg: number | null
 ): number {
   if (fromDeg === null || toDeg === null) return 0;
-  const differenceDeg = Math.abs(fromDeg - toDeg);
-  if (differenceDeg === 180) return Infinity;
-  const isStraight =
-    differenceDeg < MIN_TURN_ANGLE_DEG ||
-    differenceDeg > 360 - MIN_TURN_ANGLE_DEG;
-  return isStraight ? 0 : TURN_COST_M;
+  return TURN_COSTS_M[Math.abs(fromDeg - toDeg)];
 }

@@ -15,6 +15,7 @@ import {
   type GoalBounds,
 } from './goalBounds';
 import { isFork, readLinkMove, type Move, type Path } from './moves';
+import { getPriorityM } from './priority';
 import type { Terminal, Terminals } from './terminals';
 
 /** One way of having reached a corner. */
@@ -51,6 +52,12 @@ export interface SearchOptions {
 export type SearchStatus =
   { type: 'done' | 'paused' } | { type: 'needsTile'; tileKey: number };
 
+const SURCHARGED_FLAGS =
+  LINK_FLAGS.wrongWay |
+  LINK_FLAGS.stairs |
+  LINK_FLAGS.unsignalledMainRoad |
+  LINK_FLAGS.keepsRight;
+
 function getSurchargeM(flags: number, surcharges: Surcharges): number {
   if (flags & LINK_FLAGS.wrongWay) return Infinity;
   if (flags & LINK_FLAGS.stairs) return surcharges.stairsM;
@@ -76,6 +83,8 @@ export class AStarSearch {
 
   private readonly queue = new FlatQueue<Label>();
   private readonly statesByTileKey = new Map<number, TileState>();
+  /** Indexed by a link's flags, because a lookup is faster than branching on them. */
+  private readonly surchargesM: number[] = [];
   private labelCount = 0;
   private bestCostM: number;
   private best: { label: Label; sink: Terminal } | null = null;
@@ -85,6 +94,9 @@ export class AStarSearch {
     private readonly bounds: GoalBounds,
     private readonly options: SearchOptions
   ) {
+    for (let flags = 0; flags <= SURCHARGED_FLAGS; flags++) {
+      this.surchargesM.push(getSurchargeM(flags, options.surcharges));
+    }
     this.bestCostM = Math.min(
       terminals.direct?.costM ?? Infinity,
       options.maxCostM
@@ -93,7 +105,7 @@ export class AStarSearch {
       ({ tileKey, corner, costM, lengthM, bearingDeg }, via) => {
         this.queue.push(
           { tileKey, corner, costM, lengthM, bearingDeg, parent: null, via },
-          costM
+          getPriorityM(costM, 0, 0)
         );
       }
     );
@@ -129,7 +141,9 @@ export class AStarSearch {
       if (!claimCorner(state, label.corner, label.costM)) continue;
       const sinks = state.sinksByCorner?.get(label.corner);
       if (sinks) this.finishAt(label, sinks);
-      this.expand(label, state, priorityM);
+      if (this.exceedsLengthLimit(label, state.tile)) {
+        this.hasReachedLengthLimit = true;
+      } else this.expand(label, state, priorityM);
     }
     return { type: 'paused' };
   }
@@ -188,30 +202,37 @@ export class AStarSearch {
     }
   }
 
-  private expand(label: Label, state: TileState, priorityM: number): void {
-    const { corners, links } = state.tile;
-    if (
-      label.lengthM + estimateDistanceM(this.bounds, corners, label.corner) >
+  private exceedsLengthLimit({ lengthM, corner }: Label, tile: Tile): boolean {
+    return (
+      lengthM + estimateDistanceM(this.bounds, tile.corners, corner) >
       this.options.maxLengthM
-    ) {
-      this.hasReachedLengthLimit = true;
-      return;
-    }
+    );
+  }
+
+  private expand(label: Label, state: TileState, priorityM: number): void {
+    const { linkCostsM, anchorCostsM } = state;
+    const { corners, links } = state.tile;
+    const { startBearingsDeg, costsM, flags, toTileKeys, toCorners } = links;
     const endLink = corners.firstLinks[label.corner + 1];
     for (let link = corners.firstLinks[label.corner]; link < endLink; link++) {
       const costM = Math.fround(
         label.costM +
-          getTurnCostM(label.bearingDeg, links.startBearingsDeg[link]) +
-          links.costsM[link] +
-          getSurchargeM(links.flags[link], this.options.surcharges)
+          getTurnCostM(label.bearingDeg, startBearingsDeg[link]) +
+          costsM[link] +
+          this.surchargesM[flags[link] & SURCHARGED_FLAGS]
       );
-      if (costM >= state.linkCostsM[link]) continue;
-      state.linkCostsM[link] = costM;
-
-      const tileKey = links.toTileKeys[link];
-      const corner = links.toCorners[link];
+      const tileKey = toTileKeys[link];
+      const corner = toCorners[link];
       const staysInTile = tileKey === label.tileKey;
       if (staysInTile && !claimCorner(state, corner, costM)) continue;
+      if (costM >= linkCostsM[link]) continue;
+      linkCostsM[link] = costM;
+
+      // Another tile's corner cannot be estimated yet.
+      const estimateM = staysInTile
+        ? estimateCostM(this.bounds, anchorCostsM, corner)
+        : 0;
+      if (costM + estimateM >= this.bestCostM) continue;
       this.queue.push(
         {
           tileKey,
@@ -222,10 +243,7 @@ export class AStarSearch {
           parent: label,
           via: link,
         },
-        // Another tile's corner cannot be estimated yet; the parent's priority is a valid bound.
-        staysInTile
-          ? costM + estimateCostM(this.bounds, state.anchorCostsM, corner)
-          : priorityM
+        getPriorityM(costM, estimateM, priorityM)
       );
     }
   }

@@ -11,8 +11,6 @@ const MIN_CLEARANCE_M = 3;
 /** A little more, since the scale of longitude varies along an edge. */
 const BOUNDS_MARGIN_M = MIN_CLEARANCE_M + 0.1;
 const RETREAT_M = 7;
-/** A hazard farther than this from a projection has no effect on it. */
-export const HAZARD_REACH_M = RETREAT_M + MIN_CLEARANCE_M;
 
 interface Hazard {
   edge: Edge;
@@ -21,18 +19,27 @@ interface Hazard {
 }
 
 /** A bare point on a main road is taken at its word; a place's position is not. */
-function isHazardAtEnd(way: WayFacts, { isPlace }: RouteEnd): boolean {
-  if (way.level !== 'ground') return false;
+function isHazardAtEnd(way: WayFacts, { kind, isPlace }: RouteEnd): boolean {
+  if (kind !== 'nearestPoint' || way.level !== 'ground') return false;
   return isTrack(way)
     ? !way.runsInStreet
     : isPlace === true && way.road?.roadClass === 'main';
+}
+
+/** Returns how far from a projection a hazard can be and still affect it. */
+export function getHazardReachM(
+  projections: EdgeProjection[],
+  end: RouteEnd
+): number {
+  return projections.some(({ edge }) => isHazardAtEnd(edge.way, end))
+    ? RETREAT_M + MIN_CLEARANCE_M
+    : MIN_CLEARANCE_M;
 }
 
 export function listEndHazards(
   projections: EdgeProjection[],
   end: RouteEnd
 ): Hazard[] {
-  if (end.kind !== 'nearestPoint') return [];
   return projections
     .filter(({ edge }) => isHazardAtEnd(edge.way, end))
     .map(({ edge }) => ({

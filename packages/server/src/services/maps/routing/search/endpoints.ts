@@ -7,14 +7,20 @@ import {
   createTooFarError,
 } from '../refusals';
 import type { TileLoader } from '../tiles/cache';
-import { HAZARD_REACH_M } from './endClearance';
+import { getHazardReachM } from './endClearance';
 import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
-import { isPossibleStart, type RouteEnd, type Snap } from './snapRanks';
-import { selectSnaps, WIDE_TIE_TOLERANCE_M } from './snaps';
+import {
+  compareRanks,
+  isPossibleStart,
+  type RouteEnd,
+  type Snap,
+} from './snapRanks';
+import { getTieToleranceM, selectSnaps } from './snaps';
 
 /** With no way this near, a point is outside the map. */
 const MAX_RADIUS_M = 400;
-const SEARCH_RADII_M = [20, 60, 150, MAX_RADIUS_M];
+const FIRST_RADIUS_M = 8;
+const RADIUS_GROWTH_FACTOR = 2.5;
 /** How much farther a connected way may be than a nearer one that is cut off. */
 const CUT_OFF_PATH_ALLOWANCE_M = 150;
 const CUT_OFF_STREET_ALLOWANCE_M = 50;
@@ -48,55 +54,44 @@ async function snapEntrance(
   loadTiles: TileLoader,
   entrance: RouteEnd
 ): Promise<SnapsByComponent> {
-  const projections = await projectOntoEdges(
+  const { point } = entrance;
+  const nearby = await projectOntoEdges(
     loadTiles,
-    entrance.point,
-    MAX_ENTRANCE_LEG_M
+    point,
+    MAX_SERVED_ENTRANCE_LEG_M
   );
-  const maxLegM = projections.some(isApproachWay)
-    ? MAX_SERVED_ENTRANCE_LEG_M
-    : MAX_ENTRANCE_LEG_M;
   return selectSnaps(
-    projections.filter(({ distanceM }) => distanceM <= maxLegM),
+    nearby.some(isApproachWay)
+      ? nearby
+      : await projectOntoEdges(loadTiles, point, MAX_ENTRANCE_LEG_M),
     entrance
   );
 }
 
-function findBestSnap(snapsByComponent: SnapsByComponent): Snap | undefined {
-  return [...snapsByComponent.values()]
-    .map(([best]) => best)
-    .sort((first, second) => first.rankM - second.rankM)
-    .at(0);
-}
-
-/** Stops short of the next search radius if nothing that far could affect `best`. */
-function widenRadiusM(radiusM: number, best: Snap | undefined): number {
-  return Math.min(
-    SEARCH_RADII_M.find(nextM => nextM > radiusM) ?? MAX_RADIUS_M,
-    best ? best.rankM + WIDE_TIE_TOLERANCE_M + HAZARD_REACH_M : Infinity
+/** Returns the radius outside which no way could be better than `best`, tie with it or move it. */
+function getDecisiveRadiusM(
+  best: Snap | undefined,
+  projections: EdgeProjection[]
+): number {
+  if (!best) return MAX_RADIUS_M;
+  const marginM = Math.max(
+    getTieToleranceM(best, projections),
+    getHazardReachM(projections, best.end)
   );
+  return Math.min(best.rankM + marginM, MAX_RADIUS_M);
 }
 
-/**
- * Widens the search until nothing outside it could be better or tie. Returns
- * the best snap first.
- */
+/** Widens the search until it is decisive. Returns the best snap first. */
 async function snapToNearest(
   loadTiles: TileLoader,
   end: RouteEnd
 ): Promise<Snap[]> {
-  for (let radiusM = SEARCH_RADII_M[0]; ;) {
-    const snaps = selectSnaps(
-      await projectOntoEdges(loadTiles, end.point, radiusM),
-      end
-    );
-    const best = findBestSnap(snaps);
-    const isWidest = radiusM === MAX_RADIUS_M;
-    if (best && (isWidest || best.rankM + WIDE_TIE_TOLERANCE_M <= radiusM)) {
-      return snaps.get(best.edge.component) ?? [];
-    }
-    if (isWidest) return [];
-    radiusM = widenRadiusM(radiusM, best);
+  for (let radiusM = FIRST_RADIUS_M; ;) {
+    const projections = await projectOntoEdges(loadTiles, end.point, radiusM);
+    const [snaps = []] = selectSnaps(projections, end).values();
+    const decisiveRadiusM = getDecisiveRadiusM(snaps.at(0), projections);
+    if (decisiveRadiusM <= radiusM) return snaps;
+    radiusM = Math.min(radiusM * RADIUS_GROWTH_FACTOR, decisiveRadiusM);
   }
 }
 
@@ -160,7 +155,7 @@ function findBestPairing(
       ? { starts, goals, rankM: starts[0].rankM + goals[0].rankM }
       : [];
   });
-  return pairings.sort((first, second) => first.rankM - second.rankM).at(0);
+  return pairings.sort(compareRanks).at(0);
 }
 
 /**

@@ -1,10 +1,11 @@
 // Finds the best path, loading tiles and letting other requests run meanwhile.
 import { setImmediate } from 'node:timers/promises';
-import { MAX_ROUTE_LENGTH_M } from '@noonward/shared';
+import { MAX_ROUTE_LENGTH_M, measureDistanceM } from '@noonward/shared';
 import {
   AVOIDED_STAIRS_COST_M,
   getMaxSignalsDetourM,
   isUnsignalledMainRoad,
+  MAX_DIRECT_CIRCUITY,
   SIGNALS_DETOUR_COST_M,
 } from '../costs';
 import { createNoRouteError, createTooFarError } from '../refusals';
@@ -17,6 +18,12 @@ import { createTerminals } from './terminals';
 
 /** About a millisecond of work. */
 const LABELS_PER_TIME_SLICE = 3000;
+
+type SearchLimits = Pick<SearchOptions, 'maxLengthM' | 'maxCostM'>;
+const ROUTE_LIMITS: SearchLimits = {
+  maxLengthM: MAX_ROUTE_LENGTH_M,
+  maxCostM: Infinity,
+};
 
 async function runSearch(
   loadTiles: TileLoader,
@@ -54,48 +61,76 @@ function countUnsignalledMainRoads({ moves }: Path): number {
   ).length;
 }
 
-/**
- * Searches again for a path with fewer unsignalled main-road crossings that is
- * not much longer.
- */
-async function detourToSignals(
+/** Returns the best path when unsignalled main-road crossings are surcharged. */
+async function findSignalledPath(
   loadTiles: TileLoader,
   endpoints: Endpoints,
-  path: Path,
-  stairsM: number
-): Promise<Path> {
-  const crossingCount = countUnsignalledMainRoads(path);
-  if (crossingCount === 0) return path;
+  stairsM: number,
+  limits: SearchLimits
+): Promise<Path | null> {
   const search = await runSearch(loadTiles, endpoints, {
     profile: 'detour',
     surcharges: { stairsM, unsignalledMainRoadM: SIGNALS_DETOUR_COST_M },
-    maxLengthM: Math.min(
-      path.lengthM + getMaxSignalsDetourM(path.lengthM),
-      MAX_ROUTE_LENGTH_M
-    ),
-    maxCostM: path.costM + crossingCount * SIGNALS_DETOUR_COST_M,
+    ...limits,
   });
-  const detour = search.getPath();
-  return detour && countUnsignalledMainRoads(detour) < crossingCount
-    ? detour
-    : path;
+  return search.getPath();
 }
 
+async function findBasePath(
+  loadTiles: TileLoader,
+  endpoints: Endpoints,
+  stairsM: number
+): Promise<Path> {
+  const search = await runSearch(loadTiles, endpoints, {
+    profile: 'base',
+    surcharges: { stairsM, unsignalledMainRoadM: 0 },
+    ...ROUTE_LIMITS,
+  });
+  const path = search.getPath();
+  if (path) return path;
+  throw search.hasReachedLengthLimit
+    ? createTooFarError()
+    : createNoRouteError();
+}
+
+function isIndirect({ start, goal, lengthM }: Path): boolean {
+  return (
+    lengthM > measureDistanceM(start.point, goal.point) * MAX_DIRECT_CIRCUITY
+  );
+}
+
+/**
+ * Takes the signalled path unless it is both indirect and much longer than
+ * the base path. Most routes therefore need one search.
+ */
 export async function findPath(
   loadTiles: TileLoader,
   endpoints: Endpoints,
   avoidsStairs: boolean
 ): Promise<Path> {
   const stairsM = avoidsStairs ? AVOIDED_STAIRS_COST_M : 0;
-  const search = await runSearch(loadTiles, endpoints, {
-    profile: 'base',
-    surcharges: { stairsM, unsignalledMainRoadM: 0 },
-    maxLengthM: MAX_ROUTE_LENGTH_M,
-    maxCostM: Infinity,
+  const signalled = await findSignalledPath(
+    loadTiles,
+    endpoints,
+    stairsM,
+    ROUTE_LIMITS
+  );
+  if (signalled && !isIndirect(signalled)) return signalled;
+
+  const base = await findBasePath(loadTiles, endpoints, stairsM);
+  const maxLengthM = Math.min(
+    base.lengthM + getMaxSignalsDetourM(base.lengthM),
+    MAX_ROUTE_LENGTH_M
+  );
+  if (signalled && signalled.lengthM <= maxLengthM) return signalled;
+
+  const crossingCount = countUnsignalledMainRoads(base);
+  const shorterDetour = await findSignalledPath(loadTiles, endpoints, stairsM, {
+    maxLengthM,
+    maxCostM: base.costM + crossingCount * SIGNALS_DETOUR_COST_M,
   });
-  const path = search.getPath();
-  if (path) return detourToSignals(loadTiles, endpoints, path, stairsM);
-  throw search.hasReachedLengthLimit
-    ? createTooFarError()
-    : createNoRouteError();
+  return shorterDetour &&
+    countUnsignalledMainRoads(shorterDetour) < crossingCount
+    ? shorterDetour
+    : base;
 }

@@ -76,7 +76,8 @@ export function estimateCostM(
     const anchorCostM = anchorCostsM[corner * anchorCount + anchor];
     const boundM =
       minBoundsM[anchor] + Math.abs(anchorCostM - goalCostsM[anchor]);
-    if (boundM > estimateM) estimateM = boundM;
+    // The greater of the two, without a branch that the CPU would mispredict.
+    estimateM = (estimateM + boundM + Math.abs(estimateM - boundM)) / 2;
   }
   return estimateM;
 }

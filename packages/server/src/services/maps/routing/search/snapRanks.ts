@@ -52,6 +52,13 @@ export function isEntrance({ kind }: RouteEnd): boolean {
   return kind !== 'origin' && kind !== 'nearestPoint';
 }
 
+export function compareRanks(
+  first: { rankM: number },
+  second: { rankM: number }
+): number {
+  return first.rankM - second.rankM;
+}
+
 function isBesideMappedSidewalk({ road }: WayFacts, side: Side): boolean {
   const sidewalk = road?.sidewalks[side];
   return (

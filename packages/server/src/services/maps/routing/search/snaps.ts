@@ -1,6 +1,7 @@
 // Chooses where a route joins the network near one of its ends.
 import type { Side } from '@noonward/shared';
 import { isSamePoint } from '../../geometry';
+import { groupByKey } from '../../multimap';
 import {
   getOppositeSide,
   isCarriageway,
@@ -11,6 +12,7 @@ import {
 import { listEndHazards, moveOffHazards } from './endClearance';
 import { getSideOfEdge, ON_WAY_M, type EdgeProjection } from './projections';
 import {
+  compareRanks,
   FENCE_PENALTY_M,
   getObstaclePenaltyM,
   getRankM,
@@ -28,7 +30,7 @@ const JUNCTION_TIE_TOLERANCE_M = 0.3;
  * From a centreline each sidewalk is as good as the nearest, as is each line in
  * a square.
  */
-export const WIDE_TIE_TOLERANCE_M = 10;
+const WIDE_TIE_TOLERANCE_M = 10;
 
 /**
  * When the position cannot tell the side, the one with the only sidewalk is
@@ -104,24 +106,25 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
       hasLeg: true,
     });
   }
-  return snaps.sort((first, second) => first.rankM - second.rankM);
+  return snaps.sort(compareRanks);
 }
 
-function getTieToleranceM(
+export function getTieToleranceM(
   best: Snap | undefined,
-  obstacles: EdgeProjection[]
+  projections: EdgeProjection[]
 ): number {
   if (best?.edge.way.kind === 'square') return WIDE_TIE_TOLERANCE_M;
   if (best && best.distanceM < ON_WAY_M) return JUNCTION_TIE_TOLERANCE_M;
-  const isOnCentreline = obstacles.some(
-    ({ edge, distanceM }) => distanceM < ON_WAY_M && isCarriageway(edge.way)
+  const isOnCentreline = projections.some(
+    ({ edge: { way }, distanceM }) =>
+      distanceM < ON_WAY_M && isCarriageway(way) && isObstacle(way)
   );
   return isOnCentreline ? WIDE_TIE_TOLERANCE_M : TIE_TOLERANCE_M;
 }
 
 /**
  * Returns, for each connected component, its best snap and those that tie with
- * it, best first.
+ * it, best first. The components are also in order of their best snap.
  */
 export function selectSnaps(
   projections: EdgeProjection[],
@@ -145,13 +148,12 @@ export function selectSnaps(
       distanceM < ON_WAY_M
   );
   const candidates = listCandidates(projections, end);
-  const toleranceM = getTieToleranceM(candidates.at(0), obstacles);
-  const snapsByComponent = new Map<number, Snap[]>();
+  const toleranceM = getTieToleranceM(candidates.at(0), projections);
+  const bestRanksM = new Map<number, number>();
+  const accepted: Snap[] = [];
   for (const snap of candidates) {
-    const rivals = snapsByComponent.get(snap.edge.component) ?? [];
-    if (rivals.length > 0 && snap.rankM > rivals[0].rankM + toleranceM) {
-      continue;
-    }
+    const bestRankM = bestRanksM.get(snap.edge.component) ?? Infinity;
+    if (snap.rankM > bestRankM + toleranceM) continue;
     snap.obstacle =
       findLegObstacle(end.point, snap, obstacles) ?? railwayUnderPlace;
     if (snap.obstacle && isEntrance(end)) continue;
@@ -159,13 +161,12 @@ export function selectSnaps(
       !snap.obstacle && !crossesStreetTracks(end.point, snap, obstacles);
     snap.rankM += getObstaclePenaltyM(snap);
     if (findLegObstacle(end.point, snap, fences)) snap.rankM += FENCE_PENALTY_M;
-    const ranked = [...rivals, snap].sort(
-      (first, second) => first.rankM - second.rankM
-    );
-    snapsByComponent.set(
-      snap.edge.component,
-      ranked.filter(({ rankM }) => rankM <= ranked[0].rankM + toleranceM)
-    );
+    bestRanksM.set(snap.edge.component, Math.min(bestRankM, snap.rankM));
+    accepted.push(snap);
   }
-  return snapsByComponent;
+  const tied = accepted.filter(
+    ({ edge, rankM }) =>
+      rankM <= (bestRanksM.get(edge.component) ?? 0) + toleranceM
+  );
+  return groupByKey(tied.sort(compareRanks), ({ edge }) => edge.component);
 }

@@ -2,6 +2,7 @@
 import { measureDistanceM, type Side } from '@noonward/shared';
 import {
   getSideBearing,
+  isSamePoint,
   measureLengthM,
   measureStartBearingDeg,
   reverseBearing,
@@ -9,7 +10,12 @@ import {
 } from '../../geometry';
 import type { Surcharges } from '../costs';
 import { allowsDirection, createUnmappedCrossing, listSides } from '../facts';
-import { getEdgeCorner, type CornerRef, type Edge } from '../tiles/edges';
+import {
+  getEdgeCorner,
+  type CornerRef,
+  type Edge,
+  type EdgeEnd,
+} from '../tiles/edges';
 import type { Endpoints } from './endpoints';
 import {
   createWalkMove,
@@ -106,7 +112,7 @@ function getBearingAtCorner(
 
 function createTerminal(
   snap: Snap,
-  end: 'starts' | 'ends',
+  end: EdgeEnd,
   side: Side,
   surcharges: Surcharges
 ): Terminal | null {
@@ -144,17 +150,24 @@ function createTerminal(
   };
 }
 
+/** From a snap at one end of its edge, the graph's own link leads to the other. */
+function listEdgeEnds({ edge: { points }, point }: Snap): EdgeEnd[] {
+  if (isSamePoint(point, points[0])) return ['starts'];
+  if (isSamePoint(point, points[points.length - 1])) return ['ends'];
+  return ['starts', 'ends'];
+}
+
 function listTerminals(snaps: Snap[], surcharges: Surcharges): Terminal[] {
-  const terminals: (Terminal | null)[] = [];
+  const terminals: Terminal[] = [];
   for (const snap of snaps) {
     for (const side of listSides(snap.edge.way)) {
-      terminals.push(
-        createTerminal(snap, 'starts', side, surcharges),
-        createTerminal(snap, 'ends', side, surcharges)
-      );
+      for (const end of listEdgeEnds(snap)) {
+        const terminal = createTerminal(snap, end, side, surcharges);
+        if (terminal) terminals.push(terminal);
+      }
     }
   }
-  return terminals.filter(terminal => terminal !== null);
+  return terminals;
 }
 
 function isBefore(first: Snap, second: Snap): boolean {

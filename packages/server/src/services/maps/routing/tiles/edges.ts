@@ -16,6 +16,8 @@ export interface Edge {
   features: VertexFeature[];
 }
 
+export type EdgeEnd = 'starts' | 'ends';
+
 export interface CornerRef {
   tileKey: number;
   corner: number;
@@ -23,18 +25,18 @@ export interface CornerRef {
 
 export function readEdge(tile: Tile, index: number): Edge {
   const { edges, vertices } = tile;
-  const points: LonLat[] = [];
-  const features: VertexFeature[] = [];
-  for (
-    let vertex = edges.firstVertices[index];
-    vertex < edges.firstVertices[index + 1];
-    vertex++
-  ) {
-    points.push([
+  const firstVertex = edges.firstVertices[index];
+  const vertexCount = edges.firstVertices[index + 1] - firstVertex;
+  // An array that grows by push reserves 16 more slots than most edges need.
+  const points = new Array<LonLat>(vertexCount);
+  const features = new Array<VertexFeature>(vertexCount);
+  for (let offset = 0; offset < vertexCount; offset++) {
+    const vertex = firstVertex + offset;
+    points[offset] = [
       vertices.lons[vertex] / UNITS_PER_DEGREE,
       vertices.lats[vertex] / UNITS_PER_DEGREE,
-    ]);
-    features.push(VERTEX_FEATURES[vertices.features[vertex]]);
+    ];
+    features[offset] = VERTEX_FEATURES[vertices.features[vertex]];
   }
   return {
     tile,
@@ -49,7 +51,7 @@ export function readEdge(tile: Tile, index: number): Edge {
 
 export function getEdgeCorner(
   { tile, index }: Edge,
-  end: 'starts' | 'ends',
+  end: EdgeEnd,
   side: Side
 ): CornerRef {
   const { tileKeys, leftCorners, rightCorners } = tile.edges[end];

@@ -23,7 +23,7 @@ export const LINK_FLAGS = {
   armOnRight: 64,
 } as const;
 
-/** 'detour' includes the surcharge of the second search, which looks for signals. */
+/** 'detour' includes the surcharge on crossing a main road without signals. */
 export type CostProfile = 'base' | 'detour';
 
 export interface CornerTable {
