@@ -31,7 +31,11 @@ export async function startServer(
     config.DATABASE_URL,
     config.DATABASE_TIMEOUT_MS
   );
-  const api = buildApi(config, buildServices(config, database), logger);
+  const services = buildServices(config, database);
+  await services.maps.warmUpRouter().catch((error: unknown) => {
+    logger.error({ error }, 'Router warm-up failed');
+  });
+  const api = buildApi(config, services, logger);
   const httpServer = await startHttpServer(api, config.HOST, config.PORT);
   const stopJobs = startJobs(config, database.kysely, logger);
   return {

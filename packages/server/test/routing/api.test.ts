@@ -2,6 +2,7 @@
 import { routeSchema, toLonLat } from '@noonward/shared';
 import { describe, expect, test, vi } from 'vitest';
 import { drawWay, toMapPoint } from '../../dev/mapDrawing';
+import { createMapsService } from '../../src/services/maps';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
 import { createTileCache } from '../../src/services/maps/routing/tiles/cache';
 import { getTileKey } from '../../src/services/maps/routing/tiles/grid';
@@ -54,6 +55,22 @@ test.each([[{ lat: 90, lon: 0 }], [{ lat: 0, lon: 180 }]])(
     expect(getRefusal(response)).toBe('422 outside_map');
   }
 );
+
+test('after its warm-up, the router needs no query for the tiles of the map', async () => {
+  const query = vi.fn((...parameters) => database.pool.query(...parameters));
+  const maps = createMapsService({ pool: { query } });
+  await maps.warmUpRouter();
+  query.mockClear();
+
+  await maps.findRoute({
+    from: toMapPoint([100, 1000]),
+    to: toMapPoint([9000, 1000]),
+  });
+
+  expect(
+    query.mock.calls.filter(([text]) => text.includes('routing_tiles'))
+  ).toEqual([]);
+});
 
 describe('the tile cache', () => {
   const request = { from: toMapPoint([0, 0]), to: toMapPoint([2500, 0]) };

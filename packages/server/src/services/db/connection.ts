@@ -10,7 +10,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 pg.defaults.user ??= userInfo().username;
 
 export interface Database {
-  /** For COPY and prepared map queries. */
+  /** For COPY and the map queries. */
   pool: pg.Pool;
   /** For the migrated tables. It shares `pool`. */
   kysely: Kysely<Tables>;

@@ -9,7 +9,7 @@ import type {
   RouteRequest,
 } from '@noonward/shared';
 import type { Database } from '../db/connection';
-import { createMapReader } from './activeMap';
+import { createMapReader, hasMap } from './activeMap';
 import { createRouter } from './routing';
 import { findDestination } from './search/findDestination';
 import { geocodeText } from './search/geocode';
@@ -21,6 +21,8 @@ export interface MapsService {
   reverseGeocode: (point: Point) => Promise<ReverseResult>;
   findNearbyPlaces: (request: NearbyRequest) => Promise<Place[]>;
   findRoute: (request: RouteRequest) => Promise<Route>;
+  /** Does nothing when there is no map. */
+  warmUpRouter: () => Promise<void>;
 }
 
 export function createMapsService(database: Database): MapsService {
@@ -38,5 +40,9 @@ export function createMapsService(database: Database): MapsService {
           await findDestination(map, request.to)
         )
       ),
+    warmUpRouter: async () => {
+      if (await hasMap(database))
+        await readMap(map => router.warmUp(map.schema));
+    },
   };
 }

@@ -2,7 +2,9 @@
 import type { Route, RouteRequest } from '@noonward/shared';
 import type pg from 'pg';
 import { planRoute, type TargetPlace } from './planRoute';
-import { createTileCache, type TileCache } from './tiles/cache';
+import { createTileCache, type TileLoader } from './tiles/cache';
+import type { Tile } from './tiles/format';
+import { planSampleRoutes } from './warmUp';
 
 const TILE_CACHE_BYTES = 96 * 1024 * 1024;
 
@@ -13,25 +15,42 @@ export interface Router {
     request: RouteRequest,
     place: TargetPlace | null
   ) => Promise<Route>;
+  /** Loads tiles and plans sample routes, so that the first real ones are not slow. */
+  warmUp: (schema: string) => Promise<void>;
+}
+
+interface OpenMap {
+  schema: string;
+  loadTiles: TileLoader;
+  preloadedTiles: Promise<Tile[]>;
 }
 
 export function createRouter(pool: pg.Pool): Router {
-  let current: { schema: string; cache: TileCache } | null = null;
+  let current: OpenMap | null = null;
 
-  function getTileCache(schema: string): TileCache {
+  function openMap(schema: string): OpenMap {
     if (current?.schema !== schema) {
+      const { loadTiles, preloadTiles } = createTileCache(
+        pool,
+        schema,
+        TILE_CACHE_BYTES
+      );
+      // If this fails, each tile is read on demand, which reports the fault.
       current = {
         schema,
-        cache: createTileCache(pool, schema, TILE_CACHE_BYTES),
+        loadTiles,
+        preloadedTiles: preloadTiles().catch(() => []),
       };
-      // If this fails, each tile is read on demand, which reports the fault.
-      current.cache.preloadTiles().catch(() => {});
     }
-    return current.cache;
+    return current;
   }
 
   return {
     findRoute: (schema, request, place) =>
-      planRoute(getTileCache(schema).loadTiles, request, place),
+      planRoute(openMap(schema).loadTiles, request, place),
+    warmUp: async schema => {
+      const { loadTiles, preloadedTiles } = openMap(schema);
+      await planSampleRoutes(loadTiles, await preloadedTiles);
+    },
   };
 }

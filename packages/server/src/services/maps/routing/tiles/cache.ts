@@ -5,7 +5,7 @@ import { decodeTile, TILE_TABLE, type Tile } from './format';
 
 /** The cached size of a key for which the map has no tile. */
 const EMPTY_ENTRY_BYTES = 256;
-const PRELOADED_SHARE = 0.4;
+const PRELOADED_SHARE = 0.8;
 
 /** Returns the tiles that exist among `keys`, in any order. */
 export type TileLoader = (keys: number[]) => Promise<Tile[]>;
@@ -13,7 +13,7 @@ export type TileLoader = (keys: number[]) => Promise<Tile[]>;
 export interface TileCache {
   loadTiles: TileLoader;
   /** Fills part of the cache with the densest tiles, where most routes are. */
-  preloadTiles: () => Promise<void>;
+  preloadTiles: () => Promise<Tile[]>;
 }
 
 interface TileRow {
@@ -56,8 +56,8 @@ export function createTileCache(
     return [...tiles, ...(await fetchTiles(query, missingKeys))];
   }
 
-  async function preloadTiles(): Promise<void> {
-    await fetchTiles(
+  function preloadTiles(): Promise<Tile[]> {
+    return fetchTiles(
       `select key, data from (
          select key, data, sum(length(data)) over (order by length(data) desc, key) as total_bytes
          from ${table}
