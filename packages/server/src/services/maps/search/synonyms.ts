@@ -1,11 +1,10 @@
 // Abbreviations and other spellings that count as the same word.
 import { appendToMultimap } from '../multimap';
+import { formatOrdinal, SMALL_CARDINALS, SMALL_ORDINALS } from './numerals';
 import { joinWords, splitWords } from './words';
 
-/** The first word of each group is its canonical form. */
-const SYNONYM_GROUPS = [
+const STREET_TYPE_GROUPS = [
   ['st', 'street'],
-  ['st', 'saint'],
   ['road', 'rd'],
   ['avenue', 'ave', 'av'],
   ['boulevard', 'blvd'],
@@ -13,16 +12,22 @@ const SYNONYM_GROUPS = [
   ['crescent', 'cres'],
   ['court', 'ct'],
   ['drive', 'dr'],
-  ['doctor', 'dr'],
   ['gardens', 'gdns'],
   ['highway', 'hwy'],
   ['lane', 'ln'],
-  ['mount', 'mt'],
   ['parkway', 'pkwy'],
   ['place', 'pl'],
   ['square', 'sq'],
-  ['station', 'stn'],
   ['terrace', 'ter'],
+];
+
+/** The first word of each group is its canonical form. A word in two groups takes that of the first. */
+const SYNONYM_GROUPS = [
+  ...STREET_TYPE_GROUPS,
+  ['st', 'saint'],
+  ['doctor', 'dr'],
+  ['mount', 'mt'],
+  ['station', 'stn'],
   ['north', 'n'],
   ['east', 'e'],
   ['south', 's'],
@@ -32,19 +37,10 @@ const SYNONYM_GROUPS = [
   ['theatre', 'theater'],
 ];
 
-const CARDINALS =
-  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const ORDINALS =
-  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(
-    ' '
-  );
-
-const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
-const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
-  one: 'st',
-  two: 'nd',
-  few: 'rd',
-};
+/** Imported keys hold these numbers as digits, so a change needs a new import. */
+const MAX_SYNONYM_NUMBER = 12;
+const CARDINALS = SMALL_CARDINALS.slice(0, MAX_SYNONYM_NUMBER);
+const ORDINALS = SMALL_ORDINALS.slice(0, MAX_SYNONYM_NUMBER);
 
 function indexSynonyms(): Map<string, string[]> {
   const synonymsByWord = new Map<string, string[]>();
@@ -59,6 +55,10 @@ function indexSynonyms(): Map<string, string[]> {
 
 const SYNONYMS_BY_WORD: ReadonlyMap<string, string[]> = indexSynonyms();
 
+export function isStreetType(word: string): boolean {
+  return STREET_TYPE_GROUPS.some(group => group.includes(word));
+}
+
 /** Dictation writes small numbers as words. Any other word is returned unchanged. */
 export function convertCardinalToDigits(word: string): string {
   return CARDINALS.includes(word) ? String(CARDINALS.indexOf(word) + 1) : word;
@@ -71,12 +71,11 @@ function getNumberSynonyms(word: string): string[] | undefined {
   )?.[1];
   const value = digits ? Number(digits) : ORDINALS.indexOf(word) + 1;
   if (value === 0) return undefined;
-  const suffix = ORDINAL_SUFFIXES[ORDINAL_RULES.select(value)] ?? 'th';
   const spelledForms =
     value <= CARDINALS.length
       ? [CARDINALS[value - 1], ORDINALS[value - 1]]
       : [];
-  return [String(value), `${value}${suffix}`, ...spelledForms];
+  return [String(value), formatOrdinal(value), ...spelledForms];
 }
 
 /** German abbreviates inside a compound: "Friedrichstr." for "Friedrichstraße". */
