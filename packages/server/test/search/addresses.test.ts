@@ -65,6 +65,8 @@ test.each([
   ['mill street 12 A', '12A Mill Street'],
   ['120b mill street', '120 Mill Street'],
   ['22 mill street', '20-24 Mill Street'],
+  ['22 mill stret', '20-24 Mill Street'],
+  ['22 mill stre', '20-24 Mill Street'],
   ['32 mill street', '30, 32 Mill Street'],
   ['40 mill street', '40 Mill Street'],
   ['unit 7 mill street', 'Unit 7 Mill Street'],

@@ -50,6 +50,24 @@ const fixture = setUpMap([
   ),
   drawNode({ shop: 'convenience', name: 'Grocers Express' }, [200, 20]),
 
+  drawNode({ amenity: 'cafe', name: 'Costa Coffee' }, [30, 10]),
+  drawNode({ amenity: 'cafe', name: 'Costa' }, [9000, 10]),
+  drawNode({ highway: 'bus_stop', name: 'Costa, SW-bound' }, [9000, 40]),
+
+  ...Array.from({ length: 70 }, (_, index) =>
+    drawNode({ amenity: 'fuel', name: 'Fuelco' }, [3000 + index * 100, 800])
+  ),
+  drawNode({ shop: 'convenience', name: 'Fuelco Local' }, [250, 20]),
+
+  ...[12_000, 13_000, 14_000].map(x =>
+    drawStreet('Via Verdi', [x, 0], [x, 200])
+  ),
+  drawStreet('Via Giuseppe Verdi', [-300, 0], [-300, 200]),
+
+  ...['Marco', 'Marcel', 'Marcia', 'Marcus', 'Mark'].map((name, index) =>
+    drawNode({ shop: 'hairdresser', name }, [index * 50, -400])
+  ),
+
   drawNode({ shop: 'bakery', name: 'Loaves' }, [800, 8]),
   drawNode({ shop: 'bakery', name: 'Loaves' }, [800, -8]),
 
@@ -106,9 +124,37 @@ describe('order', () => {
     ]);
   });
 
-  test('a nearby branch follows at most three distant exact matches', async () => {
-    const names = await searchNames(fixture, 'grocers');
-    expect(names.indexOf('Grocers Express')).toBe(3);
+  test.each(['grocers', 'gorcers'])(
+    'a nearby branch follows only one distant whole-name match of %j',
+    async text => {
+      const names = await searchNames(fixture, text);
+      expect(names.slice(0, 2)).toEqual(['Grocers', 'Grocers Express']);
+    }
+  );
+
+  test.each(['cotsa', 'costas', "Costa's"])(
+    'the typo in %j keeps a nearby place with a longer name',
+    async text => {
+      const names = await searchNames(fixture, text);
+      expect(names.slice(0, 2)).toEqual(['Costa', 'Costa Coffee']);
+    }
+  );
+
+  test('a nearby branch is listed when distant exact matches exceed the row limit', async () => {
+    const names = await searchNames(fixture, 'fuelco');
+    expect(names.slice(0, 2)).toEqual(['Fuelco', 'Fuelco Local']);
+  });
+
+  test.each(['via verdi', 'via verdi 12'])(
+    'a nearby street with a longer name is second for %j',
+    async text => {
+      const names = await searchNames(fixture, text);
+      expect(names.slice(0, 2)).toEqual(['Via Verdi', 'Via Giuseppe Verdi']);
+    }
+  );
+
+  test('a corrected whole name is third behind many prefix matches', async () => {
+    expect((await searchNames(fixture, 'marc')).indexOf('Mark')).toBe(2);
   });
 
   test('a place beyond walking range is found when nothing nearer matches', async () => {

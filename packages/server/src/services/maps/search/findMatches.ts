@@ -7,14 +7,17 @@ import { findNearestPoint, type Shape } from '../shapes';
 import {
   buildExactFilter,
   buildFullFilter,
+  buildStreetFilter,
   buildTierQueries,
   Tier,
 } from './matchTiers';
 import type { ParsedQuery } from './parseQuery';
 import { PLACE_COLUMNS } from './placeRows';
 import { getCellScopes, GLOBAL_SCOPE } from './tokens';
-import type { Corrections } from './tsquery';
+import type { TypoTolerance } from './tsquery';
 
+/** How many results a walker can be expected to listen to. */
+export const LEADING_MATCH_COUNT = 3;
 /** More than a page, since ranking can still reorder them. */
 const MAX_MATCH_COUNT = 60;
 /** A whole-map search ranks at most this many matches, so a common word cannot stall it. */
@@ -22,9 +25,10 @@ const MAX_WHOLE_MAP_CANDIDATE_COUNT = 2000;
 /** A street's nearest point is sought on this many ways, nearest bounds first. */
 const NEAREST_WAY_COUNT = 3;
 
-export interface MatchRequest {
+const IS_STREET_SQL = 'street_id is not null';
+
+export interface MatchRequest extends TypoTolerance {
   query: ParsedQuery;
-  corrections?: Corrections;
   isExactOnly?: boolean;
   near: Point | undefined;
   /** Undefined searches the whole map. */
@@ -56,43 +60,74 @@ function convertRow(
   };
 }
 
+/** Returns the SQL that selects the matches, and the SQL of their tier. `bind` adds a query parameter. */
+function buildMatchSql(
+  request: MatchRequest,
+  bind: (tsquery: string) => string
+): { filterSql: string; tierSql: string } {
+  const { query, isExactOnly, area } = request;
+  const scopes = area ? getCellScopes(area) : [GLOBAL_SCOPE];
+  const filter = isExactOnly
+    ? buildExactFilter(query, scopes)
+    : buildFullFilter(query, scopes, request);
+  const filterSql = `tokens @@ (select ${bind(filter)})`;
+  const tierCases = buildTierQueries(query, request)
+    .map(
+      ({ tier, tsquery, isStreetOnly }) =>
+        `when ${isStreetOnly ? `${IS_STREET_SQL} and` : ''} tokens @@ ${bind(tsquery)} then ${tier}`
+    )
+    .join(' ');
+  const streetFilter = buildStreetFilter(query, scopes, request);
+  if (!streetFilter) {
+    return {
+      filterSql,
+      tierSql: `case ${tierCases} else ${Tier.correctedWords} end`,
+    };
+  }
+  return {
+    filterSql: `(${filterSql} or ${IS_STREET_SQL} and tokens @@ (select ${bind(streetFilter)}))`,
+    tierSql: `case ${tierCases} when ${filterSql} then ${Tier.correctedWords} else ${Tier.correctedStreetWords} end`,
+  };
+}
+
+/** The first match is in the best tier. */
 export async function findMatches(
   { pool, schema }: ActiveMap,
-  { query, corrections = new Map(), isExactOnly, near, area }: MatchRequest
+  request: MatchRequest
 ): Promise<Match[]> {
-  const scopes = area ? getCellScopes(area) : [GLOBAL_SCOPE];
+  const { near, area } = request;
   const parameters = [
-    isExactOnly
-      ? buildExactFilter(query, scopes)
-      : buildFullFilter(query, scopes, corrections),
     near ? formatSqlPoint(near) : null,
     area ? formatSqlBox(area) : null,
     area ? null : MAX_WHOLE_MAP_CANDIDATE_COUNT,
   ];
-  const tierQueries = buildTierQueries(query, corrections);
-  const tierCases = tierQueries.map(
-    (_, tier) =>
-      `when tokens @@ $${parameters.length + tier + 1}::tsquery then ${tier}`
+  const { filterSql, tierSql } = buildMatchSql(
+    request,
+    tsquery => `$${parameters.push(tsquery)}::tsquery`
   );
-  // The subselects hide $1 and $4 from the planner, which overestimates a
-  // tsquery with many alternatives and would scan the whole table.
+  // Ranking can promote the nearest matches of any tier, so the limit must keep them.
+  const leadingOrderSql = area
+    ? `row_number() over (partition by tier order by distance, provider_id) > ${LEADING_MATCH_COUNT},`
+    : '';
+  // The subselects hide the filters and $3 from the planner, which overestimates
+  // a tsquery with many alternatives and would scan the whole table.
   const { rows } = await pool.query<MatchRow>(
     `select ${PLACE_COLUMNS}, tier, array(
        select shape from ${schema}.ways
-       where street_id = matches.street_id and $2::point is not null
-       order by bounds <-> $2::point limit ${NEAREST_WAY_COUNT}
+       where street_id = matches.street_id and $1::point is not null
+       order by bounds <-> $1::point limit ${NEAREST_WAY_COUNT}
      ) as "streetShapes"
      from (
-       select *, case ${tierCases.join(' ')} else ${Tier.correctedWords} end as tier
-       from (
-         select * from ${schema}.places
-         where tokens @@ (select $1::tsquery) and ($3::box is null or bounds && $3::box)
-         limit (select $4::integer)
+       select * from (
+         select *, ${tierSql} as tier, bounds <-> $1::point as distance
+         from ${schema}.places
+         where ${filterSql} and ($2::box is null or bounds && $2::box)
+         limit (select $3::integer)
        ) candidates
-       order by tier, bounds <-> $2::point, provider_id
+       order by ${leadingOrderSql} tier, distance, provider_id
        limit ${MAX_MATCH_COUNT}
      ) matches`,
-    [...parameters, ...tierQueries]
+    parameters
   );
   return rows.map(row => convertRow(row, near));
 }

@@ -1,5 +1,5 @@
 // Finds places by text: within walking range, then with typos corrected, then
-// on the whole map.
+// on the whole map, then with fallbacks for text that still matches nothing.
 import {
   MAX_ROUTE_LENGTH_M,
   type GeocodeRequest,
@@ -10,20 +10,41 @@ import type { ActiveMap } from '../activeMap';
 import type { Bounds } from '../geometry';
 import { getBoundsAround } from '../shapes';
 import { findMatches, type Match, type MatchRequest } from './findMatches';
-import { Tier } from './matchTiers';
-import { parseQuery } from './parseQuery';
+import {
+  addLeadingStreet,
+  removeCommaSuffix,
+  searchWithoutSuffix,
+} from './localitySuffix';
+import { isWholeNameTier, Tier } from './matchTiers';
+import { extractDestination } from './padding';
+import { addNumeralInterpretation, parseQuery } from './parseQuery';
 import { MAX_RESULT_COUNT, rankMatches } from './rankMatches';
-import { findCorrections } from './spelling';
+import { findCorrections, removeMisspelledStopWords } from './spelling';
+import { addStreetHouses, isPartialStreetMatch } from './streetHouses';
+import { splitWords } from './words';
 
 /** Nearer the poles, the walking range spans too many grid cells. */
 const MAX_LOCAL_SEARCH_LATITUDE = 80;
+
+/** Fits a full postal address, and bounds the cost of longer text. */
+const MAX_FALLBACK_WORD_COUNT = 16;
 
 function getWalkingArea(near: Point | undefined): Bounds | undefined {
   if (!near || Math.abs(near.lat) > MAX_LOCAL_SEARCH_LATITUDE) return undefined;
   return getBoundsAround(near, MAX_ROUTE_LENGTH_M);
 }
 
-/** Corrects typos only when nothing matches exactly. */
+async function findInexactMatches(
+  map: ActiveMap,
+  request: MatchRequest
+): Promise<Match[]> {
+  const matches = await findMatches(map, request);
+  return matches.length > 0 && isPartialStreetMatch(matches[0])
+    ? addStreetHouses(map, request, matches)
+    : matches;
+}
+
+/** Corrects typos and adds interpretations only when nothing matches exactly. */
 async function searchWithCorrections(
   map: ActiveMap,
   request: MatchRequest
@@ -31,7 +52,11 @@ async function searchWithCorrections(
   const matches = await findMatches(map, request);
   if (matches.some(match => match.tier === Tier.exact)) return matches;
   const corrections = await findCorrections(map, request.query.words);
-  return findMatches(map, { ...request, corrections });
+  const query = addLeadingStreet(
+    addNumeralInterpretation(request.query),
+    matches
+  );
+  return findInexactMatches(map, { ...request, query, corrections });
 }
 
 /** Exact matches get a query of their own, since the full one can be cut short. */
@@ -57,7 +82,7 @@ async function searchText(
   text: string,
   near: Point | undefined
 ): Promise<Match[]> {
-  const query = parseQuery(text);
+  const query = parseQuery(splitWords(text));
   if (query.words.length === 0) return [];
   const area = getWalkingArea(near);
   const localMatches = area
@@ -68,19 +93,54 @@ async function searchText(
     : searchWholeMap(map, { query, near });
 }
 
-/** Cuts "Via Roma, 12, Milano, Italia" to "Via Roma, 12": the first part with a word, and a number beside it. */
-function removeLocality(text: string): string {
-  return /^(\d[^,\s]*,)?[^,]*(,\s*\d[^,\s]*(?=,|$))?/.exec(text)?.[0] ?? text;
+/** Drops "teh" or an unusual request. Either can be part of a name, so the rest must match as words of a name. */
+async function searchWithoutUnknownPadding(
+  map: ActiveMap,
+  request: MatchRequest
+): Promise<Match[]> {
+  const { words } = request.query;
+  const remainingWords = removeMisspelledStopWords(extractDestination(words));
+  if (remainingWords.length === words.length) return [];
+  const query = addNumeralInterpretation(parseQuery(remainingWords));
+  const matches = await findMatches(map, { ...request, query });
+  return matches.filter(
+    ({ tier }) => isWholeNameTier(tier) || tier === Tier.nameWords
+  );
+}
+
+/** Yields the matches of each interpretation of `text`, the most literal first. */
+async function* searchInterpretations(
+  map: ActiveMap,
+  { text, near }: GeocodeRequest
+): AsyncGenerator<Match[]> {
+  // The map often lacks the town, postcode or country that follows a comma.
+  for (const candidateText of new Set([text, removeCommaSuffix(text)]))
+    yield searchText(map, candidateText, near);
+  const query = parseQuery(splitWords(text));
+  const wordCount = query.words.length;
+  if (wordCount < 2 || wordCount > MAX_FALLBACK_WORD_COUNT) return;
+  const corrections = await findCorrections(map, query.words);
+  // The fallbacks stay within walking range, which bounds the cost of a miss.
+  const request = { query, corrections, near, area: getWalkingArea(near) };
+  yield findInexactMatches(map, {
+    ...request,
+    query: addNumeralInterpretation(query),
+    isContextInexact: true,
+  });
+  yield searchWithoutUnknownPadding(map, request);
+  yield searchWithoutSuffix(map, request);
 }
 
 export async function geocodeText(
   map: ActiveMap,
-  { text, near }: GeocodeRequest
+  request: GeocodeRequest
 ): Promise<Place[]> {
-  // The map often lacks the town, postcode or country that follows a comma.
-  for (const candidateText of new Set([text, removeLocality(text)])) {
-    const matches = await searchText(map, candidateText, near);
-    if (matches.length > 0) return rankMatches(matches);
+  // A misspelled street without its house is less likely than any later interpretation.
+  let weakMatches: Match[] = [];
+  for await (const matches of searchInterpretations(map, request)) {
+    if (matches.some(({ tier }) => tier < Tier.correctedStreetWords))
+      return rankMatches(matches);
+    if (weakMatches.length === 0) weakMatches = matches;
   }
-  return [];
+  return rankMatches(weakMatches);
 }

@@ -7,14 +7,15 @@ import {
 } from './tokens';
 import {
   matchAny,
+  matchCorrectedContext,
   matchCorrectedKey,
   matchKey,
   matchKeyPrefix,
   matchNameWords,
   matchPartialWords,
   matchWords,
-  type Corrections,
   type Phrase,
+  type TypoTolerance,
 } from './tsquery';
 
 /** Best first. Each comment gives a query and what it matches in that tier. */
@@ -28,16 +29,48 @@ export const Tier = {
   /** "12 mill st": 12A Mill Street, or 10-14 Mill Street. */
   relatedNumber: 3,
   /** "999 mill street": Mill Street. */
-  streetOnly: 4,
+  streetKey: 4,
+  /** "999 mill street": Old Mill Street. */
+  streetWords: 5,
   /** "central lib": Central Library. */
-  keyPrefix: 5,
+  keyPrefix: 6,
   /** "cent lib": Central Library. */
-  wordPrefixes: 6,
+  wordPrefixes: 7,
+  /** "999 mill stre": Mill Street. */
+  streetPrefixes: 8,
   /** "centrl library": Central Library. */
-  correctedKey: 7,
+  correctedKey: 9,
+  /** "pharmacy mill stret": a pharmacy on Mill Street. */
+  correctedContext: 10,
+  /** "12 mill stret": 12A Mill Street. */
+  correctedRelatedNumber: 11,
+  /** "999 mill stret": Mill Street. */
+  correctedStreetKey: 12,
   /** "centrl librery": Newport Central Library. */
-  correctedWords: 8,
+  correctedWords: 13,
+  /** "999 mlil stret": Mill Street. */
+  correctedStreetWords: 14,
 } as const;
+
+const WHOLE_NAME_TIERS: number[] = [
+  Tier.exact,
+  Tier.streetKey,
+  Tier.correctedKey,
+  Tier.correctedStreetKey,
+];
+
+/** These ignore the house number, so only a street can match in them. */
+const STREET_ONLY_TIERS: number[] = [
+  Tier.streetWords,
+  Tier.streetPrefixes,
+  Tier.correctedStreetKey,
+];
+
+export interface TierQuery {
+  tier: number;
+  tsquery: string;
+  isStreetOnly: boolean;
+}
 
 interface Phrases {
   verbatim: Phrase;
@@ -47,14 +80,19 @@ interface Phrases {
   streets: Phrase[];
 }
 
+export function isWholeNameTier(tier: number): boolean {
+  return WHOLE_NAME_TIERS.includes(tier);
+}
+
 function listPhrases(
-  { words, verbatimWords, addresses }: ParsedQuery,
+  { words, numeralWords, verbatimWords, addresses, streets }: ParsedQuery,
   scopes: string[]
 ): Phrases {
   return {
     verbatim: { words: verbatimWords, scopes },
     direct: [
       { words, scopes },
+      ...(numeralWords ? [{ words: numeralWords, scopes }] : []),
       ...addresses.map(({ numberKey, streetWords }) => ({
         words: streetWords,
         scopes: [getHouseNumberScope(numberKey)],
@@ -67,11 +105,13 @@ function listPhrases(
         getHouseNumberScope(numberKey.replace(/\p{L}+$/u, '')),
       ],
     })),
-    streets: addresses.map(({ streetWords }) => ({
-      words: streetWords,
-      scopes,
-    })),
+    streets: streets.map(streetWords => ({ words: streetWords, scopes })),
   };
+}
+
+/** One word is too little of a street's name: "Pier 17" is not on Pier Road. */
+function hasSeveralWords({ words }: Phrase): boolean {
+  return words.length > 1;
 }
 
 /** Returns the tsquery that selects the exact matches within `scopes`. */
@@ -80,11 +120,11 @@ export function buildExactFilter(query: ParsedQuery, scopes: string[]): string {
   return matchAny([verbatim, ...direct].map(matchKey));
 }
 
-/** Returns the tsquery that selects the matches of every tier within `scopes`. */
+/** Returns the tsquery that selects every match within `scopes`, except those of `buildStreetFilter`. */
 export function buildFullFilter(
   query: ParsedQuery,
   scopes: string[],
-  corrections: Corrections
+  tolerance: TypoTolerance
 ): string {
   const { verbatim, direct, relatedNumbers, streets } = listPhrases(
     query,
@@ -94,22 +134,42 @@ export function buildFullFilter(
     ...[verbatim, ...direct, ...relatedNumbers, ...streets].map(matchKey),
     ...direct.map(matchKeyPrefix),
     ...[...direct, ...relatedNumbers].map(phrase =>
-      matchPartialWords(phrase, corrections)
+      matchPartialWords(phrase, tolerance)
     ),
-    ...[verbatim, ...streets].map(phrase =>
-      matchCorrectedKey(phrase, corrections)
-    ),
+    matchCorrectedKey(verbatim, tolerance),
   ]);
 }
 
-/** Returns a tsquery for each tier but the last, which takes every other match. */
+/**
+ * Returns the tsquery that selects the streets that an address names inexactly.
+ * It is undefined without `corrections`, so an exact match never pays for it.
+ */
+export function buildStreetFilter(
+  query: ParsedQuery,
+  scopes: string[],
+  tolerance: TypoTolerance
+): string | undefined {
+  if (!tolerance.corrections || query.streets.length === 0) return undefined;
+  const { streets } = listPhrases(query, scopes);
+  return matchAny([
+    ...streets.map(phrase => matchCorrectedKey(phrase, tolerance)),
+    ...streets
+      .filter(hasSeveralWords)
+      .map(phrase => matchPartialWords(phrase, tolerance)),
+  ]);
+}
+
+/** Returns the tiers' tsqueries, best first. The last two tiers take each filter's other matches. */
 export function buildTierQueries(
   query: ParsedQuery,
-  corrections: Corrections
-): string[] {
+  tolerance: TypoTolerance
+): TierQuery[] {
   const { verbatim, direct, relatedNumbers, streets } = listPhrases(query, [
     GLOBAL_SCOPE,
   ]);
+  const { corrections, isContextInexact } = tolerance;
+  const inexactStreets = corrections ? streets.filter(hasSeveralWords) : [];
+  const inexactNumbers = corrections ? relatedNumbers : [];
   const expressionsByTier = {
     [Tier.exact]: [verbatim, ...direct].map(matchKey),
     [Tier.nameWords]: direct.map(matchNameWords),
@@ -118,12 +178,34 @@ export function buildTierQueries(
       ...relatedNumbers.map(matchKey),
       ...relatedNumbers.map(matchWords),
     ],
-    [Tier.streetOnly]: streets.map(matchKey),
+    [Tier.streetKey]: streets.map(matchKey),
+    [Tier.streetWords]: inexactStreets.map(matchWords),
     [Tier.keyPrefix]: direct.map(matchKeyPrefix),
-    [Tier.wordPrefixes]: direct.map(phrase => matchPartialWords(phrase)),
-    [Tier.correctedKey]: [verbatim, ...direct].map(phrase =>
-      matchCorrectedKey(phrase, corrections)
+    [Tier.wordPrefixes]: [
+      ...direct.map(phrase => matchPartialWords(phrase)),
+      ...inexactNumbers.map(matchKeyPrefix),
+    ],
+    [Tier.streetPrefixes]: inexactStreets.map(phrase =>
+      matchPartialWords(phrase)
     ),
+    [Tier.correctedKey]: [verbatim, ...direct].map(phrase =>
+      matchCorrectedKey(phrase, tolerance)
+    ),
+    [Tier.correctedContext]: isContextInexact
+      ? direct.map(phrase => matchCorrectedContext(phrase, tolerance))
+      : [],
+    [Tier.correctedRelatedNumber]: inexactNumbers.map(phrase =>
+      matchCorrectedKey(phrase, tolerance)
+    ),
+    [Tier.correctedStreetKey]: corrections
+      ? streets.map(phrase => matchCorrectedKey(phrase, tolerance))
+      : [],
   };
-  return Object.values(expressionsByTier).map(matchAny);
+  return Object.entries(expressionsByTier)
+    .filter(([, expressions]) => expressions.length > 0)
+    .map(([tier, expressions]) => ({
+      tier: Number(tier),
+      tsquery: matchAny(expressions),
+      isStreetOnly: STREET_ONLY_TIERS.includes(Number(tier)),
+    }));
 }

@@ -1,22 +1,18 @@
 // Lists the ways to interpret search text: with and without dictated padding,
 // and with each number as a house number.
+import { convertNumerals } from './numerals';
+import { removePadding } from './padding';
 import { convertCardinalToDigits } from './synonyms';
-import { joinWords, splitWords, startsWithDigit } from './words';
+import { joinWords, startsWithDigit } from './words';
 
 const MAX_ADDRESS_COUNT = 6;
 /** As in "37-12 A". */
 const MAX_HOUSE_NUMBER_WORD_COUNT = 3;
 
-/** Applied in order. */
-const PADDING_PATTERNS = [
-  /^((please|ok|okay|hey|can you|could you|i want to|i need to|i would like to|i['’]?d like to|how do i|how can i|let['’]?s),? )+/i,
-  /^((take|bring|get|guide|walk|lead|direct|navigate)( me| us)?|go|(get |give me )?directions|route) to /i,
-  /^(where is|where are|where['’]?s|is there|find( me)?|search( for)?|look for|(i['’]?m |i am )?looking for|show me|i need|i want) /i,
-  /^((the|a|an|my) )?(nearest|closest|nearby) /i,
-  /^(an?|number|no\.?(?= \d)) /i,
-  /(,? (please|near me|near here|nearby|around here|thanks|thank you))+[.?!]*$/i,
-  / (in|on|at|near)(?= )/gi,
-];
+const NUMBER_MARKER_PATTERN = /^(number|no|nr)$/;
+/** Such as "flat 2" or "3rd floor". */
+const UNIT_PATTERN =
+  /(?<=^| )((flat|apartment|apt|suite|unit|room) (\d+\p{L}?|\p{L})|\d+(st|nd|rd|th) floor|floor \d+)(?= |$)/gu;
 
 export interface AddressQuery {
   numberKey: string;
@@ -26,16 +22,17 @@ export interface AddressQuery {
 export interface ParsedQuery {
   /** The words without padding. */
   words: string[];
+  /** `words` with their numbers in ASCII digits. Set by `addNumeralInterpretation`. */
+  numeralWords?: string[];
   /** Every word, since a name can look like padding: "Go To Travel". */
   verbatimWords: string[];
   addresses: AddressQuery[];
+  /** The words of each street to offer when nothing on it matches. */
+  streets: string[][];
 }
 
-function removePadding(text: string): string {
-  return PADDING_PATTERNS.reduce(
-    (remainder, pattern) => remainder.replace(pattern, ''),
-    text.replace(/\s+/g, ' ')
-  );
+export function removeUnits(words: string[]): string[] {
+  return words.join(' ').replace(UNIT_PATTERN, '').match(/\S+/g) ?? [];
 }
 
 function canContinueHouseNumber(word: string): boolean {
@@ -47,6 +44,9 @@ function listAddressesAt(words: string[], startIndex: number): AddressQuery[] {
   const firstWord = convertCardinalToDigits(words[startIndex]);
   if (!startsWithDigit(firstWord) || /\d(st|nd|rd|th)$/.test(firstWord))
     return [];
+  const precedingWords = words.slice(0, startIndex);
+  if (NUMBER_MARKER_PATTERN.test(precedingWords.at(-1) ?? ''))
+    precedingWords.pop();
   const addresses: AddressQuery[] = [];
   const numberWords: string[] = [];
   for (const word of [
@@ -57,19 +57,54 @@ function listAddressesAt(words: string[], startIndex: number): AddressQuery[] {
     numberWords.push(word);
     addresses.push({
       numberKey: joinWords(numberWords),
-      streetWords: words.toSpliced(startIndex, numberWords.length),
+      streetWords: [
+        ...precedingWords,
+        ...words.slice(startIndex + numberWords.length),
+      ],
     });
   }
   return addresses;
 }
 
-export function parseQuery(text: string): ParsedQuery {
-  const verbatimWords = splitWords(text);
-  const unpaddedWords = splitWords(removePadding(text));
-  const words = unpaddedWords.length > 0 ? unpaddedWords : verbatimWords;
-  const addresses = words
+function listAddresses(words: string[]): AddressQuery[] {
+  return words
     .flatMap((_, index) => listAddressesAt(words, index))
-    .filter(({ streetWords }) => streetWords.length > 0)
-    .slice(0, MAX_ADDRESS_COUNT);
-  return { words, verbatimWords, addresses };
+    .filter(({ streetWords }) => streetWords.length > 0);
+}
+
+/** A unit is the house number only when there is no other: "Unit 7 Mill Street". */
+function parseAddresses(words: string[]): AddressQuery[] {
+  const addresses = listAddresses(removeUnits(words));
+  return addresses.length > 0 ? addresses : listAddresses(words);
+}
+
+function createAddressFields(
+  candidates: AddressQuery[]
+): Pick<ParsedQuery, 'addresses' | 'streets'> {
+  const addresses = candidates.slice(0, MAX_ADDRESS_COUNT);
+  return { addresses, streets: addresses.map(address => address.streetWords) };
+}
+
+/** `verbatimWords` come from `splitWords`. */
+export function parseQuery(verbatimWords: string[]): ParsedQuery {
+  const words = removePadding(verbatimWords);
+  return {
+    words,
+    verbatimWords,
+    ...createAddressFields(parseAddresses(words)),
+  };
+}
+
+/** Also reads "twenty five" as 25. The spelled words stay, since a name can hold them. */
+export function addNumeralInterpretation(query: ParsedQuery): ParsedQuery {
+  const numeralWords = convertNumerals(query.words);
+  if (joinWords(numeralWords) === joinWords(query.words)) return query;
+  return {
+    ...query,
+    numeralWords,
+    ...createAddressFields([
+      ...parseAddresses(numeralWords),
+      ...query.addresses,
+    ]),
+  };
 }

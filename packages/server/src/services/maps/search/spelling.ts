@@ -1,6 +1,7 @@
 // Finds the map's words that are one typo away from a search word. Two such
 // words always share a deletion variant, which the `words` table indexes.
 import type { ActiveMap } from '../activeMap';
+import { STOP_WORDS } from './words';
 
 /** Shared among a query's words. Only short words on a large map have more. */
 const MAX_CORRECTION_COUNT = 48;
@@ -34,6 +35,18 @@ export function isOneTypoApart(firstWord: string, secondWord: string): boolean {
   const isSwap =
     first.length === 2 && first.toReversed().join('') === second.join('');
   return isSwap || Math.max(first.length, second.length) === 1;
+}
+
+/** The index omits stop words, so `findCorrections` cannot correct "teh". */
+export function removeMisspelledStopWords(words: string[]): string[] {
+  return words.filter((word, index) => {
+    // No name starts with "and" or ends with a stop word: "Sand Café", "Land's End".
+    const stopWords = index === 0 ? ['the'] : STOP_WORDS;
+    return (
+      index === words.length - 1 ||
+      !stopWords.some(stopWord => isOneTypoApart(word, stopWord))
+    );
+  });
 }
 
 /** Returns the corrections of each correctable word, the most used first. */

@@ -1,5 +1,5 @@
 // Builds tsquery expressions that match a phrase against the index's tokens.
-import { getSynonyms, listKeys } from './synonyms';
+import { getSynonyms, isStreetType, listKeys } from './synonyms';
 import { formatContextToken, formatKeyToken, formatWordToken } from './tokens';
 import { isUnspacedWord } from './words';
 
@@ -12,6 +12,12 @@ const MIN_PREFIX_LENGTH = 2;
 const MATCH_NOTHING = "'!'";
 
 export type Corrections = ReadonlyMap<string, string[]>;
+
+export interface TypoTolerance {
+  corrections?: Corrections;
+  /** Allows a prefix or a correction in the context too. This is slow, since context tokens have no scope. */
+  isContextInexact?: boolean;
+}
 
 export interface Phrase {
   words: string[];
@@ -64,10 +70,10 @@ export function matchKeyPrefix({ words, scopes }: Phrase): string {
 /** The phrase is a whole name or kind once one word is corrected. */
 export function matchCorrectedKey(
   { words, scopes }: Phrase,
-  corrections: Corrections
+  { corrections }: TypoTolerance
 ): string {
   const correctedPhrases = words.flatMap((word, index) =>
-    (corrections.get(word) ?? []).map(correction =>
+    (corrections?.get(word) ?? []).map(correction =>
       words.with(index, correction)
     )
   );
@@ -81,39 +87,93 @@ export function matchNameWords({ words, scopes }: Phrase): string {
   );
 }
 
-/** Every word matches by `listTokens` or is in the context, and not all are in the context. */
+function listContextTokens(word: string): string[] {
+  return getSynonyms(word).map(formatContextToken);
+}
+
+function listSpellings(
+  word: string,
+  corrections: Corrections | undefined
+): string[] {
+  return [...getSynonyms(word), ...(corrections?.get(word) ?? [])];
+}
+
+/** A context prefix reads the whole map's entries, so only an incomplete last word is one. */
+function listInexactContextTokens(
+  word: string,
+  { words }: Phrase,
+  corrections: Corrections | undefined
+): string[] {
+  const tokens = listSpellings(word, corrections).map(formatContextToken);
+  const isPrefix =
+    word === words.at(-1) && canBePrefix(word) && !isStreetType(word);
+  return isPrefix ? [...tokens, `${formatContextToken(word)}:*`] : tokens;
+}
+
+/** Every word matches by `listTokens` or by `listContext`, and not all by `listContext`. */
 function matchWithContext(
   words: string[],
-  listTokens: (word: string) => string[]
+  listTokens: (word: string) => string[],
+  listContext: (word: string) => string[]
 ): string {
   const allWords = matchEachWord(words, word => [
     ...listTokens(word),
-    ...getSynonyms(word).map(formatContextToken),
+    ...listContext(word),
   ]);
   return allWords === MATCH_NOTHING
     ? MATCH_NOTHING
     : `(${allWords}&${matchAny(words.flatMap(listTokens))})`;
 }
 
+function matchWholeWords(
+  { words, scopes }: Phrase,
+  listContext: (word: string) => string[]
+): string {
+  return matchWithContext(
+    words,
+    word => listWordTokens(scopes, getSynonyms(word)),
+    listContext
+  );
+}
+
 /** Every word is a whole word of the name, the kind or the context. */
-export function matchWords({ words, scopes }: Phrase): string {
-  return matchWithContext(words, word =>
-    listWordTokens(scopes, getSynonyms(word))
+export function matchWords(phrase: Phrase): string {
+  return matchWholeWords(phrase, listContextTokens);
+}
+
+/** As `matchWords`, but one word of the context is a prefix or has one of `corrections`. */
+export function matchCorrectedContext(
+  phrase: Phrase,
+  { corrections }: TypoTolerance
+): string {
+  return matchAny(
+    phrase.words.map(inexactWord =>
+      matchWholeWords(phrase, word =>
+        word === inexactWord
+          ? listInexactContextTokens(word, phrase, corrections)
+          : listContextTokens(word)
+      )
+    )
   );
 }
 
 /** As `matchWords`, but a word can also be a prefix or have one of `corrections`. */
 export function matchPartialWords(
-  { words, scopes }: Phrase,
-  corrections?: Corrections
+  phrase: Phrase,
+  { corrections, isContextInexact }: TypoTolerance = {}
 ): string {
-  return matchWithContext(words, word => [
-    ...listWordTokens(scopes, [
-      ...getSynonyms(word),
-      ...(corrections?.get(word) ?? []),
-    ]),
-    ...listWordTokens(scopes, canBePrefix(word) ? [word] : []).map(
-      token => `${token}:*`
-    ),
-  ]);
+  const { words, scopes } = phrase;
+  return matchWithContext(
+    words,
+    word => [
+      ...listWordTokens(scopes, listSpellings(word, corrections)),
+      ...listWordTokens(scopes, canBePrefix(word) ? [word] : []).map(
+        token => `${token}:*`
+      ),
+    ],
+    word =>
+      isContextInexact
+        ? listInexactContextTokens(word, phrase, corrections)
+        : listContextTokens(word)
+  );
 }

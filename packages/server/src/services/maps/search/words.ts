@@ -37,7 +37,7 @@ const WORD_PATTERN = new RegExp(
 );
 
 /** People add and omit these freely, and "and" is often written "&". */
-const STOP_WORDS = ['the', 'and'];
+export const STOP_WORDS = ['the', 'and'];
 
 function foldText(text: string): string {
   return text
