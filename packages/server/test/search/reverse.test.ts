@@ -69,6 +69,57 @@ const fixture = setUpMap([
   drawWay({ highway: 'primary', ref: 'A48' }, [0, 14_000], [200, 14_000]),
 
   drawWay({ highway: 'path' }, [0, 16_000], [200, 16_000]),
+
+  drawStreet('Stem Road', [-400, 18_000], [0, 18_000]),
+  drawStreet('Left Road', [0, 18_000], [300, 18_100]),
+  drawStreet('Right Road', [0, 18_000], [300, 17_900]),
+
+  drawStreet(
+    'Main Road',
+    [-600, 20_000],
+    [-20, 20_000],
+    [20, 20_000],
+    [600, 20_000]
+  ),
+  drawStreet('Fork Lane', [0, 20_025], [0, 20_300]),
+  drawWay({ highway: 'primary_link' }, [-20, 20_000], [0, 20_025]),
+  drawWay({ highway: 'primary_link' }, [20, 20_000], [8, 20_010], [0, 20_025]),
+
+  drawWay(
+    { highway: 'primary', name: 'Flyover', bridge: 'yes', layer: '1' },
+    [-200, 22_000],
+    [30, 22_000]
+  ),
+  drawStreet('Flyover', [30, 22_000], [200, 22_000]),
+  drawStreet('Low Lane', [0, 21_800], [0, 22_030], [0, 22_200]),
+  drawWay({ highway: 'primary_link' }, [30, 22_000], [0, 22_030]),
+
+  drawStreet(
+    'Through Road',
+    [-200, 24_000],
+    [0, 24_000],
+    [30, 24_000],
+    [200, 24_000]
+  ),
+  drawStreet('Corner Lane', [0, 24_000], [0, 24_030], [0, 24_200]),
+  drawWay({ highway: 'primary_link' }, [30, 24_000], [0, 24_030]),
+
+  drawStreet('Home Road', [0, 26_000], [0, 26_200]),
+  drawStreet('End Street', [-100, 26_000], [0, 26_000], [100, 26_000]),
+  drawWay(
+    { highway: 'footway', footway: 'sidewalk', name: 'Home Road (east side)' },
+    [7, 26_010],
+    [7, 26_190]
+  ),
+  drawWay(
+    { highway: 'footway', footway: 'sidewalk', name: 'Poets Walk' },
+    [-12, 26_010],
+    [-12, 26_190]
+  ),
+
+  drawStreet('Forge Street', [-300, 28_000], [0, 28_000], [300, 28_000]),
+  drawWay({ highway: 'residential' }, [0, 28_000], [0, 28_300]),
+  drawAddress('8', 'Forge Street', [20, 28_012]),
 ]);
 
 function reverseAt(x, y) {
@@ -131,6 +182,65 @@ test('streets that meet at a roundabout are cross streets', async () => {
 
 test('a street that only continues under another name is not a cross street', async () => {
   expect((await reverseAt(-30, 10_000)).crossStreet.name).toBe('Far Lane');
+});
+
+test('a branch of a fork is a cross street', async () => {
+  expect((await reverseAt(-20, 18_000)).crossStreet).toMatchObject({
+    name: expect.stringMatching(/^(Left|Right) Road$/),
+    distanceM: expect.closeTo(20, 0),
+  });
+});
+
+test.each([
+  [100, 20_000, 'Fork Lane'],
+  [0, 20_100, 'Main Road'],
+])(
+  'at %i, %i short slip roads make %s a cross street',
+  async (x, y, expectedName) => {
+    expect((await reverseAt(x, y)).crossStreet.name).toBe(expectedName);
+  }
+);
+
+test.each([
+  [100, 22_000],
+  [0, 22_100],
+])(
+  'at %i, %i a slip road does not join a bridge to the road under it',
+  async (x, y) => {
+    expect(await reverseAt(x, y)).toMatchObject({
+      street: expect.any(String),
+      crossStreet: null,
+    });
+  }
+);
+
+test('a slip road that cuts a corner does not move the junction', async () => {
+  expect((await reverseAt(100, 24_000)).crossStreet.distanceM).toBeCloseTo(
+    100,
+    -1
+  );
+});
+
+test('a sidewalk that is named after its road is part of that road', async () => {
+  expect(await reverseAt(7, 26_100)).toMatchObject({
+    street: 'Home Road',
+    crossStreet: { name: 'End Street' },
+  });
+});
+
+test('a sidewalk with a name of its own keeps it', async () => {
+  expect((await reverseAt(-12, 26_100)).street).toBe('Poets Walk');
+});
+
+test('28 m along an unnamed side road, says near the street and not on it', async () => {
+  expect(await reverseAt(0, 28_028)).toMatchObject({
+    address: 'Near Forge Street',
+    street: null,
+  });
+});
+
+test('crossing an unnamed side road, stays on the street', async () => {
+  expect((await reverseAt(0, 28_010)).address).toBe('8 Forge Street');
 });
 
 test('names the square that the walker is in the middle of', async () => {

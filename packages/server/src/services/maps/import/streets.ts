@@ -1,9 +1,12 @@
 // Groups highway ways into streets: nearby ways that have the same name.
 import type { Point } from '@noonward/shared';
+import { LRUCache } from 'lru-cache';
 import { groupByKey } from '../multimap';
 import type { OsmExtract, OsmNodes, Tags } from '../osm/types';
+import { isTaggedSidewalk } from '../routing/tags/ways';
 import { getCanonicalKey } from '../search/synonyms';
-import { getShapeBounds, type Shape } from '../shapes';
+import { splitWords } from '../search/words';
+import { getShapeBounds, getShapeCenter, type Shape } from '../shapes';
 import {
   createOutlineShape,
   listOutlinedObjects,
@@ -17,6 +20,7 @@ import { cleanText, readNames } from './tagText';
 const MAX_STREET_GAP_M = 150;
 const MAX_FRONTAGE_DISTANCE_M = 60;
 const MAX_ADDRESS_SETBACK_M = 150;
+const CACHED_STREET_KEY_COUNT = 10_000;
 
 const ROAD_PATTERN =
   /^((motorway|trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|pedestrian|service|busway|road)$/;
@@ -88,6 +92,27 @@ function createHighway(
   };
 }
 
+function containsWords(text: string, part: string): boolean {
+  return ` ${splitWords(text).join(' ')} `.includes(
+    ` ${splitWords(part).join(' ')} `
+  );
+}
+
+/** Gives a sidewalk such as "Home Road (east side)" the names of its road, so that it joins that street. */
+function adoptRoadNames(
+  sidewalk: Highway,
+  highwayIndex: ShapeIndex<Highway>
+): void {
+  const [sidewalkName] = sidewalk.names;
+  const road = highwayIndex.findNearest(
+    getShapeCenter(sidewalk.shape),
+    MAX_FRONTAGE_DISTANCE_M,
+    ({ names, tags }) =>
+      names.length > 0 && isRoad(tags) && containsWords(sidewalkName, names[0])
+  );
+  if (road) sidewalk.names = road.names;
+}
+
 /** Groups by spelling first, so that each spelling's key is computed once. */
 function groupByName(ways: Highway[]): Highway[][] {
   const spellingGroups = groupByKey(ways, way => way.names[0]).values();
@@ -135,11 +160,25 @@ export function buildStreetNetwork(extract: OsmExtract): StreetNetwork {
     createHighway(extract.nodes, object)
   );
   const namedHighways = highways.filter(way => way.names.length > 0);
+  const highwayIndex = new ShapeIndex(highways);
+  const roadNames = new Set(
+    namedHighways.filter(way => isRoad(way.tags)).map(way => way.names[0])
+  );
+  for (const way of namedHighways) {
+    if (isTaggedSidewalk(way.tags) && !roadNames.has(way.names[0]))
+      adoptRoadNames(way, highwayIndex);
+  }
   const streets = groupByName(namedHighways)
     .flatMap(clusterWays)
     .map(createStreet);
-  return { streets, highways, highwayIndex: new ShapeIndex(highways) };
+  return { streets, highways, highwayIndex };
 }
+
+/** Addresses and sidewalks repeat their street's name many times. */
+const streetKeyCache = new LRUCache<string, string>({
+  max: CACHED_STREET_KEY_COUNT,
+  memoMethod: name => getCanonicalKey(name),
+});
 
 export function findStreetByName(
   { highwayIndex }: StreetNetwork,
@@ -147,7 +186,7 @@ export function findStreetByName(
   point: Point,
   maxDistanceM: number
 ): Street | null {
-  const key = getCanonicalKey(name);
+  const key = streetKeyCache.memo(name);
   return (
     highwayIndex.findNearest(
       point,

@@ -12,8 +12,10 @@ import { getDistanceToShapeM, type Shape } from '../shapes';
 
 /** Covers half of a wide road, its sidewalk, a forecourt and GPS error. */
 const ON_STREET_RADIUS_M = 50;
-/** Beyond this distance from a street, a walker who is on an unnamed way is not on that street. */
+/** Beyond this distance from a street, a walker who is on an unnamed path is not on that street. */
 const STREET_CORRIDOR_M = 30;
+/** The same for an unnamed road. It is narrower, since a road cannot be the street's sidewalk. */
+const SIDE_ROAD_CORRIDOR_M = 20;
 const ON_UNNAMED_WAY_RADIUS_M = 10;
 /** A road is wider than a path, so it wins when their centrelines are about equally near. */
 const PATH_PENALTY_M = 5;
@@ -75,11 +77,14 @@ async function findNearestOnStreet(
 }
 
 function chooseStreet(ways: NearbyWay[]): NearbyWay | undefined {
-  const isOnUnnamedWay = ways.some(
+  const unnamedWays = ways.filter(
     way => !way.name && way.distanceM <= ON_UNNAMED_WAY_RADIUS_M
   );
+  const corridorM = unnamedWays.some(way => way.isPath)
+    ? STREET_CORRIDOR_M
+    : SIDE_ROAD_CORRIDOR_M;
   return ways.find(
-    way => way.name && (!isOnUnnamedWay || way.distanceM <= STREET_CORRIDOR_M)
+    way => way.name && (unnamedWays.length === 0 || way.distanceM <= corridorM)
   );
 }
 
