@@ -42,6 +42,41 @@ const CLASSIFICATIONS_BY_TAG = new Map(
   })
 );
 
+/** People ask for these by kind, so search finds them without a name too. */
+const SEARCHABLE_UNNAMED_CATEGORIES: (Category | null)[] = [
+  'food',
+  'shops',
+  'health',
+];
+const SEARCHABLE_UNNAMED_KINDS = [
+  'Church',
+  'Cinema',
+  'Community centre',
+  'Gym',
+  'Hotel',
+  'Mosque',
+  'Museum',
+  'Nursery',
+  'Petrol station',
+  'Place of worship',
+  'School',
+  'Synagogue',
+  'Theatre',
+  'Town hall',
+];
+
+export function isSearchableUnnamed({
+  kind,
+  category,
+  isListedUnnamed,
+}: Classification): boolean {
+  return (
+    isListedUnnamed ||
+    SEARCHABLE_UNNAMED_CATEGORIES.includes(category) ||
+    (category !== null && SEARCHABLE_UNNAMED_KINDS.includes(kind))
+  );
+}
+
 export function isPrivate(tags: Tags): boolean {
   const access = tags.foot ?? tags.access;
   return access === 'private' || access === 'no';

@@ -1,12 +1,17 @@
 // Collects an extract's places and addresses, each listed once.
 import type { OsmExtract, Tags } from '../osm/types';
 import { getCanonicalKey } from '../search/synonyms';
-import { classifyPlace, type Classification } from './classifyPlace';
+import {
+  classifyPlace,
+  isSearchableUnnamed,
+  type Classification,
+} from './classifyPlace';
 import { getDuplicateRank, isSamePlace } from './duplicateRules';
 import { listInterpolatedHouses } from './interpolation';
 import { listMapObjects } from './mapObjects';
 import type { MappedPlace } from './mappedPlace';
 import { MAX_DUPLICATE_GAP_M, mergeDuplicates } from './mergeDuplicates';
+import { mergeNestedPlaces } from './nestedPlaces';
 import { findStreetByName, isHighway, type StreetNetwork } from './streets';
 import { formatAddress, readAddress, readNames } from './tagText';
 
@@ -21,7 +26,7 @@ function isListedPlace(tags: Tags): boolean {
   const classification = classifyPlace(tags);
   if (!classification || (isHighway(tags) && !classification.category))
     return false;
-  return classification.isListedUnnamed || readNames(tags).length > 0;
+  return isSearchableUnnamed(classification) || readNames(tags).length > 0;
 }
 
 function isListedAsStreet(
@@ -60,8 +65,10 @@ export function collectPlaces(
     .sort(
       (first, second) => getDuplicateRank(first) - getDuplicateRank(second)
     );
-  return mergeDuplicates(rankedPlaces, (original, candidate, gapM) =>
-    isSamePlace(network, original, candidate, gapM)
+  return mergeNestedPlaces(
+    mergeDuplicates(rankedPlaces, (original, candidate, gapM) =>
+      isSamePlace(network, original, candidate, gapM)
+    )
   );
 }
 

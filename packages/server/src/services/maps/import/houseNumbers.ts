@@ -1,4 +1,5 @@
 // Lists the index scopes under which a mapped house number is found.
+import { convertDigitsToAscii } from '../search/numerals';
 import { getHouseNumberScope, getRelatedNumberScope } from '../search/tokens';
 import { joinWords, splitWords } from '../search/words';
 
@@ -32,7 +33,12 @@ function listRelatedNumbers(numberKey: string): string[] {
 }
 
 export function getHouseNumberScopes(houseNumber: string): string[] {
-  const numberKeys = [houseNumber, ...houseNumber.split(/[,&]/)].map(number =>
+  const numbers = new Set([
+    houseNumber,
+    ...houseNumber.split(/[,&]/),
+    convertDigitsToAscii(houseNumber),
+  ]);
+  const numberKeys = Array.from(numbers, number =>
     joinWords(splitWords(number))
   );
   const relatedKeys = numberKeys

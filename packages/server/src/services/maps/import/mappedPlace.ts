@@ -10,7 +10,7 @@ export interface MappedPlace {
   duplicates: MapObject[];
   /** The first is the one to speak. Empty for an unnamed place. */
   names: string[];
-  /** The canonical key of the spoken name. Only places with equal keys can be duplicates. */
+  /** The canonical key of the spoken name. */
   nameKey: string;
   classification: Classification;
   address: Address | undefined;

@@ -23,7 +23,10 @@ function getGapM(
   );
 }
 
-function mergePlace(original: MappedPlace, duplicate: MappedPlace): void {
+export function mergePlace(
+  original: MappedPlace,
+  duplicate: MappedPlace
+): void {
   original.duplicates.push(duplicate.object);
   original.names = [...new Set([...original.names, ...duplicate.names])];
   original.address ??= duplicate.address;

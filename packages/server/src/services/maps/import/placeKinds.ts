@@ -9,7 +9,7 @@ export interface KindRule {
   isListedUnnamed: boolean;
 }
 
-/** A kind that is listed only when it has a name. */
+/** A kind that is listed as nearby only when it has a name. */
 function listNamed(kind: string, ...synonyms: string[]): KindRule {
   return { kind, synonyms, isListedUnnamed: false };
 }

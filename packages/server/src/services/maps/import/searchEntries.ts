@@ -6,7 +6,7 @@ import { startsWithDigit } from '../search/words';
 import type { Bounds } from '../geometry';
 import { createPointShape, getShapeBounds, getShapeCenter } from '../shapes';
 import { isGenericKind } from '../spokenKinds';
-import type { Classification } from './classifyPlace';
+import { classifyPlace, type Classification } from './classifyPlace';
 import type { Entrance } from './entranceNodes';
 import { getHouseNumberScopes } from './houseNumbers';
 import type { Locality, LocalityFinder } from './localities';
@@ -60,6 +60,20 @@ function listKindTerms({ kind, synonyms }: Classification): string[] {
   return isGenericKind(kind) ? [] : [kind, pluralizeKind(kind), ...synonyms];
 }
 
+/** A place is also found by a cash machine in it, by its cuisines and by its former names. */
+function listLabels({
+  classification,
+  object: { tags },
+}: MappedPlace): string[] {
+  const cashMachine = tags.atm === 'yes' && classifyPlace({ amenity: 'atm' });
+  return [
+    ...listKindTerms(classification),
+    ...(cashMachine ? listKindTerms(cashMachine) : []),
+    ...(tags.cuisine?.split(';') ?? []),
+    ...(tags.old_name?.split(';') ?? []),
+  ];
+}
+
 /** A station is mapped as "Newport", but is asked for as "Newport station". */
 function listNameTerms({
   names,
@@ -77,7 +91,7 @@ function listContext(tags: Tags, locality: Locality): string[] {
     tags['addr:city'],
     tags['addr:suburb'],
     tags['addr:postcode'],
-    tags.cuisine,
+    tags.amenity === 'atm' ? tags.operator : undefined,
   ];
   return [
     ...taggedTexts.filter(text => text !== undefined),
@@ -101,13 +115,14 @@ function createBaseEntry(
   const {
     object,
     names,
-    classification: { kind, category },
+    classification: { kind, category, isListedUnnamed },
   } = place;
   return {
     providerId: object.id,
     name: names.at(0) ?? kind,
     kind,
-    category,
+    // Without a category, search finds the place but nearby lists omit it.
+    category: names.length > 0 || isListedUnnamed ? category : null,
     position: object.position,
     bounds: getShapeBounds(createPointShape(object.position)),
     streetId: null,
@@ -119,7 +134,7 @@ export function createPlaceEntry(
   place: MappedPlace,
   sources: EntrySources
 ): SearchEntry {
-  const { object, classification, address } = place;
+  const { object, address } = place;
   const entry = createBaseEntry(place, sources);
   const locality = sources.findLocality(object.position);
   const streetName =
@@ -138,8 +153,10 @@ export function createPlaceEntry(
     terms: {
       scopes: getNameScopes(entry.bounds),
       names: listNameTerms(place),
-      labels: listKindTerms(classification),
-      context: streetName ? [streetName, ...context] : context,
+      labels: listLabels(place),
+      context: [address?.houseNumber, streetName, ...context].filter(
+        text => text !== undefined
+      ),
     },
   };
 }

@@ -63,10 +63,14 @@ export async function findSettlementMentions(
     ({ startIndex, endIndex }) =>
       `${matchGlobalKey(words.slice(startIndex, endIndex))}&${kindFilter}`
   );
+  // `offset 0` stops the planner from flattening the join into a scan of the whole table.
   const { rows } = await pool.query<Settlement & { rangeIndex: number }>(
     `select (ordinal - 1)::integer as "rangeIndex", kind, lat, lon
      from unnest($1::tsquery[]) with ordinality as filters (tsquery, ordinal)
-     join ${schema}.places on tokens @@ filters.tsquery and kind = any($2::text[])`,
+     cross join lateral (
+       select kind, lat, lon from ${schema}.places where tokens @@ filters.tsquery offset 0
+     ) matches
+     where kind = any($2::text[])`,
     [filters, SETTLEMENT_KINDS]
   );
   return ranges

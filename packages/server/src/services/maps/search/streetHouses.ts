@@ -22,31 +22,34 @@ function hasSameNumbers(firstWords: string[], secondWords: string[]): boolean {
   return firstNumbers === secondNumbers;
 }
 
-async function filterHousesOnStreet(
+async function filterHousesOnStreets(
   { pool, schema }: ActiveMap,
   houses: Match[],
-  street: Match
+  streets: Match[]
 ): Promise<Match[]> {
   const { rows } = await pool.query<Point>(
     `select lat, lon from ${schema}.street_addresses
-     where street_id = (select street_id from ${schema}.places where provider_id = $1)
+     where street_id = any(array(select street_id from ${schema}.places where provider_id = any($1::text[])))
        and name = any($2::text[])`,
-    [street.place.id, houses.map(house => house.place.name)]
+    [
+      streets.map(street => street.place.id),
+      houses.map(house => house.place.name),
+    ]
   );
   return houses.filter(({ place }) =>
     rows.some(({ lat, lon }) => lat === place.lat && lon === place.lon)
   );
 }
 
-/** Adds the houses with the query's number on the first partial street match of `matches`. */
+/** Adds the houses with the query's number on the partial street matches that have the first one's name. */
 export async function addStreetHouses(
   map: ActiveMap,
   { query, near, area }: MatchRequest,
   matches: Match[]
 ): Promise<Match[]> {
-  const street = matches.find(isPartialStreetMatch);
-  if (!street) return matches;
-  const streetWords = splitWords(street.place.name);
+  const streets = matches.filter(isPartialStreetMatch);
+  if (streets.length === 0) return matches;
+  const streetWords = splitWords(streets[0].place.name);
   const addresses = query.addresses
     .filter(address => hasSameNumbers(address.streetWords, streetWords))
     .map(({ numberKey }) => ({ numberKey, streetWords }));
@@ -55,7 +58,7 @@ export async function addStreetHouses(
     near,
     area,
   });
-  const houses = await filterHousesOnStreet(map, candidates, street);
+  const houses = await filterHousesOnStreets(map, candidates, streets);
   const houseIds = new Set(houses.map(house => house.place.id));
   return [...houses, ...matches.filter(match => !houseIds.has(match.place.id))];
 }
