@@ -14,10 +14,17 @@ import { connectWays } from '../../dev/sampleTown/drawing';
 import { withTemporaryFile } from '../../dev/temporaryFiles';
 import { readExtract } from '../../src/services/maps/osm/readExtract';
 import type { Tags } from '../../src/services/maps/osm/types';
-import { buildGraph } from '../../src/services/maps/routing/build/graph';
-import { encodeTiles } from '../../src/services/maps/routing/build/routingData';
+import { addAnchorCosts } from '../../src/services/maps/routing/build/anchors';
+import {
+  buildEdgeLines,
+  buildGraph,
+} from '../../src/services/maps/routing/build/graph';
+import { packTiles } from '../../src/services/maps/routing/build/packTiles';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
-import { decodeTile } from '../../src/services/maps/routing/tiles/format';
+import {
+  decodeTile,
+  encodeTile,
+} from '../../src/services/maps/routing/tiles/format';
 
 export const PARK_ROAD = { highway: 'primary', name: 'Park Road' };
 export const MILL_STREET = { highway: 'residential', name: 'Mill Street' };
@@ -47,8 +54,11 @@ export function drawParkRoadWithSidewalks() {
 }
 
 export async function buildTileLoader(filePath: string) {
-  const tiles = [...encodeTiles(buildGraph(await readExtract(filePath)))].map(
-    ({ key, data }) => decodeTile(key, data)
+  const edgeLines = buildEdgeLines(await readExtract(filePath));
+  const packedTiles = new Map(packTiles(buildGraph(edgeLines)));
+  addAnchorCosts(packedTiles);
+  const tiles = [...packedTiles].map(([key, data]) =>
+    decodeTile(key, encodeTile(data))
   );
   return async (keys: number[]) =>
     tiles.filter(({ key }) => keys.includes(key));

@@ -3,7 +3,7 @@ import type { Point } from '@noonward/shared';
 import { LRUCache } from 'lru-cache';
 import { groupByKey } from '../multimap';
 import type { OsmExtract, OsmNodes, Tags } from '../osm/types';
-import { isTaggedSidewalk } from '../routing/tags/ways';
+import { isTaggedSidewalk } from '../routing';
 import { getCanonicalKey } from '../search/synonyms';
 import { splitWords } from '../search/words';
 import { getShapeBounds, getShapeCenter, type Shape } from '../shapes';

@@ -19,7 +19,11 @@ import {
 } from './searchEntries';
 import { buildStreetNetwork, findAddressStreet, isMotorway } from './streets';
 import { writePlaceTables } from './writePlaceTables';
-import { indexStreetTables, writeStreetTables } from './writeStreetTables';
+import {
+  indexStreetTables,
+  writeSidewalkRows,
+  writeStreetTables,
+} from './writeStreetTables';
 
 const CLUSTER_CELL_SIZE_DEG = 0.005;
 
@@ -64,7 +68,7 @@ export async function writeSearchTables(
   client: pg.ClientBase,
   schema: string,
   extract: OsmExtract,
-  sidewalks: NamedSidewalk[],
+  readSidewalks: () => Promise<NamedSidewalk[]>,
   onProgress: ProgressListener
 ): Promise<MapCounts> {
   const network = buildStreetNetwork(extract);
@@ -72,7 +76,7 @@ export async function writeSearchTables(
   const streetsByAddress = new Map(
     addresses.map(address => [address, findAddressStreet(network, address)])
   );
-  await writeStreetTables(client, schema, extract, sidewalks, {
+  await writeStreetTables(client, schema, extract, {
     network,
     streetsByAddress,
   });
@@ -98,6 +102,7 @@ export async function writeSearchTables(
     schema,
     listEntries(places, addresses, sources)
   );
+  await writeSidewalkRows(client, schema, network, await readSidewalks());
   onProgress(1);
   return {
     streetCount: network.streets.length,

@@ -34,18 +34,20 @@ function createWayRow(
   ];
 }
 
-function* listWayRows(
-  network: StreetNetwork,
-  sidewalks: NamedSidewalk[]
-): Generator<CopyRow> {
-  for (const { street, shape, tags } of network.highways) {
+function* listWayRows({ highways }: StreetNetwork): Generator<CopyRow> {
+  for (const { street, shape, tags } of highways) {
     yield createWayRow(
       isAtStreetLevel(tags) ? street : null,
       shape,
       !isRoad(tags)
     );
   }
-  // On the sidewalk of a wide road, a side street's centreline can be nearer than the road's own.
+}
+
+function* listSidewalkRows(
+  network: StreetNetwork,
+  sidewalks: NamedSidewalk[]
+): Generator<CopyRow> {
   for (const { name, points } of sidewalks) {
     const street = findStreetByName(
       network,
@@ -96,7 +98,6 @@ export async function writeStreetTables(
   client: pg.ClientBase,
   schema: string,
   extract: OsmExtract,
-  sidewalks: NamedSidewalk[],
   sources: StreetSources
 ): Promise<void> {
   await client.query(`
@@ -115,11 +116,7 @@ export async function writeStreetTables(
       position point not null
     );
     create table ${schema}.street_addresses (like ${schema}.junctions)`);
-  await copyRows(
-    client,
-    `${schema}.ways`,
-    listWayRows(sources.network, sidewalks)
-  );
+  await copyRows(client, `${schema}.ways`, listWayRows(sources.network));
   await copyRows(
     client,
     `${schema}.junctions`,
@@ -129,6 +126,20 @@ export async function writeStreetTables(
     client,
     `${schema}.street_addresses`,
     listAddressRows(sources)
+  );
+}
+
+/** On the sidewalk of a wide road, a side street's centreline can be nearer than the road's own. */
+export async function writeSidewalkRows(
+  client: pg.ClientBase,
+  schema: string,
+  network: StreetNetwork,
+  sidewalks: NamedSidewalk[]
+): Promise<void> {
+  await copyRows(
+    client,
+    `${schema}.ways`,
+    listSidewalkRows(network, sidewalks)
   );
 }
 

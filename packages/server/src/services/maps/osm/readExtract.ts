@@ -4,6 +4,7 @@ import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
+import { ImportError } from '../importError';
 import { ExtractBuilder } from './extractBuilder';
 import { parsePbf } from './parsePbf';
 import { parseXml } from './parseXml';
@@ -86,6 +87,6 @@ export async function readExtract(
   } catch (cause) {
     const { code = '', message } = cause as NodeJS.ErrnoException;
     const reason = REASONS_BY_ERROR_CODE[code] ?? message;
-    throw new Error(`Cannot import ${filePath}: ${reason}.`, { cause });
+    throw new ImportError(filePath, reason, cause);
   }
 }

@@ -1,7 +1,7 @@
 // What the other map services use from the router.
-export {
-  writeRoutingTables,
-  type NamedSidewalk,
-} from './build/writeRoutingTables';
+export { startGraphBuild } from './build/graphBuild';
+export type { NamedSidewalk } from './build/sidewalks';
+export { writeRoutingTables } from './build/writeRoutingTables';
 export type { TargetPlace } from './planRoute';
 export { createRouter } from './router';
+export { isTaggedSidewalk } from './tags/ways';

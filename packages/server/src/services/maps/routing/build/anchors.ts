@@ -6,10 +6,19 @@ import { getTurnCostM, SIGNALS_DETOUR_COST_M, TURN_COST_M } from '../costs';
 import { LINK_FLAGS, type CostProfile, type TileData } from '../tiles/format';
 import { joinTiles, listComponents, type JoinedGraph } from './joinedGraph';
 
-/** Odd, so that no anchor lies opposite another and repeats its bound. */
-const ANCHOR_COUNT = 9;
+/**
+ * Odd, so that no anchor lies opposite another and repeats its bound. Most routes
+ * need only the 'detour' profile.
+ */
+const ANCHOR_COUNTS: Record<CostProfile, number> = { base: 5, detour: 9 };
 /** Keeps several anchors from falling on the same extreme corner. */
 const OFF_AXIS_WEIGHT = 2;
+
+/** The lowest cost so far at each corner, and at the end of each link. */
+interface Totals {
+  cornerTotalsM: Float64Array;
+  linkTotalsM: Float64Array;
+}
 
 function getMean(values: Int32Array, corners: number[]): number {
   return (
@@ -20,12 +29,13 @@ function getMean(values: Int32Array, corners: number[]): number {
 /** Anchors are spread round the compass, each at the component's far edge. */
 function selectAnchors(
   { lons, lats }: JoinedGraph,
-  component: number[]
+  component: number[],
+  anchorCount: number
 ): number[] {
   const centreLon = getMean(lons, component);
   const centreLat = getMean(lats, component);
-  return Array.from({ length: ANCHOR_COUNT }, (_, anchorIndex) => {
-    const angle = (2 * Math.PI * anchorIndex) / ANCHOR_COUNT;
+  return Array.from({ length: anchorCount }, (_, anchorIndex) => {
+    const angle = (2 * Math.PI * anchorIndex) / anchorCount;
     const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
     let best = { corner: component[0], score: -Infinity };
     for (const corner of component) {
@@ -40,10 +50,14 @@ function selectAnchors(
 }
 
 /** Dijkstra from one anchor in each component. A state is the link just taken. */
-function measureCostsFrom(graph: JoinedGraph, anchors: number[]): Float64Array {
+function measureCostsFrom(
+  graph: JoinedGraph,
+  anchors: number[],
+  { cornerTotalsM, linkTotalsM }: Totals
+): void {
   const { firstLinks, toCorners, costsM } = graph;
-  const cornerTotalsM = new Float64Array(graph.lons.length).fill(Infinity);
-  const linkTotalsM = new Float64Array(costsM.length).fill(Infinity);
+  cornerTotalsM.fill(Infinity);
+  linkTotalsM.fill(Infinity);
   const queue = new FlatQueue();
 
   function expandCorner(
@@ -51,6 +65,7 @@ function measureCostsFrom(graph: JoinedGraph, anchors: number[]): Float64Array {
     startM: number,
     bearingDeg: number | null
   ): void {
+    if (startM >= cornerTotalsM[corner] + TURN_COST_M) return;
     for (let link = firstLinks[corner]; link < firstLinks[corner + 1]; link++) {
       const turnCostM = getTurnCostM(bearingDeg, graph.startBearingsDeg[link]);
       // The bounds hold only if joining two paths costs at most one turn.
@@ -75,7 +90,6 @@ function measureCostsFrom(graph: JoinedGraph, anchors: number[]): Float64Array {
       );
     }
   }
-  return cornerTotalsM;
 }
 
 function addDetourSurcharge(graph: JoinedGraph): JoinedGraph {
@@ -91,21 +105,31 @@ function storeAnchorCosts(
   tiles: Map<number, TileData>,
   profile: CostProfile,
   graph: JoinedGraph,
-  anchorsByComponent: number[][]
+  components: number[][]
 ): void {
-  const costsM = new Float32Array(graph.lons.length * ANCHOR_COUNT);
-  for (let anchorIndex = 0; anchorIndex < ANCHOR_COUNT; anchorIndex++) {
-    const totalsM = measureCostsFrom(
+  const anchorCount = ANCHOR_COUNTS[profile];
+  const anchorsByComponent = components.map(component =>
+    selectAnchors(graph, component, anchorCount)
+  );
+  const costsM = new Float32Array(graph.lons.length * anchorCount);
+  // Reused, because each large allocation can trigger a full garbage collection.
+  const totals: Totals = {
+    cornerTotalsM: new Float64Array(graph.lons.length),
+    linkTotalsM: new Float64Array(graph.costsM.length),
+  };
+  for (let anchorIndex = 0; anchorIndex < anchorCount; anchorIndex++) {
+    measureCostsFrom(
       graph,
-      anchorsByComponent.map(anchors => anchors[anchorIndex])
+      anchorsByComponent.map(anchors => anchors[anchorIndex]),
+      totals
     );
-    for (let corner = 0; corner < totalsM.length; corner++) {
-      costsM[corner * ANCHOR_COUNT + anchorIndex] = totalsM[corner];
+    for (let corner = 0; corner < graph.lons.length; corner++) {
+      costsM[corner * anchorCount + anchorIndex] = totals.cornerTotalsM[corner];
     }
   }
   let start = 0;
   for (const { corners } of tiles.values()) {
-    const end = start + corners.lons.length * ANCHOR_COUNT;
+    const end = start + corners.lons.length * anchorCount;
     corners.anchorCostsM[profile] = costsM.slice(start, end);
     start = end;
   }
@@ -114,9 +138,7 @@ function storeAnchorCosts(
 /** Sets every tile's `corners.anchorCostsM`. */
 export function addAnchorCosts(tiles: Map<number, TileData>): void {
   const graph = joinTiles(tiles);
-  const anchors = listComponents(graph).map(component =>
-    selectAnchors(graph, component)
-  );
-  storeAnchorCosts(tiles, 'base', graph, anchors);
-  storeAnchorCosts(tiles, 'detour', addDetourSurcharge(graph), anchors);
+  const components = listComponents(graph);
+  storeAnchorCosts(tiles, 'base', graph, components);
+  storeAnchorCosts(tiles, 'detour', addDetourSurcharge(graph), components);
 }

@@ -1,6 +1,6 @@
 // The import pipeline: from an extract to edges, junctions and components.
 import { countNodeUses } from '../../osm/geometry';
-import type { OsmExtract } from '../../osm/types';
+import type { OsmExtract, OsmNodes } from '../../osm/types';
 import { parseControl } from '../tags/crossings';
 import { isBlockedNode, parseVertexFeature } from '../tags/nodes';
 import { labelComponents } from './components';
@@ -15,7 +15,7 @@ import {
 } from './lines';
 import { addMissingNodes } from './missingNodes';
 import { markRoadSides } from './roadSides';
-import { indexSegments } from './segments';
+import { indexSegments, type SegmentIndex } from './segments';
 import { indexRoads, nameSidewalks } from './sidewalks';
 import { buildSquareLines } from './squares';
 import { selectSquares } from './squareShapes';
@@ -29,7 +29,7 @@ const MAX_EDGE_SEGMENT_COUNT = 64;
 
 function splitIntoEdges(
   lines: Line[],
-  { nodes }: OsmExtract,
+  nodes: OsmNodes,
   nodeCount: number
 ): Line[] {
   const useCounts = countNodeUses(
@@ -56,29 +56,42 @@ function splitIntoEdges(
   });
 }
 
-export function buildGraph(extract: OsmExtract): Network {
+export interface EdgeLines {
+  lines: Line[];
+  nodes: OsmNodes;
+  roads: SegmentIndex;
+}
+
+/** A stage of its own, so that its largest index is freed before the graph is built. */
+export function buildEdgeLines(extract: OsmExtract): EdgeLines {
+  const { nodes } = extract;
   const mappedLines = selectLines(extract);
   const segments = indexSegments(mappedLines);
   const roads = indexRoads(mappedLines);
   const squares = selectSquares(extract);
-  const lines = [
+  const wholeLines = [
     ...mappedLines,
-    ...buildSquareLines(squares, segments, extract.nodes.count),
+    ...buildSquareLines(squares, segments, nodes.count),
   ];
   const nodeCount = addMissingNodes(
-    lines,
+    wholeLines,
     segments,
-    extract.nodes.count + squares.length
+    nodes.count + squares.length
   );
-  const network = buildNetwork(
-    splitIntoEdges(nameSidewalks(lines, roads), extract, nodeCount),
-    extract.nodes
+  const lines = splitIntoEdges(
+    nameSidewalks(wholeLines, roads),
+    nodes,
+    nodeCount
   );
+  addLandmarks(lines, extract, segments);
+  return { lines, nodes, roads };
+}
 
+export function buildGraph({ lines, nodes, roads }: EdgeLines): Network {
+  const network = buildNetwork(lines, nodes);
   const { edges } = network;
   labelComponents(edges);
   markRoadSides(edges, roads);
   markStreetTracks(edges, roads);
-  addLandmarks(edges, extract, segments);
   return network;
 }

@@ -164,14 +164,16 @@ function createJunction(tags: Tags, point: LonLat): Junction {
 }
 
 export function buildNetwork(lines: Line[], nodes: OsmNodes): Network {
-  const junctionsByNode = new Map<number, Junction>();
+  const junctionsByNode = new Array<Junction | undefined>(nodes.count);
+  const junctions: Junction[] = [];
   function addArm(edge: NetworkEdge, isReversed: boolean): Arm {
     const points = isReversed ? edge.points.toReversed() : edge.points;
     const nodeIndex = edge.nodeIndexes[isReversed ? points.length - 1 : 0];
-    let junction = junctionsByNode.get(nodeIndex);
+    let junction = junctionsByNode[nodeIndex];
     if (!junction) {
       junction = createJunction(getNodeTags(nodes, nodeIndex), points[0]);
-      junctionsByNode.set(nodeIndex, junction);
+      junctionsByNode[nodeIndex] = junction;
+      junctions.push(junction);
     }
     const arm = {
       edge,
@@ -181,7 +183,8 @@ export function buildNetwork(lines: Line[], nodes: OsmNodes): Network {
       leftCorner: 0,
       rightCorner: 0,
     };
-    junction.arms.push(arm);
+    // Unlike push, concat reserves no spare slots.
+    junction.arms = junction.arms.concat(arm);
     return arm;
   }
 
@@ -201,7 +204,6 @@ export function buildNetwork(lines: Line[], nodes: OsmNodes): Network {
     }
     return edge;
   });
-  const junctions = [...junctionsByNode.values()];
   numberCorners(junctions);
   return { nodes, junctions, edges };
 }

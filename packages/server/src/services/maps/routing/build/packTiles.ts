@@ -208,12 +208,14 @@ function packTile({ nodes, junctions, edges }: Network): TileData {
   };
 }
 
-/** Returns the tiles by key. They have no anchor costs yet. */
-export function packTiles({
+export type PackedTile = [key: number, data: TileData];
+
+/** The tiles have no anchor costs yet. */
+export function* packTiles({
   nodes,
   junctions,
   edges,
-}: Network): Map<number, TileData> {
+}: Network): Generator<PackedTile> {
   const junctionsByTile = groupByKey(junctions, junction => junction.tileKey);
   const edgesByTile = new Map<number, NetworkEdge[]>();
   for (const edge of edges) {
@@ -221,14 +223,11 @@ export function packTiles({
       appendToMultimap(edgesByTile, key, edge);
     }
   }
-  return new Map(
-    [...edgesByTile].map(([key, tileEdges]) => [
+  for (const [key, tileEdges] of edgesByTile) {
+    const tileJunctions = junctionsByTile.get(key) ?? [];
+    yield [
       key,
-      packTile({
-        nodes,
-        junctions: junctionsByTile.get(key) ?? [],
-        edges: tileEdges,
-      }),
-    ])
-  );
+      packTile({ nodes, junctions: tileJunctions, edges: tileEdges }),
+    ];
+  }
 }

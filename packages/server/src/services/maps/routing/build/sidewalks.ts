@@ -30,6 +30,12 @@ const MIN_RUN_LENGTH_M = 15;
 const MIN_UNTAGGED_SIDEWALK_M = 20;
 const SIDEWALK_KINDS: WayFacts['kind'][] = ['sidewalk', 'path', 'cyclePath'];
 
+/** A stretch of footway beside a named road, with the name that routes give it. */
+export interface NamedSidewalk {
+  name: string;
+  points: LonLat[];
+}
+
 interface RoadMatch {
   name: string | null;
   side: Side;
@@ -171,4 +177,13 @@ export function nameSidewalks(lines: Line[], roads: SegmentIndex): Line[] {
       return part;
     });
   });
+}
+
+export function listNamedSidewalks(edges: Line[]): NamedSidewalk[] {
+  const sidewalks: NamedSidewalk[] = [];
+  for (const { facts, points } of edges) {
+    const { name, roadSide } = facts;
+    if (roadSide && name) sidewalks.push({ name, points });
+  }
+  return sidewalks;
 }

@@ -110,7 +110,7 @@ export function encodeTile(data: TileData): Buffer {
   return serializer.releaseBuffer();
 }
 
-export function decodeTile(key: number, bytes: Uint8Array): Tile {
+export function decodeTile(key: number, bytes: Buffer): Tile {
   const deserializer = new Deserializer(bytes);
   deserializer.readHeader();
   const data = deserializer.readValue() as TileData;
