@@ -1,6 +1,5 @@
 // Tracks which imported map is being served. Each import has its own schema.
 import { setImmediate } from 'node:timers/promises';
-import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Database } from '../db/connection';
 import { HttpError } from '../httpError';
@@ -35,58 +34,49 @@ export async function hasMap({ pool }: Database): Promise<boolean> {
   return (await readActiveSchema(pool)) !== undefined;
 }
 
+async function requireActiveSchema(pool: pg.Pool): Promise<string> {
+  const schema = await readActiveSchema(pool);
+  if (schema) return schema;
+  throw new HttpError(
+    503,
+    'no_map',
+    'The server has no map yet. Please try again later.'
+  );
+}
+
 /** The reader runs an operation on one map, and reruns it if an import drops that map meanwhile. */
 export function createMapReader({ pool }: Database): MapReader {
-  const cache = new LRUCache<'schema', string>({
-    max: 1,
-    ttl: ACTIVE_SCHEMA_TTL_MS,
-    fetchMethod: () => readActiveSchema(pool),
-    // Any other resolution starts a timer for each request.
-    ttlResolution: 0,
-  });
+  let cached = { schema: '', expiresAtMs: 0, isRefreshing: false };
 
-  let isRefreshing = false;
-
-  /** Runs after the current reply, so that under steady load no request waits for it. */
-  async function refreshAhead(): Promise<void> {
-    isRefreshing = true;
-    await setImmediate();
-    // After a failure the entry expires, and the next request reports the fault.
-    const schema = await readActiveSchema(pool).catch(() => undefined);
-    if (schema) cache.set('schema', schema);
-    isRefreshing = false;
-  }
-
-  function getCachedSchema(): string | undefined {
-    const schema = cache.get('schema');
-    if (
-      schema &&
-      !isRefreshing &&
-      cache.getRemainingTTL('schema') < REFRESH_AHEAD_MS
-    ) {
-      void refreshAhead();
-    }
+  async function loadSchema(): Promise<string> {
+    const expiresAtMs = performance.now() + ACTIVE_SCHEMA_TTL_MS;
+    const schema = await requireActiveSchema(pool);
+    cached = { schema, expiresAtMs, isRefreshing: false };
     return schema;
   }
 
-  async function requireSchema(forceRefresh: boolean): Promise<string> {
-    const schema = await cache.fetch('schema', { forceRefresh });
-    if (schema) return schema;
-    throw new HttpError(
-      503,
-      'no_map',
-      'The server has no map yet. Please try again later.'
-    );
+  /** Refreshes after the current reply, so that under steady load no request waits. */
+  function getCachedSchema(): string | undefined {
+    const remainingMs = cached.expiresAtMs - performance.now();
+    if (remainingMs <= 0) return undefined;
+    if (remainingMs < REFRESH_AHEAD_MS && !cached.isRefreshing) {
+      cached.isRefreshing = true;
+      // After a failure the entry expires, and the next request reports the fault.
+      setImmediate()
+        .then(loadSchema)
+        .catch(() => {});
+    }
+    return cached.schema;
   }
 
   return async operation => {
-    let schema = getCachedSchema() ?? (await requireSchema(false));
+    let schema = getCachedSchema() ?? (await loadSchema());
     for (;;) {
       try {
         return await operation({ pool, schema });
       } catch (error) {
         if (!(error instanceof pg.DatabaseError)) throw error;
-        const latestSchema = await requireSchema(true);
+        const latestSchema = await loadSchema();
         if (latestSchema === schema) throw error;
         schema = latestSchema;
       }
