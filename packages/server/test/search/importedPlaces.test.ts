@@ -167,3 +167,10 @@ test.each([
   const [name] = await searchNames(fixture, text);
   expect(name).toBe(expectedName);
 });
+
+test('a nearer cash machine precedes a bank that has one', async () => {
+  expect(await searchNames(fixture, 'atm', [620, 0])).toEqual([
+    'Cash machine',
+    'Barclays',
+  ]);
+});

@@ -17,7 +17,11 @@ import {
 } from './localitySuffix';
 import { isWholeNameTier, Tier } from './matchTiers';
 import { extractDestination } from './padding';
-import { addNumeralInterpretation, parseQuery } from './parseQuery';
+import {
+  addNumeralInterpretation,
+  parseQuery,
+  type ParsedQuery,
+} from './parseQuery';
 import { MAX_RESULT_COUNT, rankMatches } from './rankMatches';
 import { findCorrections, removeMisspelledStopWords } from './spelling';
 import { addStreetHouses, isPartialStreetMatch } from './streetHouses';
@@ -111,12 +115,12 @@ async function searchWithoutUnknownPadding(
 /** Yields the matches of each interpretation of `text`, the most literal first. */
 async function* searchInterpretations(
   map: ActiveMap,
-  { text, near }: GeocodeRequest
+  { text, near }: GeocodeRequest,
+  query: ParsedQuery
 ): AsyncGenerator<Match[]> {
   // The map often lacks the town, postcode or country that follows a comma.
   for (const candidateText of new Set([text, removeCommaSuffix(text)]))
     yield searchText(map, candidateText, near);
-  const query = parseQuery(splitWords(text));
   const wordCount = query.words.length;
   if (wordCount < 2 || wordCount > MAX_FALLBACK_WORD_COUNT) return;
   const corrections = await findCorrections(map, query.words);
@@ -135,12 +139,13 @@ export async function geocodeText(
   map: ActiveMap,
   request: GeocodeRequest
 ): Promise<Place[]> {
+  const query = parseQuery(splitWords(request.text));
   // A misspelled street without its house is less likely than any later interpretation.
   let weakMatches: Match[] = [];
-  for await (const matches of searchInterpretations(map, request)) {
+  for await (const matches of searchInterpretations(map, request, query)) {
     if (matches.some(({ tier }) => tier < Tier.correctedStreetWords))
-      return rankMatches(matches);
+      return rankMatches(matches, query.words);
     if (weakMatches.length === 0) weakMatches = matches;
   }
-  return rankMatches(weakMatches);
+  return rankMatches(weakMatches, query.words);
 }

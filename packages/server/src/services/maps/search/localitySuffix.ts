@@ -1,8 +1,7 @@
 // Searches text that ends in a town, postcode or country which the index lacks for the place.
-import { CATEGORIES } from '@noonward/shared';
 import type { ActiveMap } from '../activeMap';
-import { KIND_RULES } from '../import/placeKinds';
 import { findMatches, type Match, type MatchRequest } from './findMatches';
+import { findNamedKind } from './kindNames';
 import { isWholeNameTier, Tier } from './matchTiers';
 import { isRequestWord } from './padding';
 import {
@@ -25,12 +24,6 @@ const MAX_SUFFIX_WORD_COUNT = 7;
 
 /** A numeric postcode, or the first half of one such as "NP20 1JB". */
 const POSTCODE_PATTERN = /^(\d{4,}|[a-z]{1,2}\d[a-z\d]?)$/;
-
-const KIND_KEYS = new Set(
-  CATEGORIES.flatMap(category => Object.values(KIND_RULES[category]))
-    .flatMap(({ kind, synonyms }) => [kind, ...synonyms])
-    .map(getCanonicalKey)
-);
 
 function hasNameWord(text: string): boolean {
   return removeUnits(splitWords(text)).some(
@@ -75,9 +68,7 @@ function isStreetOrAddress({ place }: Match): boolean {
 function canBeLocality(words: string[]): boolean {
   return (
     !words.some(isStreetType) &&
-    !words.some((_, index) =>
-      KIND_KEYS.has(getCanonicalKey(words.slice(index).join(' ')))
-    )
+    !words.some((_, index) => findNamedKind(words.slice(index)))
   );
 }
 

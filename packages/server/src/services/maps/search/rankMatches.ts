@@ -2,6 +2,7 @@
 import type { Place } from '@noonward/shared';
 import { isAncillaryKind } from '../spokenKinds';
 import { LEADING_MATCH_COUNT, type Match } from './findMatches';
+import { findNamedKind } from './kindNames';
 import { isWholeNameTier, Tier } from './matchTiers';
 
 export const MAX_RESULT_COUNT = 20;
@@ -25,15 +26,18 @@ function isAncillary({ place }: Match): boolean {
   return isAncillaryKind(place.kind ?? '');
 }
 
-function getRankingDistanceM(match: Match): number {
-  return match.distanceM + (isAncillary(match) ? ANCILLARY_PENALTY_M : 0);
+/** A search for a stop or a cash machine itself penalizes none. */
+function penalizeAncillaryMatches(matches: Match[], words: string[]): Match[] {
+  if (isAncillaryKind(findNamedKind(words) ?? '')) return matches;
+  return matches.map(match =>
+    isAncillary(match)
+      ? { ...match, distanceM: match.distanceM + ANCILLARY_PENALTY_M }
+      : match
+  );
 }
 
 function compareMatches(first: Match, second: Match): number {
-  return (
-    first.tier - second.tier ||
-    getRankingDistanceM(first) - getRankingDistanceM(second)
-  );
+  return first.tier - second.tier || first.distanceM - second.distanceM;
 }
 
 /** Text that matches as whole words probably has no typo, so its weakest interpretations are noise. */
@@ -62,8 +66,11 @@ function promotePlace(places: Place[], place: Place): Place[] {
     .toSpliced(Math.min(index, LEADING_MATCH_COUNT - 1), 0, place);
 }
 
-export function rankMatches(matches: Match[]): Place[] {
-  const sortedMatches = removeUnlikelyMatches(matches).toSorted(compareMatches);
+export function rankMatches(matches: Match[], queryWords: string[]): Place[] {
+  const sortedMatches = penalizeAncillaryMatches(
+    removeUnlikelyMatches(matches),
+    queryWords
+  ).toSorted(compareMatches);
   const wholeNameMatch = sortedMatches.find(({ tier }) =>
     isWholeNameTier(tier)
   );
