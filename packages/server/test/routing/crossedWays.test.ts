@@ -112,11 +112,6 @@ test('a driveway is a crossing only where one is mapped', async () => {
   ).toEqual(['Cross a service road at a marked crossing.']);
 });
 
-test('a nameless service road is a crossing', async () => {
-  const route = await walkNorthOver(drawLineAt({ highway: 'service' }, 0));
-  expect(listMiddleInstructions(route)).toEqual(['Cross a service road.']);
-});
-
 test('a road is one crossing when the path passes just beside a node of it', async () => {
   const route = await walkNorthOver(
     drawWay(MILL_STREET, [-200, 20], [0.05, 20], [200, 20])
@@ -148,4 +143,47 @@ test("the signals at a crossing's stop line are not a crossing", async () => {
   ];
   const route = await findDrawnRoute(features, [-50, -8], [50, 8]);
   expect(listPositions(route)).not.toContainEqual([-6, 0]);
+});
+
+describe('a nameless service road', () => {
+  const SERVICE_ROAD = { highway: 'service' };
+
+  test('is a crossing', async () => {
+    const route = await walkNorthOver(drawLineAt(SERVICE_ROAD, 0));
+    expect(listMiddleInstructions(route)).toEqual(['Cross a service road.']);
+  });
+
+  test('is not a second stage of the road beside it', async () => {
+    const route = await walkNorthOver(
+      drawLineAt(MILL_STREET, 0),
+      drawCrossingNode(SIGNALS, [0, 0]),
+      drawLineAt(SERVICE_ROAD, 10)
+    );
+    expect(listMiddleInstructions(route)).toEqual([
+      'Cross Mill Street at signals.',
+      'Cross a service road.',
+    ]);
+  });
+
+  test('that joins at a slant is crossed without a turn', async () => {
+    const features = [
+      drawLineAt(MILL_STREET, 0),
+      drawWay(SERVICE_ROAD, [0, 0], [80, 60]),
+    ];
+    expect(
+      listMiddleInstructions(
+        await findDrawnRoute(features, [-100, 5], [150, 5])
+      )
+    ).toEqual(['Cross a service road. Stay on Mill Street.']);
+  });
+
+  test('is not a crossing for a walker on another service road', async () => {
+    const features = [
+      drawLineAt(SERVICE_ROAD, 0),
+      drawWay(SERVICE_ROAD, [0, -60], [0, 0], [0, 60]),
+    ];
+    expect(
+      listCrossingSteps(await findDrawnRoute(features, [-100, 0], [100, 0]))
+    ).toEqual([]);
+  });
 });

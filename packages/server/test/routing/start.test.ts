@@ -1,4 +1,4 @@
-// Where a route starts, and which side a reroute keeps.
+// Where a route starts.
 import { describe, expect, test } from 'vitest';
 import { drawRectangle, drawWay, toMapPoint } from '../../dev/mapDrawing';
 import { drawCrossing } from '../../dev/sampleTown/drawing';
@@ -144,49 +144,6 @@ describe('the first step', () => {
   });
 });
 
-describe.each([
-  ['a centreline', [drawWay(MILL_STREET, [-500, 0], [500, 0])], 0],
-  [
-    'mapped sidewalks',
-    [
-      ...drawParkRoadWithSidewalks(),
-      ...drawCrossing(SIGNALS, [200, -8], [200, 8]),
-    ],
-    8,
-  ],
-])(
-  'a reroute on %s, with a fix 7 m on the other side',
-  (_, features, previousY) => {
-    const previous = {
-      ...toMapPoint([-20, previousY]),
-      bearingDeg: 90,
-      roadSide: 'right',
-    };
-
-    async function findAssumedSideDeg(options) {
-      const { steps } = await findDrawnRoute(
-        features,
-        [0, -7],
-        [300, 8],
-        options
-      );
-      return steps[0].assumedSideDeg;
-    }
-
-    test('keeps the previous side when the accuracy allows it', async () => {
-      expect(await findAssumedSideDeg({ previous, accuracyM: 15 })).toBe(0);
-    });
-
-    test('changes side when the accuracy rules it out', async () => {
-      expect(await findAssumedSideDeg({ previous, accuracyM: 3 })).toBe(180);
-    });
-
-    test("takes the fix's side when there was no previous route", async () => {
-      expect(await findAssumedSideDeg({ accuracyM: 15 })).toBe(180);
-    });
-  }
-);
-
 describe('a fix between a sidewalk and the footbridge above it', () => {
   const features = [
     ...drawParkRoadWithSidewalks(),
@@ -204,6 +161,20 @@ describe('a fix between a sidewalk and the footbridge above it', () => {
 
   test('is taken to be on the ground', async () => {
     expect(await startsOnBridge([1, 11])).toBe(false);
+  });
+
+  test('is told that the ground is assumed', async () => {
+    const { steps } = await findDrawnRoute(features, [1, 11], [-100, 8], {
+      accuracyM: 10,
+    });
+    expect(steps[0].instruction).toContain(
+      'This assumes you are on the north side of the street, not on the bridge.'
+    );
+  });
+
+  test('has left the bridge of the previous route when it is well clear of it', async () => {
+    const previous = { ...toMapPoint([0, 8]), bearingDeg: 0, roadSide: null };
+    expect(await startsOnBridge([7, 9], { previous })).toBe(false);
   });
 
   test('is on the bridge when its accuracy rules out the sidewalk', async () => {

@@ -211,8 +211,8 @@ describe('structures', () => {
   test.each([
     [{ barrier: 'gate' }, 'Go through the gate.'],
     [{ barrier: 'stile' }, 'Climb over the stile.'],
-    [{ barrier: 'chain' }, 'Go round the barrier.'],
-    [{ barrier: 'lift_gate' }, 'Go round the barrier.'],
+    [{ barrier: 'chain' }, 'Expect a barrier.'],
+    [{ barrier: 'lift_gate' }, 'Expect a barrier.'],
     [{ highway: 'elevator' }, 'Take the lift.'],
   ])('a node tagged %o is a step', async (tags, expected) => {
     expect(

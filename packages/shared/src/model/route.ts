@@ -123,6 +123,8 @@ export const routeStepSchema = z.object({
    * assumed on.
    */
   assumedSideDeg: z.number().optional(),
+  /** First step: set when a bridge is nearer to the fix than the way started on. */
+  assumesGround: z.boolean().optional(),
   crossing: crossingSchema.nullable(),
   stairs: stairsSchema.nullable(),
   /** On a 'gate' step: what is there instead of a gate. */

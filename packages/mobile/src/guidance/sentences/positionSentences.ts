@@ -1,6 +1,6 @@
 // Words where the walker is relative to the route and the destination.
 import {
-  describeAssumedSide,
+  describeAssumedPosition,
   describeCrossing,
   describeDirection,
   describeDistance,
@@ -87,7 +87,7 @@ export function describeSettingOff(walk: Walk): string {
           describeStepFacts(step, wording)
         )
       : `walk along ${describeWay(step, wording)}`,
-    wording.verbosity === 'full' && describeAssumedSide(step)
+    wording.verbosity === 'full' && describeAssumedPosition(step)
   );
 }
 

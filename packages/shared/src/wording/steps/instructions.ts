@@ -42,7 +42,8 @@ const STRUCTURE_ACTIONS: Partial<Record<Structure, string>> = {
   underpass: 'go through the underpass',
   gate: 'go through the gate',
   stile: 'climb over the stile',
-  barrier: 'go round the barrier',
+  // It may guard a level crossing, so the walker is never told to pass it.
+  barrier: 'expect a barrier',
 };
 
 /** Returns the action of a step that does more than follow a way, else null. */
@@ -120,11 +121,15 @@ export function describeStepFacts(
 
 /**
  * Returns "this assumes you are on the north side of the street" for a first
- * step beside a road.
+ * step beside a road or under a bridge.
  */
-export function describeAssumedSide(step: RouteStep): string | null {
-  if (step.assumedSideDeg === undefined) return null;
-  return `this assumes you are on the ${getCompassPoint(step.assumedSideDeg)} side of the street`;
+export function describeAssumedPosition(step: RouteStep): string | null {
+  const position = joinClauses(
+    step.assumedSideDeg !== undefined &&
+      `on the ${getCompassPoint(step.assumedSideDeg)} side of the street`,
+    step.assumesGround && 'not on the bridge'
+  );
+  return position ? `this assumes you are ${position}` : null;
 }
 
 /** Returns the instruction as full sentences. */
@@ -151,7 +156,7 @@ export function describeStep(step: RouteStep, options: WordingOptions): string {
       describeManeuver(step, options),
       describeStepFacts(step, options)
     ),
-    options.verbosity === 'full' && describeAssumedSide(step)
+    options.verbosity === 'full' && describeAssumedPosition(step)
   );
 }
 

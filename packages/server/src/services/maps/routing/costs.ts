@@ -39,7 +39,7 @@ const MAIN_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   signals: 45,
   marked: 100,
   untyped: 120,
-  none: 240,
+  none: 250,
 };
 const SIDE_ROAD_CROSSING_COSTS_M: Record<CrossingGrade, number> = {
   sound: 3,

@@ -163,6 +163,16 @@ export function createUnmappedCrossing(way: WayFacts): CrossingFacts {
   };
 }
 
+/** True for a nameless service road with no mapped crossing, which has no kerb to line up with. */
+export function isMinorCrossing({
+  over,
+  name,
+  isMapped,
+  hasTramTracks,
+}: CrossingFacts): boolean {
+  return over === 'serviceRoad' && name === null && !isMapped && !hasTramTracks;
+}
+
 /**
  * Returns how far the crossing is out of the sidewalk's line, or 0 if not
  * enough to matter.

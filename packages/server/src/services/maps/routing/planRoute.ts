@@ -102,6 +102,7 @@ export async function planRoute(
       point: await keepPreviousSide(loadTiles, request),
       accuracyM: from.accuracyM ?? 0,
       avoidsStairs: avoidStairs,
+      isSideKnown: Boolean(previous?.roadSide),
       isOnBridge: previous && (await wasOnBridge(loadTiles, previous)),
     },
     {

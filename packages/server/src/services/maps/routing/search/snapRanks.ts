@@ -11,9 +11,9 @@ const UNSUITABLE_WAY_PENALTY_M = 30;
 const UNSUITABLE_KINDS: WayFacts['kind'][] = ['crossing', 'stairs', 'corridor'];
 /** More than for a sidewalk beyond the road, so that a walk never ends among the traffic. */
 const IN_TRAFFIC_PENALTY_M = 100;
-const CROSSING_START_PENALTY_M = 3;
+const UNLIKELY_START_PENALTY_M = 3;
 /** At most this much, for a bridge above the walker or a way below their bridge. */
-const OTHER_LEVEL_PENALTY_M = 8;
+const OTHER_LEVEL_PENALTY_M = 4;
 const OTHER_STREET_PENALTY_M = 20;
 /** If even this leaves a blocked way the best, the route is refused. */
 const BLOCKED_ORIGIN_PENALTY_M = 150;
@@ -30,6 +30,8 @@ export interface RouteEnd {
   avoidsStairs: boolean;
   /** Otherwise the end is taken to be on the ground where its position cannot tell. */
   isOnBridge?: boolean;
+  /** Set on a reroute, where `point` is already on the side to keep. */
+  isSideKnown?: boolean;
   /** The street of a place's address, where its door is likely to be. */
   street?: string | null;
   /** Set for a place from search, as opposed to a bare point. */
@@ -46,6 +48,8 @@ export interface Snap extends EdgeProjection {
   obstacle: EdgeProjection | undefined;
   /** False when the leg is left out: it would meet an obstacle or a road's tram tracks. */
   hasLeg: boolean;
+  /** True when the snap is on the ground although a bridge is nearer to the end. */
+  isUnderBridge: boolean;
 }
 
 export function isEntrance({ kind }: RouteEnd): boolean {
@@ -57,6 +61,10 @@ export function compareRanks(
   second: { rankM: number }
 ): number {
   return first.rankM - second.rankM;
+}
+
+function getHalfWidthM({ road }: WayFacts): number {
+  return (road?.widthM ?? 0) / 2;
 }
 
 function isBesideMappedSidewalk({ road }: WayFacts, side: Side): boolean {
@@ -85,9 +93,13 @@ function getWayPenaltyM(
   end: RouteEnd
 ): number {
   if (end.kind === 'origin') {
-    if (way.kind === 'crossing') return CROSSING_START_PENALTY_M;
-    // A start beside a flight would leave its steps unsaid.
-    if (way.stairs) return end.avoidsStairs ? TYPICAL_ACCURACY_M : 0;
+    if (way.kind === 'crossing') return UNLIKELY_START_PENALTY_M;
+    // A larger penalty would start at the end of the flight, and leave its steps unsaid.
+    if (way.stairs) {
+      return end.avoidsStairs
+        ? TYPICAL_ACCURACY_M
+        : Math.min(end.accuracyM, UNLIKELY_START_PENALTY_M);
+    }
   } else if (sides.every(side => isInTraffic(way, side))) {
     return IN_TRAFFIC_PENALTY_M;
   }
@@ -97,18 +109,15 @@ function getWayPenaltyM(
   return isUnsuitable ? UNSUITABLE_WAY_PENALTY_M : 0;
 }
 
-/** A bridge can be joined or left only at its ends, so its distance counts twice. */
+/** A bridge can be joined only at its ends, so the distance from its deck counts twice. */
 function getLevelPenaltyM(
-  { edge, distanceM }: EdgeProjection,
-  { isOnBridge = false, isPlace, accuracyM }: RouteEnd
+  { edge: { way }, distanceM }: EdgeProjection,
+  { isOnBridge = false, accuracyM }: RouteEnd
 ): number {
-  if ((edge.way.level === 'bridge') === isOnBridge) return 0;
-  return (
-    distanceM +
-    (isPlace
-      ? OTHER_LEVEL_PENALTY_M
-      : Math.min(accuracyM, OTHER_LEVEL_PENALTY_M))
-  );
+  const isBridge = way.level === 'bridge';
+  if (isBridge === isOnBridge) return 0;
+  const offDeckM = isBridge ? Math.max(distanceM - getHalfWidthM(way), 0) : 0;
+  return offDeckM + Math.min(accuracyM, OTHER_LEVEL_PENALTY_M);
 }
 
 export function getRankM(
@@ -128,9 +137,10 @@ export function getRankM(
 /** True when the end is within its accuracy of the line, or in the road itself. */
 export function isSideUncertain(
   { edge, distanceM }: EdgeProjection,
-  { accuracyM }: RouteEnd
+  { accuracyM, isSideKnown }: RouteEnd
 ): boolean {
-  return distanceM <= Math.max(accuracyM, (edge.way.road?.widthM ?? 0) / 2);
+  if (isSideKnown && isCarriageway(edge.way)) return false;
+  return distanceM <= Math.max(accuracyM, getHalfWidthM(edge.way));
 }
 
 /**

@@ -84,6 +84,10 @@ function isUsable(projection: EdgeProjection, end: RouteEnd): boolean {
 
 function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
   const hazards = listEndHazards(projections, end);
+  const bridgeDistanceM =
+    projections.find(
+      ({ edge: { way } }) => way.level === 'bridge' && way.access !== 'none'
+    )?.distanceM ?? Infinity;
   const snaps: Snap[] = [];
   for (const nearest of projections) {
     if (!isUsable(nearest, end)) continue;
@@ -104,6 +108,8 @@ function listCandidates(projections: EdgeProjection[], end: RouteEnd): Snap[] {
       rankM,
       obstacle: undefined,
       hasLeg: true,
+      isUnderBridge:
+        edge.way.level !== 'bridge' && distanceM > bridgeDistanceM + ON_WAY_M,
     });
   }
   return snaps.sort(compareRanks);

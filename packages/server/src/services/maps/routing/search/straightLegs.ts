@@ -34,7 +34,7 @@ function getLegEnd(target: LonLat, projection: EdgeProjection): LonLat {
   return ruler.destination(inside, INSET_M, outwardDeg);
 }
 
-/** Returns the nearest of `obstacles` that the leg would cross. */
+/** Returns the nearest of `obstacles` that the leg would cross; a tramway only if there is no other. */
 export function findLegObstacle(
   target: LonLat,
   projection: EdgeProjection,
@@ -52,10 +52,13 @@ export function findLegObstacle(
   );
   // A leg to a centreline ends at the sidewalk, short of the tracks in that road.
   const ignoresStreetTracks = isCarriageway(projection.edge.way);
-  return obstacles.find(
+  const crossed = obstacles.filter(
     ({ edge }) =>
       !(ignoresStreetTracks && edge.way.runsInStreet) &&
       intersectsLine(legStart, legEnd, edge.points)
+  );
+  return (
+    crossed.find(({ edge }) => edge.way.kind !== 'tramway') ?? crossed.at(0)
   );
 }
 

@@ -38,6 +38,7 @@ function createStep(
     road: way.road,
     roadSide: way.roadSide,
     assumedSideDeg: assumedSideDeg && roundBearing(assumedSideDeg),
+    assumesGround: maneuver.assumesGround,
     crossing: maneuver.crossing,
     stairs: maneuver.stairs,
     barrier: maneuver.barrier,
@@ -61,7 +62,7 @@ export function buildSteps(
   );
   const [departure, ...rest] = [...listManeuvers(trace, spans), arrival];
   const maneuvers = locateNamelessWays([
-    completeDeparture(departure, rest[0]),
+    completeDeparture(departure, rest[0], path.start),
     ...rest,
   ]);
   return maneuvers.map((maneuver, index) =>

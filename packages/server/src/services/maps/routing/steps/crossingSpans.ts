@@ -8,7 +8,7 @@ import {
   type Crossing,
   type Side,
 } from '@noonward/shared';
-import { isCarriageway, type CrossingFacts } from '../facts';
+import { isCarriageway, isMinorCrossing, type CrossingFacts } from '../facts';
 import { listStages, type Stage } from './kerbs';
 import {
   getCommonValue,
@@ -72,6 +72,8 @@ function continuesCrossing(
   group: Stage[]
 ): boolean {
   if (
+    isMinorCrossing(previous.crossing) ||
+    isMinorCrossing(next.crossing) ||
     getAngleBetween(previous.bearingDeg, next.bearingDeg) >
       MAX_STAGE_ANGLE_DEG ||
     next.startM - previous.endM > MAX_ISLAND_WIDTH_M ||
@@ -153,8 +155,23 @@ function areTwinCarriageways(first: Stage, second: Stage): boolean {
     first !== second &&
     first.crossing.isOneWay &&
     second.crossing.isOneWay &&
+    first.crossing.name !== null &&
     first.crossing.name === second.crossing.name &&
     Math.abs(first.centreM - second.centreM) <= MAX_RESERVATION_WALK_M
+  );
+}
+
+/** The walker already shares that road with its vehicles, and has no side of it to change. */
+function isMetOnServiceRoad(
+  { stretches }: Trace,
+  { crossing, centreM }: Stage
+): boolean {
+  return (
+    isMinorCrossing(crossing) &&
+    stretches.some(
+      ({ move, startM, endM }) =>
+        move.way.kind === 'serviceRoad' && startM <= centreM && endM >= centreM
+    )
   );
 }
 
@@ -169,8 +186,11 @@ function removeSharedIslands(stages: Stage[]): Stage[] {
 }
 
 export function listCrossingSpans(trace: Trace): Span[] {
+  const spokenStages = listStages(trace).filter(
+    stage => !isMetOnServiceRoad(trace, stage)
+  );
   return groupConsecutive(
-    removeSharedIslands(listStages(trace)),
+    removeSharedIslands(spokenStages),
     (previous, next, group) => continuesCrossing(trace, previous, next, group)
   )
     .filter(stages => !isOnlyDrawnOverTracks(trace, stages))

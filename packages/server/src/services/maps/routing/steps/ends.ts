@@ -41,10 +41,16 @@ function getSideOfStreetDeg({
  */
 export function completeDeparture(
   departure: Maneuver,
-  next: Maneuver
+  next: Maneuver,
+  start: Snap
 ): Maneuver {
+  const assumesGround = start.isUnderBridge || undefined;
   if (departure.way.wayKind !== 'unmapped') {
-    return { ...departure, assumedSideDeg: getSideOfStreetDeg(departure) };
+    return {
+      ...departure,
+      assumedSideDeg: getSideOfStreetDeg(departure),
+      assumesGround,
+    };
   }
   const { crossing, way } = next;
   return {
@@ -58,6 +64,7 @@ export function completeDeparture(
           landmark: way.landmark,
         },
     assumedSideDeg: getSideOfStreetDeg(next),
+    assumesGround,
   };
 }
 

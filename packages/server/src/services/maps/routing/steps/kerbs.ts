@@ -1,7 +1,12 @@
 // Finds the kerbs on each side of the point where a route meets a centreline.
 import { getAngleBetween, type Crossing } from '@noonward/shared';
 import { getRelativeSide } from '../../geometry';
-import { getSetbackM, isCarriageway, type CrossingFacts } from '../facts';
+import {
+  getSetbackM,
+  isCarriageway,
+  isMinorCrossing,
+  type CrossingFacts,
+} from '../facts';
 import { findDominant, type Interval } from './spans';
 import {
   measureChordBearingDeg,
@@ -175,6 +180,29 @@ function createStage(
   };
 }
 
+/** The walker keeps their line, so the stage has the bearing of its approach. */
+function createMinorStage(
+  trace: Trace,
+  { offsetM, move: { crossing } }: CrossingPoint,
+  roomBeforeM: number,
+  roomAfterM: number
+): Stage {
+  const startM = offsetM - Math.min(crossing.lengthM / 2, roomBeforeM);
+  const endM = offsetM + Math.min(crossing.lengthM / 2, roomAfterM);
+  return {
+    startM,
+    endM,
+    centreM: offsetM,
+    crossing,
+    setback: undefined,
+    bearingDeg: measureChordBearingDeg(
+      trace,
+      startM,
+      startM + MIN_KERB_DISTANCE_M
+    ),
+  };
+}
+
 /** Stages never overlap: each takes at most half of the gap to its neighbour. */
 export function listStages(trace: Trace): Stage[] {
   const points = trace.crossingPoints;
@@ -186,6 +214,8 @@ export function listStages(trace: Trace): Stage[] {
       index === points.length - 1
         ? trace.line.lengthM - offsetM
         : (points[index + 1].offsetM - offsetM) / 2;
-    return createStage(trace, point, roomBeforeM, roomAfterM);
+    return isMinorCrossing(point.move.crossing)
+      ? createMinorStage(trace, point, roomBeforeM, roomAfterM)
+      : createStage(trace, point, roomBeforeM, roomAfterM);
   });
 }

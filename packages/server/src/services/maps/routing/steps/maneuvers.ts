@@ -27,6 +27,7 @@ export interface Maneuver extends Pick<
   | 'barrier'
   | 'arrival'
   | 'assumedSideDeg'
+  | 'assumesGround'
   | 'staysOnStreet'
 > {
   way: WayDescription;

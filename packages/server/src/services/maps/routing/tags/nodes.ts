@@ -13,7 +13,7 @@ const GATES = [
   'turnstile',
   'full-height_turnstile',
 ];
-/** A cane can pass under these, and a walker goes round them. */
+/** A cane can pass under these without finding them. */
 const RAISED_BARRIERS = ['lift_gate', 'chain', 'rope', 'cycle_barrier'];
 const SOLID_BARRIERS = ['wall', 'fence', 'hedge', 'retaining_wall'];
 

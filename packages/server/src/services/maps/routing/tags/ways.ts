@@ -166,7 +166,10 @@ export function isLinearHighway(tags: Tags): boolean {
 export function parseHighway(tags: Tags, points: LonLat[]): WayFacts {
   const road = parseRoad(tags);
   const kind = parseHighwayKind(tags, road);
-  const name = tags.name ?? (road && tags.ref) ?? tags['bridge:name'];
+  const name =
+    tags.name ??
+    (kind === 'street' ? tags.ref : undefined) ??
+    tags['bridge:name'];
   return {
     kind,
     name: name?.split(';')[0] ?? null,
