@@ -5,7 +5,6 @@ import type { OsmNodes, Tags } from '../../osm/types';
 import {
   createUnmappedCrossing,
   isCarriageway,
-  isTrack,
   type CrossingFacts,
 } from '../facts';
 import {
@@ -78,9 +77,7 @@ function readCrossingAt(
 
 function readJunctionSignals(junction: Junction): MappedCrossing | null {
   const { tags, arms } = junction;
-  const hasSignals =
-    tags.highway === 'traffic_signals' &&
-    arms.filter(({ edge }) => !isTrack(edge.facts)).length > 2;
+  const hasSignals = tags.highway === 'traffic_signals' && arms.length > 2;
   return hasSignals
     ? { junction, tags, control: 'signals', distanceM: 0 }
     : null;

@@ -137,9 +137,8 @@ export function getRankM(
 /** True when the end is within its accuracy of the line, or in the road itself. */
 export function isSideUncertain(
   { edge, distanceM }: EdgeProjection,
-  { accuracyM, isSideKnown }: RouteEnd
+  { accuracyM }: RouteEnd
 ): boolean {
-  if (isSideKnown && isCarriageway(edge.way)) return false;
   return distanceM <= Math.max(accuracyM, getHalfWidthM(edge.way));
 }
 
@@ -161,7 +160,7 @@ export function getObstaclePenaltyM(snap: Snap): number {
   if (end.kind !== 'origin') return BLOCKED_PLACE_PENALTY_M;
   const { way } = obstacle.edge;
   const mayBeOverRoad =
-    (isCarriageway(way) || way.kind === 'tramway') &&
+    (isCarriageway(way) ? !end.isSideKnown : way.kind === 'tramway') &&
     isSideUncertain(obstacle, end) &&
     isPossibleStart(snap);
   return mayBeOverRoad ? MISPLACED_FIX_PENALTY_M : BLOCKED_ORIGIN_PENALTY_M;

@@ -49,7 +49,9 @@ function chooseSides(
   const { sidewalks } = way.road;
   const isUnlikelySide =
     sidewalks[side] === 'median' ||
-    (sidewalks[side] === 'no' && sidewalks[opposite] === 'yes');
+    (sidewalks[side] === 'no' &&
+      sidewalks[opposite] === 'yes' &&
+      !end.isSideKnown);
   return isUnlikelySide && isSideUncertain(projection, end)
     ? [opposite]
     : [side];
