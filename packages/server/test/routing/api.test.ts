@@ -1,7 +1,7 @@
 // POST /maps/route on the real server and PostgreSQL.
 import { routeSchema, toLonLat } from '@noonward/shared';
 import { describe, expect, test, vi } from 'vitest';
-import { drawWay, toMapPoint } from '../../dev/mapDrawing';
+import { drawNode, drawWay, toMapPoint } from '../../dev/mapDrawing';
 import { createMapsService } from '../../src/services/maps';
 import { planRoute } from '../../src/services/maps/routing/planRoute';
 import { createTileCache } from '../../src/services/maps/routing/tiles/cache';
@@ -15,6 +15,7 @@ const { url, database } = await startTestApi();
 await importDrawing(database, [
   drawWay(MILL_STREET, [0, 0], [3000, 0]),
   drawStreet('Long Lane', [3000, 0], [20_000, 0], [20_000, 1000], [0, 1000]),
+  drawNode({ amenity: 'cafe', name: 'Mill Café' }, [2500, 10]),
   drawStreet('Island Road', [0, -1000], [300, -1000]),
 ]);
 
@@ -56,20 +57,50 @@ test.each([[{ lat: 90, lon: 0 }], [{ lat: 0, lon: 180 }]])(
   }
 );
 
-test('after its warm-up, the router needs no query for the tiles of the map', async () => {
-  const query = vi.fn((...parameters) => database.pool.query(...parameters));
-  const maps = createMapsService({ pool: { query } });
-  await maps.warmUpRouter();
-  query.mockClear();
+describe('after its warm-up, the router', () => {
+  const from = toMapPoint([100, 0]);
 
-  await maps.findRoute({
-    from: toMapPoint([100, 1000]),
-    to: toMapPoint([9000, 1000]),
+  async function createWarmService() {
+    const query = vi.fn((...parameters) => database.pool.query(...parameters));
+    const maps = createMapsService({ pool: { query } });
+    await maps.warmUpRouter();
+    const [cafe] = await maps.geocodeText({ text: 'Mill Café' });
+    query.mockClear();
+    return { query, maps, cafe };
+  }
+
+  test('routes to a place without a query for it', async () => {
+    const { query, maps, cafe } = await createWarmService();
+
+    const { steps } = await maps.findRoute({ from, to: cafe });
+
+    expect(steps.at(-1).arrival.placeName).toBe('Mill Café');
+    expect(
+      query.mock.calls.filter(([text]) => text.includes('.places'))
+    ).toEqual([]);
   });
 
-  expect(
-    query.mock.calls.filter(([text]) => text.includes('routing_tiles'))
-  ).toEqual([]);
+  test('needs no query for the tiles of the map', async () => {
+    const { query, maps } = await createWarmService();
+
+    await maps.findRoute({
+      from: toMapPoint([100, 1000]),
+      to: toMapPoint([9000, 1000]),
+    });
+
+    expect(
+      query.mock.calls.filter(([text]) => text.includes('routing_tiles'))
+    ).toEqual([]);
+  });
+
+  test('ignores the id of a place that has moved', async () => {
+    const { maps, cafe } = await createWarmService();
+    const to = { ...cafe, ...toMapPoint([1000, 0]) };
+
+    const { steps } = await maps.findRoute({ from, to });
+
+    expect(steps.at(-1).arrival.placeName).toBeNull();
+  });
 });
 
 describe('the tile cache', () => {

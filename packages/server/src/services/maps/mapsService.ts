@@ -11,7 +11,7 @@ import type {
 import type { Database } from '../db/connection';
 import { createMapReader, hasMap } from './activeMap';
 import { createRouter } from './routing';
-import { findDestination } from './search/findDestination';
+import { createDestinationCache } from './search/destinationCache';
 import { geocodeText } from './search/geocode';
 import { findNearbyPlaces } from './search/nearby';
 import { reverseGeocode } from './search/reverse';
@@ -28,6 +28,7 @@ export interface MapsService {
 export function createMapsService(database: Database): MapsService {
   const readMap = createMapReader(database);
   const router = createRouter(database.pool);
+  const destinations = createDestinationCache();
   return {
     geocodeText: request => readMap(map => geocodeText(map, request)),
     reverseGeocode: point => readMap(map => reverseGeocode(map, point)),
@@ -37,12 +38,15 @@ export function createMapsService(database: Database): MapsService {
         router.findRoute(
           map.schema,
           request,
-          await findDestination(map, request.to)
+          await destinations.getDestination(map, request.to)
         )
       ),
     warmUpRouter: async () => {
-      if (await hasMap(database))
-        await readMap(map => router.warmUp(map.schema));
+      if (!(await hasMap(database))) return;
+      await readMap(async map => {
+        await destinations.preloadMap(map);
+        await router.warmUp(map.schema);
+      });
     },
   };
 }

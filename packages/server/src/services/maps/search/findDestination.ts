@@ -5,7 +5,10 @@ import { formatSqlBoxAround } from '../mercator';
 import type { TargetPlace } from '../routing';
 
 /** Beyond this distance from `to`, a saved id refers to a place that has moved or to another object. */
-const MAX_DISPLACEMENT_M = 100;
+export const MAX_DISPLACEMENT_M = 100;
+
+export const DESTINATION_COLUMNS =
+  'name, address_street_name as street, entrances';
 
 /** Returns null when the route should end at the point itself. */
 export async function findDestination(
@@ -14,7 +17,7 @@ export async function findDestination(
 ): Promise<TargetPlace | null> {
   if (!to.providerId) return null;
   const { rows } = await pool.query<TargetPlace>(
-    `select name, address_street_name as street, entrances
+    `select ${DESTINATION_COLUMNS}
      from ${schema}.places where provider_id = $1 and bounds && $2::box`,
     [to.providerId, formatSqlBoxAround(to, MAX_DISPLACEMENT_M)]
   );
