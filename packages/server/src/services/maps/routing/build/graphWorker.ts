@@ -3,8 +3,8 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { readExtract } from '../../osm/readExtract';
 import { buildEdgeLines, buildGraph } from './graph';
-import { listNamedSidewalks } from './sidewalks';
 import { packTiles } from './packTiles';
+import { listNamedSidewalks } from './sidewalks';
 
 // Reading the file again is faster than cloning the main thread's extract.
 const edgeLines = buildEdgeLines(await readExtract(workerData as string));

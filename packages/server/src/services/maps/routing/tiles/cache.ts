@@ -6,6 +6,8 @@ import { decodeTile, TILE_TABLE, type Tile } from './format';
 /** The cached size of a key for which the map has no tile. */
 const EMPTY_ENTRY_BYTES = 256;
 const PRELOADED_SHARE = 0.8;
+/** Small, so that decoding a batch does not stall other requests. */
+const PRELOAD_BATCH_SIZE = 8;
 
 /** Returns the tiles that exist among `keys`, in any order. */
 export type TileLoader = (keys: number[]) => Promise<Tile[]>;
@@ -31,11 +33,11 @@ export function createTileCache(
     maxSize: maxSizeBytes,
   });
 
-  async function fetchTiles(
-    query: string,
-    parameter: unknown
-  ): Promise<Tile[]> {
-    const { rows } = await pool.query<TileRow>(query, [parameter]);
+  async function fetchTiles(keys: number[]): Promise<Tile[]> {
+    const { rows } = await pool.query<TileRow>(
+      `select key, data from unnest($1::integer[]) as key left join ${table} using (key)`,
+      [keys]
+    );
     return rows.flatMap(({ key, data }) => {
       const tile = data && decodeTile(key, data);
       cache.set(key, { tile }, { size: data?.length ?? EMPTY_ENTRY_BYTES });
@@ -52,18 +54,23 @@ export function createTileCache(
       else if (entry.tile) tiles.push(entry.tile);
     }
     if (missingKeys.length === 0) return tiles;
-    const query = `select key, data from unnest($1::integer[]) as key left join ${table} using (key)`;
-    return [...tiles, ...(await fetchTiles(query, missingKeys))];
+    return [...tiles, ...(await fetchTiles(missingKeys))];
   }
 
-  function preloadTiles(): Promise<Tile[]> {
-    return fetchTiles(
-      `select key, data from (
-         select key, data, sum(length(data)) over (order by length(data) desc, key) as total_bytes
+  async function preloadTiles(): Promise<Tile[]> {
+    const { rows } = await pool.query<{ key: number }>(
+      `select key from (
+         select key, sum(length(data)) over (order by length(data) desc, key) as total_bytes
          from ${table}
        ) as ranked where total_bytes <= $1`,
-      Math.floor(maxSizeBytes * PRELOADED_SHARE)
+      [Math.floor(maxSizeBytes * PRELOADED_SHARE)]
     );
+    const keys = rows.map(row => row.key);
+    const tiles: Tile[] = [];
+    while (keys.length > 0) {
+      tiles.push(...(await loadTiles(keys.splice(0, PRELOAD_BATCH_SIZE))));
+    }
+    return tiles;
   }
 
   return { loadTiles, preloadTiles };
