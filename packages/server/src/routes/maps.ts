@@ -25,9 +25,11 @@ export function buildMapsRouter(
       );
     })
     .post('/route', async (request, response) => {
-      response.json(
-        await maps.findRoute(parseInput(routeRequestSchema, request.body))
+      const route = await maps.findRoute(
+        parseInput(routeRequestSchema, request.body)
       );
+      // json() would first copy this large body into a Buffer.
+      response.type('json').end(JSON.stringify(route));
     })
     .post('/nearby', requireEntitlement, async (request, response) => {
       response.json(

@@ -8,7 +8,12 @@ import {
   TURN_COST_M,
   type Surcharges,
 } from '../costs';
-import { LINK_FLAGS, type CostProfile, type Tile } from '../tiles/format';
+import {
+  LINK_FLAGS,
+  UNITS_PER_DEGREE,
+  type CostProfile,
+  type Tile,
+} from '../tiles/format';
 import {
   estimateCostM,
   estimateDistanceM,
@@ -85,6 +90,8 @@ export class AStarSearch {
   private readonly statesByTileKey = new Map<number, TileState>();
   /** Indexed by a link's flags, because a lookup is faster than branching on them. */
   private readonly surchargesM: number[] = [];
+  /** From the farthest source to the goal, in a straight line. */
+  private readonly startDistanceM: number;
   private labelCount = 0;
   private bestCostM: number;
   private best: { label: Label; sink: Terminal } | null = null;
@@ -97,6 +104,11 @@ export class AStarSearch {
     for (let flags = 0; flags <= SURCHARGED_FLAGS; flags++) {
       this.surchargesM.push(getSurchargeM(flags, options.surcharges));
     }
+    this.startDistanceM = Math.max(
+      ...terminals.sources.map(({ snap }) =>
+        estimateDistanceM(bounds, ...snap.point)
+      )
+    );
     this.bestCostM = Math.min(
       terminals.direct?.costM ?? Infinity,
       options.maxCostM
@@ -203,10 +215,12 @@ export class AStarSearch {
   }
 
   private exceedsLengthLimit({ lengthM, corner }: Label, tile: Tile): boolean {
-    return (
-      lengthM + estimateDistanceM(this.bounds, tile.corners, corner) >
-      this.options.maxLengthM
-    );
+    const { maxLengthM } = this.options;
+    // Even going back to the start would fit, so the corner's position is not read.
+    if (2 * lengthM + this.startDistanceM <= maxLengthM) return false;
+    const lon = tile.corners.lons[corner] / UNITS_PER_DEGREE;
+    const lat = tile.corners.lats[corner] / UNITS_PER_DEGREE;
+    return lengthM + estimateDistanceM(this.bounds, lon, lat) > maxLengthM;
   }
 
   private expand(label: Label, state: TileState, priorityM: number): void {

@@ -2,12 +2,7 @@
 import { createRuler } from '@noonward/shared';
 import { getBounds, type Bounds } from '../../geometry';
 import { TURN_COST_M } from '../costs';
-import {
-  UNITS_PER_DEGREE,
-  type CornerTable,
-  type CostProfile,
-  type Tile,
-} from '../tiles/format';
+import { type CostProfile, type Tile } from '../tiles/format';
 import type { Terminal } from './terminals';
 
 export interface GoalBounds {
@@ -84,11 +79,9 @@ export function estimateCostM(
 
 export function estimateDistanceM(
   { box, lonDegreeM, latDegreeM }: GoalBounds,
-  { lons, lats }: CornerTable,
-  corner: number
+  lon: number,
+  lat: number
 ): number {
-  const lon = lons[corner] / UNITS_PER_DEGREE;
-  const lat = lats[corner] / UNITS_PER_DEGREE;
   const eastM = Math.max(box[0] - lon, 0, lon - box[2]) * lonDegreeM;
   const northM = Math.max(box[1] - lat, 0, lat - box[3]) * latDegreeM;
   return Math.sqrt(eastM * eastM + northM * northM);
