@@ -140,6 +140,16 @@ test('a walker behind a locked gate is not sent through it', async () => {
   ).rejects.toMatchObject({ code: 'no_route' });
 });
 
+test('a walker in a building beside a locked yard is led to the street', async () => {
+  const features = [
+    drawPath([0, 15], [50, 15], [60, 15]),
+    drawNode({ barrier: 'gate', locked: 'yes' }, [50, 15]),
+    drawWay(MILL_STREET, [60, -100], [60, 500]),
+  ];
+  const { steps } = await findDrawnRoute(features, [0, 0], [55, -100]);
+  expect(steps[0].instruction).toContain('Walk to Mill Street');
+});
+
 test('of equally long routes, the one with the fewest turns is taken', async () => {
   const grid = [0, 100, 200, 300].flatMap(metres => [
     drawPath(...[0, 100, 200, 300].map(y => [metres, y])),

@@ -12,6 +12,7 @@ import { ON_WAY_M, projectOntoEdges, type EdgeProjection } from './projections';
 import {
   compareRanks,
   isPossibleStart,
+  TYPICAL_ACCURACY_M,
   type RouteEnd,
   type Snap,
 } from './snapRanks';
@@ -96,11 +97,12 @@ async function snapToNearest(
 }
 
 function getCutOffAllowanceM(
-  { edge, end }: Snap,
+  { edge, end, distanceM }: Snap,
   projections: EdgeProjection[]
 ): number {
   const isLockedIn =
     end.kind === 'origin' &&
+    distanceM <= TYPICAL_ACCURACY_M &&
     projections.some(
       ({ edge: { component, features } }) =>
         component === edge.component && features.includes('locked')
