@@ -81,12 +81,11 @@ async function searchWholeMap(
   ];
 }
 
-async function searchText(
+async function searchQuery(
   map: ActiveMap,
-  text: string,
+  query: ParsedQuery,
   near: Point | undefined
 ): Promise<Match[]> {
-  const query = parseQuery(splitWords(text));
   if (query.words.length === 0) return [];
   const area = getWalkingArea(near);
   const localMatches = area
@@ -118,9 +117,11 @@ async function* searchInterpretations(
   { text, near }: GeocodeRequest,
   query: ParsedQuery
 ): AsyncGenerator<Match[]> {
+  yield searchQuery(map, query, near);
   // The map often lacks the town, postcode or country that follows a comma.
-  for (const candidateText of new Set([text, removeCommaSuffix(text)]))
-    yield searchText(map, candidateText, near);
+  const leadingText = removeCommaSuffix(text);
+  if (leadingText !== text)
+    yield searchQuery(map, parseQuery(splitWords(leadingText)), near);
   const wordCount = query.words.length;
   if (wordCount < 2 || wordCount > MAX_FALLBACK_WORD_COUNT) return;
   const corrections = await findCorrections(map, query.words);
