@@ -3,7 +3,6 @@ import type { Route, RouteRequest } from '@noonward/shared';
 import type pg from 'pg';
 import { planRoute, type TargetPlace } from './planRoute';
 import { createTileCache, type TileLoader } from './tiles/cache';
-import type { Tile } from './tiles/format';
 import { planSampleRoutes } from './warmUp';
 
 const TILE_CACHE_BYTES = 96 * 1024 * 1024;
@@ -22,7 +21,7 @@ export interface Router {
 interface OpenMap {
   schema: string;
   loadTiles: TileLoader;
-  preloadedTiles: Promise<Tile[]>;
+  preloadedKeys: Promise<number[]>;
 }
 
 export function createRouter(pool: pg.Pool): Router {
@@ -39,7 +38,7 @@ export function createRouter(pool: pg.Pool): Router {
       current = {
         schema,
         loadTiles,
-        preloadedTiles: preloadTiles().catch(() => []),
+        preloadedKeys: preloadTiles().catch(() => []),
       };
     }
     return current;
@@ -49,8 +48,8 @@ export function createRouter(pool: pg.Pool): Router {
     findRoute: (schema, request, place) =>
       planRoute(openMap(schema).loadTiles, request, place),
     warmUp: async schema => {
-      const { loadTiles, preloadedTiles } = openMap(schema);
-      await planSampleRoutes(loadTiles, await preloadedTiles);
+      const { loadTiles, preloadedKeys } = openMap(schema);
+      await planSampleRoutes(loadTiles, await preloadedKeys);
     },
   };
 }

@@ -16,14 +16,9 @@ function getCornerPoint({ lons, lats }: CornerTable, corner: number): Point {
   };
 }
 
-/** Pairs the corners of each of the densest tiles, first with last. */
+/** Pairs the corners of each tile, first with last. */
 function* listSampleEnds(tiles: Tile[]): Generator<{ from: Point; to: Point }> {
-  const densestTiles = tiles
-    .toSorted(
-      (first, second) => second.corners.lons.length - first.corners.lons.length
-    )
-    .slice(0, SAMPLED_TILE_COUNT);
-  for (const { corners } of densestTiles) {
+  for (const { corners } of tiles) {
     const lastCorner = corners.lons.length - 1;
     for (let corner = 0; corner <= lastCorner; corner += CORNERS_PER_ROUTE) {
       yield {
@@ -34,10 +29,12 @@ function* listSampleEnds(tiles: Tile[]): Generator<{ from: Point; to: Point }> {
   }
 }
 
+/** `tileKeys` are in order of density, the densest first. */
 export async function planSampleRoutes(
   loadTiles: TileLoader,
-  tiles: Tile[]
+  tileKeys: number[]
 ): Promise<void> {
+  const tiles = await loadTiles(tileKeys.slice(0, SAMPLED_TILE_COUNT));
   const deadlineMs = performance.now() + MAX_DURATION_MS;
   for (const request of listSampleEnds(tiles)) {
     if (performance.now() >= deadlineMs) return;

@@ -14,8 +14,11 @@ export type TileLoader = (keys: number[]) => Promise<Tile[]>;
 
 export interface TileCache {
   loadTiles: TileLoader;
-  /** Fills part of the cache with the densest tiles, where most routes are. */
-  preloadTiles: () => Promise<Tile[]>;
+  /**
+   * Fills part of the cache with the densest tiles, where most routes are.
+   * Returns their keys, densest first.
+   */
+  preloadTiles: () => Promise<number[]>;
 }
 
 interface TileRow {
@@ -57,20 +60,19 @@ export function createTileCache(
     return [...tiles, ...(await fetchTiles(missingKeys))];
   }
 
-  async function preloadTiles(): Promise<Tile[]> {
+  async function preloadTiles(): Promise<number[]> {
     const { rows } = await pool.query<{ key: number }>(
       `select key from (
          select key, sum(length(data)) over (order by length(data) desc, key) as total_bytes
          from ${table}
-       ) as ranked where total_bytes <= $1`,
+       ) as ranked where total_bytes <= $1 order by total_bytes`,
       [Math.floor(maxSizeBytes * PRELOADED_SHARE)]
     );
     const keys = rows.map(row => row.key);
-    const tiles: Tile[] = [];
-    while (keys.length > 0) {
-      tiles.push(...(await loadTiles(keys.splice(0, PRELOAD_BATCH_SIZE))));
+    for (let index = 0; index < keys.length; index += PRELOAD_BATCH_SIZE) {
+      await loadTiles(keys.slice(index, index + PRELOAD_BATCH_SIZE));
     }
-    return tiles;
+    return keys;
   }
 
   return { loadTiles, preloadTiles };
